@@ -1,0 +1,38 @@
+const INITIAL_STATE = {
+  isConnected: true,
+  cameraPermission: 'undetermined',
+  notificationPermission: 'undetermined',
+  scheduledNotifications: [],
+  displayedNotifications: [],
+  pushToken: null,
+  crashReportUserId: null,
+  reportedErrors: [],
+  outputs: {},
+};
+
+export const createEmitter = () => {
+  const listeners = new Set();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+};
+
+/** Creates the observable state of a simulated phone. */
+export const createDeviceState = (initialValues = {}) => {
+  const changes = createEmitter();
+  let state = { ...INITIAL_STATE, ...initialValues };
+  return {
+    getState: () => state,
+    setState: (values) => {
+      state = { ...state, ...values };
+      changes.emit(state);
+    },
+    subscribe: changes.subscribe,
+  };
+};
