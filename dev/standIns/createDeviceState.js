@@ -2,6 +2,7 @@ const INITIAL_STATE = {
   isConnected: true,
   cameraPermission: 'undetermined',
   notificationPermission: 'undetermined',
+  areExactAlarmsAllowed: true,
   scheduledNotifications: [],
   displayedNotifications: [],
   pushToken: null,

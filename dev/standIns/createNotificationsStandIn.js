@@ -30,11 +30,14 @@ export const createNotificationsStandIn = (deviceState) => {
       cancel: async (id) => removeNotification(id),
       cancelAll: async () => setState({ scheduledNotifications: [], displayedNotifications: [] }),
       onPress: presses.subscribe,
+      canScheduleExactly: async () => getState().areExactAlarmsAllowed,
+      openExactAlarmSettings: async () => setState({ areExactAlarmsAllowed: true }),
     },
     controls: {
       ...permission.controls,
       listScheduled,
       listDisplayed,
+      setExactAlarmsAllowed: (areExactAlarmsAllowed) => setState({ areExactAlarmsAllowed }),
       press: (id) => {
         const notification = [...listDisplayed(), ...listScheduled()].find(
           (candidate) => candidate.id === id,

@@ -19,13 +19,19 @@ const createTokenStorage = (storage) => ({
  * Creates the stand-ins that the browser preview and Jest have in common.
  * `services` goes to the app; `controls` drives and inspects the stand-ins.
  */
-export const createSharedStandIns = ({ deviceState, storage, secureStorage }) => {
+export const createSharedStandIns = ({
+  deviceState,
+  storage,
+  secureStorage,
+  initialUrl = null,
+}) => {
   const { getState, setState, subscribe } = deviceState;
   const network = createNetworkStandIn(deviceState);
   const camera = createPermissionStandIn(deviceState, 'cameraPermission');
   const notifications = createNotificationsStandIn(deviceState);
   const pushGateway = createFakePushGateway(deviceState);
   const scans = createEmitter();
+  const incomingUrls = createEmitter();
 
   const recordOutput = async (kind, value) =>
     setState({ outputs: { ...getState().outputs, [kind]: value } });
@@ -45,6 +51,8 @@ export const createSharedStandIns = ({ deviceState, storage, secureStorage }) =>
       clipboard: { copyText: (text) => recordOutput('copied', text) },
       share: { shareText: (content) => recordOutput('shared', content) },
       links: {
+        getInitialUrl: async () => initialUrl,
+        subscribe: incomingUrls.subscribe,
         openUrl: (url) => recordOutput('opened', url),
         openSettings: () => recordOutput('settings', true),
       },
@@ -56,6 +64,7 @@ export const createSharedStandIns = ({ deviceState, storage, secureStorage }) =>
     },
     controls: {
       subscribe,
+      links: { receiveUrl: incomingUrls.emit },
       network: network.controls,
       camera: { ...camera.controls, scanValue: scans.emit },
       notifications: notifications.controls,

@@ -44,11 +44,12 @@ const createImagesStandIn = () => {
 };
 
 /** Creates in-memory device services. `overrides` replaces whole services. */
-export const createTestServices = (overrides = {}) => {
+export const createTestServices = ({ initialUrl, ...overrides } = {}) => {
   const { services, controls } = createSharedStandIns({
     deviceState: createDeviceState(),
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    initialUrl,
   });
   const dateTimePicker = createDateTimePickerStandIn();
   const images = createImagesStandIn();
