@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectCurrentUser } from '../../store/sessionSlice';
+
+const useCurrentUser = () => useSelector(selectCurrentUser);
+
+export default useCurrentUser;

@@ -1,0 +1,2 @@
+/** Feature state by key. It is persisted, and reset at sign-out. */
+export const featureReducers = {};

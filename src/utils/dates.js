@@ -1,0 +1,44 @@
+import moment from 'moment-timezone';
+
+import i18n from '../i18n';
+
+// Each function takes a Date or an ISO 8601 string. Without `timeZone` it uses the device's.
+
+const parseInZone = (value, timeZone) => (timeZone ? moment.tz(value, timeZone) : moment(value));
+
+/** Formats with `patternKey`, or with its variant that has the year when that is not this year. */
+const formatDay = (value, timeZone, patternKey) => {
+  const date = parseInZone(value, timeZone);
+  const variant =
+    date.year() === parseInZone(Date.now(), timeZone).year() ? 'thisYear' : 'otherYear';
+  return date.format(i18n.t(`common.datePatterns.${patternKey}.${variant}`));
+};
+
+/** "15 Jan" */
+export const formatShortDate = (value, timeZone) => formatDay(value, timeZone, 'short');
+
+/** "Fri 15 Jan" */
+export const formatDate = (value, timeZone) => formatDay(value, timeZone, 'medium');
+
+/** "Friday 15 January" */
+export const formatLongDate = (value, timeZone) => formatDay(value, timeZone, 'long');
+
+/** "19:00" */
+export const formatTime = (value, timeZone) => parseInZone(value, timeZone).format('HH:mm');
+
+/** "Fri 15 Jan · 19:00" */
+export const formatDateTime = (value, timeZone) =>
+  `${formatDate(value, timeZone)} · ${formatTime(value, timeZone)}`;
+
+/** "Friday 15 January, 19:00 – 23:00", or both dates when the range spans days. */
+export const formatDateRange = (start, end, timeZone) =>
+  parseInZone(start, timeZone).isSame(parseInZone(end, timeZone), 'day')
+    ? i18n.t('common.sameDayRange', {
+        date: formatLongDate(start, timeZone),
+        start: formatTime(start, timeZone),
+        end: formatTime(end, timeZone),
+      })
+    : `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`;
+
+/** "2 minutes ago" */
+export const formatRelativeTime = (value) => moment(value).fromNow();
