@@ -1,0 +1,74 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useStyles, useTheme } from '../../theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const CONTENT_COLORS = {
+  primary: 'onBrand',
+  secondary: 'text',
+  text: 'brandText',
+  danger: 'error',
+};
+
+const Button = ({
+  label,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel = label,
+  style,
+  ...touchableProps
+}) => {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const color = CONTENT_COLORS[variant];
+  const isCompact = size === 'small' || variant === 'text';
+
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[styles.button, !isCompact && styles.large, styles[variant], style]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isLoading && icon && <Icon name={icon} color={color} />}
+      <Text
+        variant={isCompact ? 'label' : 'bodyStrong'}
+        color={color}
+        align="center"
+        style={[styles.label, variant === 'primary' && styles.primaryLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const createStyles = ({ colors, fonts, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    button: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.input,
+    },
+    large: { minHeight: sizes.button, borderRadius: radii.md },
+    primary: { backgroundColor: colors.brand },
+    secondary: { backgroundColor: colors.inset },
+    text: { paddingHorizontal: spacing.xs },
+    danger: { backgroundColor: colors.errorTint },
+    label: { flexShrink: 1 },
+    primaryLabel: { fontFamily: fonts.bold },
+  });
+
+export default Button;

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import { Fill, Row } from './layout';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** `trailing` is rendered outside the pressable area, so it can contain buttons. */
+const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  value,
+  onPress,
+  isDestructive = false,
+  hasChevron = Boolean(onPress) && !trailing,
+  style,
+  ...touchableProps
+}) => {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : tone} /> : leading}
+      <Fill>
+        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="bodySmall" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Fill>
+      {value !== undefined && (
+        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </>
+  );
+
+  return (
+    <Row style={style}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+  },
+  value: { maxWidth: '45%' },
+});
+
+export default ListRow;

@@ -1,0 +1,18 @@
+import { Text as NativeText } from 'react-native';
+import { useTheme } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
+
+const Text = ({ variant = 'body', color = 'text', align, style, ...textProps }) => {
+  const { colors, typography } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+};
+
+export default Text;

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import Card from '../basics/Card';
+import Icon from '../basics/Icon';
+import { Row } from '../basics/layout';
+import Text from '../basics/Text';
+
+const ChoiceCards = ({ options, value, onChange, label, disabled, style }) => (
+  <Row role="radiogroup" aria-label={label} align="stretch" wrap style={style}>
+    {options.map((option) => (
+      <Card
+        key={String(option.value)}
+        role="radio"
+        aria-checked={option.value === value}
+        isHighlighted={option.value === value}
+        disabled={disabled || option.disabled}
+        onPress={() => onChange(option.value)}
+        style={styles.card}
+      >
+        {Boolean(option.icon) && (
+          <Icon
+            name={option.icon}
+            size={24}
+            color={option.value === value ? 'brandText' : 'textSecondary'}
+            style={styles.icon}
+          />
+        )}
+        <Text variant="label">{option.label}</Text>
+        {Boolean(option.description) && (
+          <Text variant="caption" color="textSecondary">
+            {option.description}
+          </Text>
+        )}
+      </Card>
+    ))}
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 104, padding: spacing.md },
+  icon: { marginBottom: spacing.sm },
+});
+
+export default ChoiceCards;

@@ -1,0 +1,93 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useStyles } from '../../theme';
+import Button from '../basics/Button';
+import IconTile from '../basics/IconTile';
+import { Stack } from '../basics/layout';
+import Text from '../basics/Text';
+import BaseModal from './BaseModal';
+
+const ConfirmDialog = ({
+  isVisible,
+  title,
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  isConfirmDisabled = false,
+  onConfirm,
+  onClose,
+  onHidden,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <BaseModal
+      isVisible={isVisible}
+      placement="center"
+      label={title}
+      onClose={onClose}
+      onHidden={onHidden}
+    >
+      <View style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Stack gap="sm" align="center">
+            {Boolean(icon) && (
+              <IconTile
+                icon={icon}
+                size={52}
+                tone={isDestructive ? 'error' : 'brand'}
+                style={styles.icon}
+              />
+            )}
+            <Text role="heading" variant="heading" align="center">
+              {title}
+            </Text>
+            {Boolean(message) && (
+              <Text color="textSecondary" align="center">
+                {message}
+              </Text>
+            )}
+          </Stack>
+          {children}
+          <Stack gap="sm">
+            <Button
+              label={confirmLabel ?? t('common.actions.confirm')}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLoading={isLoading}
+              disabled={isConfirmDisabled}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel ?? t('common.actions.cancel')}
+              variant="secondary"
+              onPress={onClose}
+            />
+          </Stack>
+        </ScrollView>
+      </View>
+    </BaseModal>
+  );
+};
+
+const createStyles = ({ colors, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    dialog: {
+      flexShrink: 1,
+      width: '90%',
+      maxWidth: sizes.dialog,
+      marginVertical: spacing.xxxl,
+      borderWidth: sizes.border,
+      borderColor: colors.border,
+      borderRadius: radii.lg,
+      backgroundColor: colors.card,
+    },
+    content: { gap: spacing.xl, padding: spacing.xl },
+    icon: { marginVertical: spacing.xs },
+  });
+
+export default ConfirmDialog;

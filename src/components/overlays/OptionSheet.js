@@ -1,0 +1,31 @@
+import BottomSheet from './BottomSheet';
+import OptionList from './OptionList';
+
+const OptionSheet = ({
+  options,
+  value,
+  onChange,
+  onClose,
+  isSearchable = false,
+  searchPlaceholder,
+  ...sheetProps
+}) => {
+  const handleSelect = (optionValue) => {
+    onClose();
+    onChange(optionValue);
+  };
+
+  return (
+    <BottomSheet onClose={onClose} isScrollable={!isSearchable} {...sheetProps}>
+      <OptionList
+        options={options}
+        value={value}
+        onSelect={handleSelect}
+        isSearchable={isSearchable}
+        searchPlaceholder={searchPlaceholder}
+      />
+    </BottomSheet>
+  );
+};
+
+export default OptionSheet;

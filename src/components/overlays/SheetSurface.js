@@ -1,0 +1,112 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { spacing, useStyles } from '../../theme';
+import IconButton from '../basics/IconButton';
+import { Fill, Row, Stack } from '../basics/layout';
+import Text from '../basics/Text';
+
+const DISMISS_DISTANCE = 80;
+
+const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = usePanGesture({
+    activeOffsetY: spacing.sm,
+    onUpdate: (event) => {
+      'worklet';
+      dragOffset.set(Math.max(event.translationY, 0));
+    },
+    onDeactivate: () => {
+      'worklet';
+      if (dragOffset.get() > DISMISS_DISTANCE) {
+        scheduleOnRN(onClose);
+      }
+      dragOffset.set(withTiming(0));
+    },
+  });
+
+  return (
+    <Animated.View
+      style={[
+        styles.sheet,
+        !isScrollable && styles.tall,
+        { paddingBottom: insets.bottom + spacing.lg },
+        dragStyle,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View style={styles.header}>
+          <View style={styles.handle} />
+          <Row>
+            <Fill>
+              <Text role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="bodySmall" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </Fill>
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t('common.actions.close')}
+              onPress={onClose}
+              style={styles.close}
+            />
+          </Row>
+        </View>
+      </GestureDetector>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Fill style={styles.body}>{children}</Fill>
+      )}
+      {Boolean(footer) && (
+        <Stack gap="sm" style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </Animated.View>
+  );
+};
+
+const createStyles = ({ colors, radii }) =>
+  StyleSheet.create({
+    sheet: {
+      flexShrink: 1,
+      marginTop: spacing.xxxl,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.card,
+    },
+    tall: { flexGrow: 1 },
+    header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+    handle: {
+      alignSelf: 'center',
+      width: 40,
+      height: 4,
+      borderRadius: radii.pill,
+      backgroundColor: colors.track,
+    },
+    close: { marginRight: -spacing.sm },
+    scroll: { flexGrow: 0 },
+    body: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+    footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  });
+
+export default SheetSurface;

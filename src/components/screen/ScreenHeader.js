@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { spacing } from '../../theme';
+import { Fill, Row } from '../basics/layout';
+import Text from '../basics/Text';
+import BackButton from './BackButton';
+
+const ScreenHeader = ({
+  title,
+  subtitle,
+  isTab = false,
+  leading = isTab ? 'none' : 'back',
+  onBack,
+  actions,
+  style,
+}) => {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap="md" style={[styles.header, style]}>
+      {leading !== 'none' && (
+        <BackButton
+          icon={leading === 'close' ? 'close' : 'chevron-left'}
+          label={t(`common.actions.${leading}`)}
+          onPress={onBack}
+        />
+      )}
+      <Fill>
+        {Boolean(title) && (
+          <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Fill>
+      {Boolean(actions) && <Row>{actions}</Row>}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});
+
+export default ScreenHeader;

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useStyles } from '../../theme';
+import Icon from '../basics/Icon';
+import Text from '../basics/Text';
+import Touchable from '../basics/Touchable';
+
+const INACTIVE_OFFSET = 3;
+const SPRING = { duration: 350, dampingRatio: 0.55 };
+
+const TabBarItem = ({ label, icon, isActive, onPress }) => {
+  const styles = useStyles(createStyles);
+  const color = isActive ? 'brandText' : 'textSecondary';
+  const iconPosition = useAnimatedStyle(() => ({
+    transform: [{ translateY: withSpring(isActive ? 0 : INACTIVE_OFFSET, SPRING) }],
+  }));
+
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <Animated.View style={iconPosition}>
+        <Icon name={icon} size={24} color={color} />
+      </Animated.View>
+      <View style={[styles.indicator, isActive && styles.activeIndicator]} />
+      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    item: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+    indicator: { width: 18, height: 3, borderRadius: radii.pill },
+    activeIndicator: { backgroundColor: colors.brand },
+  });
+
+export default TabBarItem;

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '../../theme';
+import Button from '../basics/Button';
+import IconTile from '../basics/IconTile';
+import { Stack } from '../basics/layout';
+import Logo from '../basics/Logo';
+import Text from '../basics/Text';
+
+const HALO_SIZE = 140;
+
+const EmptyState = ({
+  icon,
+  tone = 'brand',
+  title,
+  message,
+  actionLabel,
+  actionIcon,
+  onAction,
+  isCompact = false,
+  style,
+  children,
+}) => {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Stack gap={isCompact ? 'md' : 'xl'} align="center" style={[styles.state, style]}>
+      {isCompact || tone !== 'brand' ? (
+        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} />
+      ) : (
+        <View style={styles.halo}>
+          <Logo icon={icon} size={92} style={styles.tile} />
+        </View>
+      )}
+      <Stack gap={isCompact ? 'xs' : 'sm'} align="center">
+        <Text role="heading" variant={isCompact ? 'subheading' : 'title'} align="center">
+          {title}
+        </Text>
+        {Boolean(message) && (
+          <Text variant={isCompact ? 'bodySmall' : 'body'} color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+      {Boolean(actionLabel) && (
+        <Button
+          label={actionLabel}
+          icon={actionIcon}
+          size={isCompact ? 'small' : 'large'}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
+      {children}
+    </Stack>
+  );
+};
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    state: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+    halo: {
+      width: HALO_SIZE,
+      height: HALO_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+      backgroundColor: colors.brandTint,
+    },
+    tile: { transform: [{ rotate: '-8deg' }] },
+    action: { paddingHorizontal: spacing.xxl },
+  });
+
+export default EmptyState;

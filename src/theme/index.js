@@ -1,0 +1,12 @@
+export {
+  avatarColors,
+  coverGradients,
+  getMedalColor,
+  getToneColorNames,
+  pickByKey,
+} from './colors';
+export { radii, sizes, spacing } from './metrics';
+export { default as ThemeProvider, useTheme } from './ThemeProvider';
+export { createNavigationTheme } from './themes';
+export { fonts, typography } from './typography';
+export { useStyles } from './useStyles';

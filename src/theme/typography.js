@@ -1,0 +1,29 @@
+/** Each weight is its own font file, so styles set `fontFamily` and never `fontWeight`. */
+export const fonts = {
+  regular: 'Outfit-Regular',
+  medium: 'Outfit-Medium',
+  semiBold: 'Outfit-SemiBold',
+  bold: 'Outfit-Bold',
+  extraBold: 'Outfit-ExtraBold',
+};
+
+export const typography = {
+  display: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34 },
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  subheading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
+  bodySmall: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  captionStrong: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+  overline: {
+    fontFamily: fonts.semiBold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+};
