@@ -2,6 +2,7 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
 import { baseApi, CACHE_PERSIST_KEY } from '../api/baseApi';
+import scoreQueueReducer from '../features/scoring/queue/scoreQueueSlice';
 import { createCacheStorage } from './cacheStorage';
 import connectionReducer from './connectionSlice';
 import { featureReducers } from './featureReducers';
@@ -55,6 +56,7 @@ const createRootReducer = (storage) => {
       [baseApi.reducerPath]: persistReducer(cacheConfig, baseApi.reducer),
       connection: connectionReducer,
       preferences: preferencesReducer,
+      scoreQueue: scoreQueueReducer,
       session: sessionReducer,
       ...Object.fromEntries(resettableReducers),
     }),

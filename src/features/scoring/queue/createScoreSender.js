@@ -1,0 +1,100 @@
+import { isConnectionError } from '../../../api/errors';
+import { selectIsOnline } from '../../../store/connectionSlice';
+import { selectCurrentUserId } from '../../../store/sessionSlice';
+import { refreshStaleBrackets, scoringApi } from '../api';
+import { findNextScore } from './dependencies';
+import { acknowledgeScore, recordRefusal } from './queueActions';
+import { selectQueuedScores } from './scoreQueueSlice';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15000;
+// 401 signs the user out; the score is sent after the same user signs in again.
+const TRANSIENT_STATUSES = [401, 408, 429];
+
+const isRefusal = (error) =>
+  !isConnectionError(error) && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status);
+
+const buildRequestBody = ({ result, version, sideA, sideB, clearMatchIds }) => ({
+  ...(result.forfeitSide
+    ? { forfeitSide: result.forfeitSide }
+    : { scoreA: result.scoreA, scoreB: result.scoreB }),
+  version,
+  expectedSideA: sideA,
+  expectedSideB: sideB,
+  clearMatchIds,
+});
+
+/** Sends the queued scores of `userId` in order, one at a time, and retries with backoff. */
+export const createScoreSender = ({ store, persistor, userId, reportError }) => {
+  const { dispatch, getState } = store;
+  let isSending = false;
+  let isStopped = false;
+  let failureCount = 0;
+  let retryTimer = null;
+
+  const getNextScore = () => {
+    const state = getState();
+    const canSend = !isStopped && selectIsOnline(state) && selectCurrentUserId(state) === userId;
+    return canSend ? findNextScore(selectQueuedScores(state)) : undefined;
+  };
+
+  /** Resolves to false when `score` must be sent again later. */
+  const sendScore = async (score) => {
+    const { data: match, error } = await dispatch(
+      scoringApi.endpoints.saveMatchResult.initiate(
+        { matchId: score.matchId, body: buildRequestBody(score) },
+        { track: false },
+      ),
+    );
+    if (error) {
+      if (isRefusal(error)) {
+        await dispatch(recordRefusal({ userId, scoreId: score.id, refusal: error }));
+      }
+      return isRefusal(error);
+    }
+
+    // The score leaves the queue only once the stored bracket has it. Otherwise a connection loss
+    // or a restart at this point would show the match as unplayed. Sending it again is harmless.
+    if (!(await dispatch(refreshStaleBrackets(match)))) {
+      return false;
+    }
+    await persistor.flush();
+    await dispatch(acknowledgeScore({ userId, score, version: match.version }));
+    return true;
+  };
+
+  const scheduleRetry = () => {
+    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    failureCount += 1;
+    retryTimer = isStopped ? null : setTimeout(sendPendingScores, delayMs);
+  };
+
+  const sendPendingScores = async () => {
+    if (isSending) {
+      return;
+    }
+    isSending = true;
+    clearTimeout(retryTimer);
+    try {
+      for (let score = getNextScore(); score; score = getNextScore()) {
+        if (!(await sendScore(score))) {
+          scheduleRetry();
+          return;
+        }
+        failureCount = 0;
+      }
+    } catch (error) {
+      reportError(error);
+      scheduleRetry();
+    } finally {
+      isSending = false;
+    }
+  };
+
+  const stop = () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+  };
+
+  return { sendPendingScores, stop };
+};

@@ -1,0 +1,85 @@
+import { selectCurrentUserId } from '../../../store/sessionSlice';
+import { createUuid } from '../../../utils/uuid';
+import { pickResult } from '../results';
+import { queueStored } from './scoreQueueSlice';
+
+// The queue bypasses redux-persist, whose writes are deferred and cannot be awaited one by one.
+const getStorageKey = (userId) => `scoreQueue:v1:${userId}`;
+
+let lastUpdate = Promise.resolve();
+
+/**
+ * Applies `transformScores` to the stored queue of `userId` (default: the current user). Updates
+ * run one at a time, and the store changes only after the storage has. Rejects if the write fails.
+ */
+const updateQueue =
+  (transformScores, userId) =>
+  (dispatch, getState, { services: { storage } }) => {
+    const ownerId = userId ?? selectCurrentUserId(getState());
+    const storageKey = getStorageKey(ownerId);
+    const update = lastUpdate.then(async () => {
+      const storedScores = JSON.parse(await storage.getItem(storageKey)) ?? [];
+      const scores = transformScores(storedScores);
+      if (scores !== storedScores) {
+        await storage.setItem(storageKey, JSON.stringify(scores));
+      }
+      dispatch(queueStored({ userId: ownerId, scores }));
+    });
+    // The caller handles the rejection; it must not fail later updates.
+    lastUpdate = update.catch(() => {});
+    return update;
+  };
+
+const changeScore = (scoreId, changes, userId) =>
+  updateQueue(
+    (scores) => scores.map((score) => (score.id === scoreId ? { ...score, ...changes } : score)),
+    userId,
+  );
+
+export const loadQueue = () => updateQueue((scores) => scores);
+
+/** Builds a queue item. It has all that the conflict screen shows, since the cache may be gone. */
+export const createQueuedScore = ({ event, match, competitorsBySide, result }) => ({
+  id: createUuid(),
+  eventId: event.id,
+  eventTitle: event.title,
+  groupId: match.groupId,
+  matchId: match.id,
+  label: match.label,
+  round: match.round,
+  sideA: match.sideA,
+  sideB: match.sideB,
+  winnerTo: match.winnerTo,
+  loserTo: match.loserTo,
+  version: match.version,
+  competitorsBySide,
+  result: pickResult(result),
+  enteredAt: new Date().toISOString(),
+  refusal: null,
+});
+
+export const enqueueScore = (score) => updateQueue((scores) => [...scores, score]);
+
+export const discardScore = (scoreId) =>
+  updateQueue((scores) => scores.filter((score) => score.id !== scoreId));
+
+/** Sends a refused score again, accepting the version or the cleared matches that it named. */
+export const overrideRefusal = ({ id, version, refusal }) =>
+  changeScore(id, {
+    refusal: null,
+    version: refusal.match?.version ?? version,
+    clearMatchIds: refusal.clearMatchIds,
+  });
+
+export const recordRefusal = ({ userId, scoreId, refusal }) =>
+  changeScore(scoreId, { refusal }, userId);
+
+/** Removes an acknowledged score, and moves later scores of its match to the new `version`. */
+export const acknowledgeScore = ({ userId, score, version }) =>
+  updateQueue(
+    (scores) =>
+      scores
+        .filter(({ id }) => id !== score.id)
+        .map((other) => (other.matchId === score.matchId ? { ...other, version } : other)),
+    userId,
+  );
