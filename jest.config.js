@@ -1,5 +1,6 @@
 // Name prefixes of the packages that ship untranspiled ES modules or Flow.
 const TRANSPILED_PACKAGES = [
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

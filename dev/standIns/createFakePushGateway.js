@@ -1,6 +1,6 @@
 import { createEmitter } from './createDeviceState';
 
-/** Implements the PushGateway interface of src/services/pushGateway.js. */
+/** Implements the PushGateway interface of src/services/device/pushGateway.js. */
 export const createFakePushGateway = ({ getState, setState }) => {
   const messages = createEmitter();
   return {

@@ -1,0 +1,11 @@
+import { AppRegistry } from 'react-native';
+
+import App from './App';
+import { name as appName } from './app.json';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+const services = createDeviceServices();
+
+const Root = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => Root);
