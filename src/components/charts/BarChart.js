@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
-import { useTheme } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import ChartFrame from './ChartFrame';
 
 /** The height in dp of the margin above the plot and the labels below it. */
@@ -8,7 +9,8 @@ const LABEL_WIDTH = 48;
 const BAR_WIDTH_RATIO = 0.68;
 
 const BarChart = ({ bars, label, height = 150, style }) => {
-  const { colors, typography } = useTheme();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const maxValue = Math.max(...bars.map((bar) => bar.value), 1);
 
   const renderChart = (width) => {
@@ -32,13 +34,7 @@ const BarChart = ({ bars, label, height = 150, style }) => {
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
         xAxisColor={colors.border}
-        xAxisLabelTextStyle={{
-          ...typography.micro,
-          width: LABEL_WIDTH,
-          maxWidth: LABEL_WIDTH,
-          alignSelf: 'center',
-          color: colors.textSecondary,
-        }}
+        xAxisLabelTextStyle={styles.axisLabel}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         hideRules
@@ -51,5 +47,16 @@ const BarChart = ({ bars, label, height = 150, style }) => {
 
   return <ChartFrame label={label} height={height} renderChart={renderChart} style={style} />;
 };
+
+const createStyles = ({ colors, typography }) =>
+  StyleSheet.create({
+    axisLabel: {
+      ...typography.micro,
+      width: LABEL_WIDTH,
+      maxWidth: LABEL_WIDTH,
+      alignSelf: 'center',
+      color: colors.textSecondary,
+    },
+  });
 
 export default BarChart;

@@ -12,6 +12,7 @@ const Tabs = ({ options, value, onChange, label, style }) => {
         <Touchable
           key={option.value}
           role="tab"
+          label={option.label}
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.tab}

@@ -1,4 +1,4 @@
-import { useContext, useMemo } from 'react';
+import { useCallback, useContext, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,7 @@ const PagedList = ({
   const refreshControl = useRefreshControl(onRefresh);
   const data = getVisibleData(query, keepsPreviousData);
   const items = useMemo(() => (data ? getItems(data) : []), [data, getItems]);
-  const Separator = useMemo(() => () => <View style={{ height: spacing[gap] }} />, [gap]);
+  const renderSeparator = useCallback(() => <View style={{ height: spacing[gap] }} />, [gap]);
 
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) {
@@ -72,7 +72,7 @@ const PagedList = ({
     <FlashList
       data={items}
       keyExtractor={getItemId}
-      ItemSeparatorComponent={Separator}
+      ItemSeparatorComponent={renderSeparator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
