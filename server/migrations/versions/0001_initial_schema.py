@@ -1,0 +1,352 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("is_profile_complete", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("avatar_filename", sa.Text(), nullable=True),
+        sa.Column("games", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ja", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "games_visibility",
+            sa.Enum(
+                "public",
+                "participants",
+                "hidden",
+                name="profilevisibility",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stats_visibility",
+            sa.Enum(
+                "public",
+                "participants",
+                "hidden",
+                name="profilevisibility",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("muted_notification_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("title_code", sa.Text(), nullable=True),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("platforms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("ranks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "ongoing",
+                "completed",
+                "cancelled",
+                name="eventstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("game_title", sa.Text(), nullable=False),
+        sa.Column("custom_game", sa.Boolean(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("rules", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_opens_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_onsite", sa.Boolean(), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=True),
+        sa.Column(
+            "recurrence",
+            sa.Enum("none", "weekly", "monthly", name="recurrence", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ranks", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("min_rank", sa.Text(), nullable=True),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("platform", sa.Text(), nullable=True),
+        sa.Column("max_participants", sa.Integer(), nullable=True),
+        sa.Column("team_size", sa.Integer(), nullable=False),
+        sa.Column("auto_approve", sa.Boolean(), nullable=False),
+        sa.Column("rewards", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum(
+                "single_elim",
+                "double_elim",
+                "league",
+                "swiss",
+                "meetup",
+                name="eventformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("best_of", sa.Integer(), nullable=True),
+        sa.Column("final_best_of", sa.Integer(), nullable=True),
+        sa.Column("allows_player_reports", sa.Boolean(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "public", "private", "invite", name="eventvisibility", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("has_public_results", sa.Boolean(), nullable=False),
+        sa.Column("stream_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("chat_server_url", sa.Text(), nullable=True),
+        sa.Column("approved_count", sa.Integer(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "approved_count BETWEEN 0 AND max_participants", name=op.f("ck_events_capacity")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_events_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_owner_id"), "events", ["owner_id"], unique=False)
+    op.create_table(
+        "provider_attempts",
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("pkce_verifier", sa.Text(), nullable=False),
+        sa.Column("app_verifier_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ja", "es", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_provider_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("state", name=op.f("pk_provider_attempts")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_provider_attempts_code_hash")),
+    )
+    op.create_table(
+        "provider_identities",
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_provider_identities_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("issuer", "subject", name=op.f("pk_provider_identities")),
+    )
+    op.create_index(
+        op.f("ix_provider_identities_user_id"), "provider_identities", ["user_id"], unique=False
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "event_organizers",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_event_organizers_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_organizers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_organizers")),
+    )
+    op.create_index(
+        op.f("ix_event_organizers_user_id"), "event_organizers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "entry_approved",
+                "entry_waitlisted",
+                "entry_promoted",
+                "entry_reserve",
+                "entry_rejected",
+                "entry_removed",
+                "event_rescheduled",
+                "event_cancelled",
+                "organizer_added",
+                "reminder",
+                "match_live",
+                "score_reported",
+                "score_disputed",
+                "message_received",
+                "report_received",
+                "report_updated",
+                "achievement_earned",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_notifications_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_event_id"), "notifications", ["event_id"], unique=False)
+    op.create_index(
+        "ix_notifications_inbox", "notifications", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_teams_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+    )
+    op.create_index(op.f("ix_teams_event_id"), "teams", ["event_id"], unique=False)
+    op.create_table(
+        "entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_name", sa.Text(), nullable=True),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("is_captain", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "waitlisted",
+                "rejected",
+                "withdrawn",
+                "removed",
+                name="entrystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("check_in_token", sa.Text(), nullable=False),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(user_id IS NULL) <> (guest_name IS NULL)", name=op.f("ck_entries_user_or_guest")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_entries_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_entries_team_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
+        sa.UniqueConstraint("check_in_token", name=op.f("uq_entries_check_in_token")),
+    )
+    op.create_index(
+        "ix_entries_registration_order", "entries", ["event_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_entries_team_id"), "entries", ["team_id"], unique=False)
+    op.create_index("ix_entries_user_event", "entries", ["user_id", "event_id"], unique=False)
+    op.create_index(
+        "uq_entries_current_entry",
+        "entries",
+        ["event_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'withdrawn'"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        "uq_entries_current_entry",
+        table_name="entries",
+        postgresql_where=sa.text("status <> 'withdrawn'"),
+    )
+    op.drop_index("ix_entries_user_event", table_name="entries")
+    op.drop_index(op.f("ix_entries_team_id"), table_name="entries")
+    op.drop_index("ix_entries_registration_order", table_name="entries")
+    op.drop_table("entries")
+    op.drop_index(op.f("ix_teams_event_id"), table_name="teams")
+    op.drop_table("teams")
+    op.drop_index("ix_notifications_inbox", table_name="notifications")
+    op.drop_index(op.f("ix_notifications_event_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_event_organizers_user_id"), table_name="event_organizers")
+    op.drop_table("event_organizers")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
+    op.drop_table("provider_identities")
+    op.drop_table("provider_attempts")
+    op.drop_index(op.f("ix_events_owner_id"), table_name="events")
+    op.drop_table("events")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")

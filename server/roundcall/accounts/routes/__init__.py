@@ -1,0 +1,1 @@
+"""HTTP routes for sign-in and the account."""

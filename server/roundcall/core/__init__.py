@@ -1,0 +1,1 @@
+"""Infrastructure that every feature uses. It imports no feature."""

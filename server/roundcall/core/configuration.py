@@ -1,0 +1,92 @@
+"""Builds the Flask configuration from environment variables."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+from sqlalchemy import make_url
+
+REQUIRED_VARIABLES = (
+    "DATABASE_URL",
+    "REDIS_URL",
+    "SECRET_KEY",
+    "PUBLIC_URL",
+    "UPLOAD_DIRECTORY",
+    "MAIL_SERVER",
+    "MAIL_PORT",
+    "MAIL_DEFAULT_SENDER",
+    "OPERATOR_EMAIL",
+)
+OIDC_VARIABLES = ("OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET", "OIDC_PROVIDER_NAME")
+MAIL_SECURITY_MODES = ("none", "starttls", "tls")
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+REDIS_TIMEOUT_SECONDS = 0.5
+
+
+class ConfigurationError(Exception):
+    """An environment variable is missing or invalid."""
+
+
+def require_variables(environment: Mapping[str, str], names: tuple[str, ...]) -> dict[str, str]:
+    missing_names = [name for name in names if not environment.get(name)]
+    if missing_names:
+        raise ConfigurationError(f"Missing environment variables: {', '.join(missing_names)}")
+    return {name: environment[name] for name in names}
+
+
+def load_mail_configuration(environment: Mapping[str, str]) -> dict[str, Any]:
+    username = environment.get("MAIL_USERNAME")
+    # Credentials never travel in cleartext unless the operator sets MAIL_SECURITY=none.
+    security_mode = environment.get("MAIL_SECURITY") or ("starttls" if username else "none")
+    if security_mode not in MAIL_SECURITY_MODES:
+        raise ConfigurationError(
+            f"MAIL_SECURITY must be one of {MAIL_SECURITY_MODES}, not {security_mode!r}"
+        )
+    return {
+        "MAIL_PORT": int(environment["MAIL_PORT"]),
+        "MAIL_USERNAME": username,
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
+        "MAIL_USE_TLS": security_mode == "starttls",
+        "MAIL_USE_SSL": security_mode == "tls",
+    }
+
+
+def load_configuration(environment: Mapping[str, str]) -> dict[str, Any]:
+    """Return the Flask configuration, or raise ConfigurationError naming the variable."""
+    variables = require_variables(environment, REQUIRED_VARIABLES)
+    if any(environment.get(name) for name in OIDC_VARIABLES):
+        variables |= require_variables(environment, OIDC_VARIABLES)
+    # Deployments that share a Redis server are kept apart by their database name.
+    redis_namespace = f"roundcall:{make_url(variables['DATABASE_URL']).database}"
+    return {
+        **variables,
+        **load_mail_configuration(environment),
+        "PUBLIC_URL": variables["PUBLIC_URL"].rstrip("/"),
+        "UPLOAD_DIRECTORY": Path(variables["UPLOAD_DIRECTORY"]).resolve(),
+        "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT") or 0),
+        "REDIS_NAMESPACE": redis_namespace,
+        "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "SQLALCHEMY_DATABASE_URI": variables["DATABASE_URL"],
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": 10,
+            "max_overflow": 0,
+            "pool_pre_ping": True,
+            # Keeps email addresses and message bodies out of logged exceptions.
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        },
+        "JWT_ACCESS_TOKEN_EXPIRES": timedelta(hours=1),
+        "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
+        "RATELIMIT_STORAGE_URI": variables["REDIS_URL"],
+        "RATELIMIT_STORAGE_OPTIONS": {
+            "key_prefix": f"{redis_namespace}:limits",
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "API_TITLE": "Roundcall API",
+        "API_VERSION": "1",
+        "OPENAPI_VERSION": "3.0.3",
+    }

@@ -1,0 +1,1 @@
+"""Entries, teams, block lists and check-in."""

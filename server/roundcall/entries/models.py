@@ -1,0 +1,75 @@
+import secrets
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from roundcall.accounts.models import User
+from roundcall.core.database import Entity
+from roundcall.events.models import Event
+
+
+class EntryStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    WAITLISTED = "waitlisted"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+    REMOVED = "removed"
+
+
+OPEN_ENTRY_STATUSES = (EntryStatus.PENDING, EntryStatus.APPROVED, EntryStatus.WAITLISTED)
+
+
+def generate_check_in_token() -> str:
+    return secrets.token_urlsafe(18)
+
+
+class Team(Entity):
+    __tablename__ = "teams"
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+
+
+class Entry(Entity):
+    """One person in one event: a user, or a guest who has only a name."""
+
+    __tablename__ = "entries"
+    __table_args__ = (
+        CheckConstraint("(user_id IS NULL) <> (guest_name IS NULL)", name="user_or_guest"),
+        Index(
+            "uq_entries_current_entry",
+            "event_id",
+            "user_id",
+            unique=True,
+            postgresql_where=text("status <> 'withdrawn'"),
+        ),
+        Index("ix_entries_registration_order", "event_id", "created_at", "id"),
+        Index("ix_entries_user_event", "user_id", "event_id"),
+    )
+
+    event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"))
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
+    guest_name: Mapped[str | None]
+    team_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Team.id, ondelete="SET NULL"), index=True
+    )
+    is_captain: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[EntryStatus] = mapped_column(default=EntryStatus.PENDING)
+    check_in_token: Mapped[str] = mapped_column(unique=True, default=generate_check_in_token)
+    checked_in_at: Mapped[datetime | None]
+
+    event: Mapped[Event] = relationship()
+    user: Mapped[User | None] = relationship(lazy="joined")
+    team: Mapped[Team | None] = relationship()
+
+    @property
+    def display_name(self) -> str:
+        return self.user.display_name if self.user else self.guest_name or ""
+
+    @property
+    def checked_in(self) -> bool:
+        return self.checked_in_at is not None

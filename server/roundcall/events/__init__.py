@@ -1,0 +1,1 @@
+"""Events, their organizers, templates and series."""

@@ -1,0 +1,34 @@
+"""The event lock. Every change to an event, its entries, groups or matches takes it first."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from roundcall.core.database import db
+from roundcall.core.errors import NotFoundError
+from roundcall.events.models import Event
+
+
+def lock_events(event_ids: Collection[UUID]) -> Sequence[Event]:
+    """Lock the rows until the transaction ends, in ascending ID order to avoid deadlocks.
+
+    Every object that the session loaded earlier is expired, because another transaction may have
+    changed it before the lock was granted.
+    """
+    db.session.flush()
+    db.session.expire_all()
+    return db.session.scalars(
+        select(Event)
+        .where(Event.id.in_(event_ids))
+        .order_by(Event.id)
+        # FOR NO KEY UPDATE lets other transactions insert rows that refer to the event.
+        .with_for_update(key_share=True)
+    ).all()
+
+
+def lock_event(event_id: UUID) -> Event:
+    events = lock_events([event_id])
+    if not events or events[0].is_deleted:
+        raise NotFoundError("Event")
+    return events[0]

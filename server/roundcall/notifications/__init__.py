@@ -1,0 +1,1 @@
+"""The inbox, notification email and reminders."""

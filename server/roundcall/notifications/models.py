@@ -1,0 +1,48 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from roundcall.accounts.models import User
+from roundcall.core.database import Entity
+from roundcall.events.models import Event
+
+
+class NotificationKind(StrEnum):
+    ENTRY_APPROVED = "entry_approved"
+    ENTRY_WAITLISTED = "entry_waitlisted"
+    ENTRY_PROMOTED = "entry_promoted"
+    ENTRY_RESERVE = "entry_reserve"
+    ENTRY_REJECTED = "entry_rejected"
+    ENTRY_REMOVED = "entry_removed"
+    EVENT_RESCHEDULED = "event_rescheduled"
+    EVENT_CANCELLED = "event_cancelled"
+    ORGANIZER_ADDED = "organizer_added"
+    REMINDER = "reminder"
+    MATCH_LIVE = "match_live"
+    SCORE_REPORTED = "score_reported"
+    SCORE_DISPUTED = "score_disputed"
+    MESSAGE_RECEIVED = "message_received"
+    REPORT_RECEIVED = "report_received"
+    REPORT_UPDATED = "report_updated"
+    ACHIEVEMENT_EARNED = "achievement_earned"
+
+
+class Notification(Entity):
+    """`parameters` refer to users by ID only, so a deleted user's name survives nowhere."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (Index("ix_notifications_inbox", "user_id", "created_at", "id"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    event_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(Event.id, ondelete="CASCADE"), index=True
+    )
+    kind: Mapped[NotificationKind]
+    parameters: Mapped[dict[str, Any]] = mapped_column(default=dict)
+    read_at: Mapped[datetime | None]
+
+    event: Mapped[Event | None] = relationship()

@@ -1,0 +1,46 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export const constraints = {
+  AccountChanges: {
+    displayName: { maxLength: 20, minLength: 2, type: 'string', required: false },
+    games: {
+      maxItems: 20,
+      type: 'array',
+      items: { maxLength: 60, minLength: 1, type: 'string' },
+      required: false,
+    },
+    language: { enum: ['en', 'ja', 'es'], required: false },
+    visibility: {
+      type: 'object',
+      properties: {
+        games: { enum: ['public', 'participants', 'hidden'], required: false },
+        stats: { enum: ['public', 'participants', 'hidden'], required: false },
+      },
+      required: false,
+    },
+    mutedNotificationCategories: {
+      maxItems: 6,
+      type: 'array',
+      items: { enum: ['reminders', 'entries', 'events', 'matches', 'messages', 'achievements'] },
+      required: false,
+    },
+    region: { maxLength: 40, minLength: 1, type: 'string', required: false },
+    platforms: {
+      maxItems: 20,
+      type: 'array',
+      items: { maxLength: 40, minLength: 1, type: 'string' },
+      required: false,
+    },
+    ranks: { maxLength: 200, type: 'object', required: false },
+  },
+  AvatarUpload: { image: { format: 'binary', type: 'string', required: true } },
+  EmailSignIn: {
+    email: { format: 'email', maxLength: 254, type: 'string', required: true },
+    code: { maxLength: 20, minLength: 1, type: 'string', required: false },
+    language: { enum: ['en', 'ja', 'es'], required: false },
+  },
+  ProviderAttemptRequest: { language: { enum: ['en', 'ja', 'es'], required: false } },
+  ProviderSignIn: {
+    code: { maxLength: 200, minLength: 1, type: 'string', required: true },
+    verifier: { maxLength: 200, minLength: 1, type: 'string', required: true },
+  },
+};
