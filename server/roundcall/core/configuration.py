@@ -5,6 +5,7 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
+import jwt
 from sqlalchemy import make_url
 
 REQUIRED_VARIABLES = (
@@ -77,6 +78,7 @@ def load_configuration(environment: Mapping[str, str]) -> dict[str, Any]:
             "hide_parameters": True,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
         },
+        "JWT_SECRET_KEY": jwt.Key.from_secret(variables["SECRET_KEY"], "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(hours=1),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
         "RATELIMIT_STORAGE_URI": variables["REDIS_URL"],

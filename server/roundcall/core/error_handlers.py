@@ -45,6 +45,8 @@ def handle_api_error(error: ApiError) -> ResponseReturnValue:
 def handle_http_exception(error: HTTPException) -> ResponseReturnValue:
     # webargs attaches the messages of the one request location that failed validation.
     messages_by_location = getattr(error, "data", {}).get("messages")
+    if messages_by_location and error.code == 400:
+        return handle_api_error(InvalidInputError.from_field("body", "invalid", "Not valid JSON."))
     if messages_by_location:
         (messages,) = messages_by_location.values()
         return handle_api_error(InvalidInputError(dict(flatten_field_errors(messages, ()))))
