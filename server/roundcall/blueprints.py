@@ -1,10 +1,15 @@
 """Every blueprint of the API, by feature."""
 
 from roundcall.accounts.routes import account, authentication
+from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
+from roundcall.notifications import routes as notification_routes
 
 BLUEPRINTS = [
     health.blueprint,
+    # Notifications and calendars
+    notification_routes.blueprint,
+    calendar_routes.blueprint,
     # Accounts
     authentication.blueprint,
     account.blueprint,

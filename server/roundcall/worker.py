@@ -10,8 +10,13 @@ from celery import Celery, Task
 
 from roundcall import create_app
 from roundcall.accounts import tasks as account_tasks
+from roundcall.notifications import tasks as notification_tasks
 
 TASK_INTERVALS = [
+    # Notifications
+    (notification_tasks.send_due_emails, timedelta(seconds=10)),
+    (notification_tasks.send_due_reminders, timedelta(seconds=15)),
+    (notification_tasks.delete_expired_notifications, timedelta(hours=6)),
     # Accounts
     (account_tasks.delete_expired_credentials, timedelta(minutes=10)),
     (account_tasks.delete_orphaned_avatars, timedelta(hours=6)),

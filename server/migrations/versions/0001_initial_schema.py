@@ -247,6 +247,8 @@ def upgrade() -> None:
         ),
         sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_notifications_event_id"), ondelete="CASCADE"
         ),
@@ -255,9 +257,30 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(
+        "ix_notifications_email_queue",
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_notifications_event_id"), "notifications", ["event_id"], unique=False)
     op.create_index(
         "ix_notifications_inbox", "notifications", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        "uq_notifications_reminder",
+        "notifications",
+        ["event_id", "user_id", "reminder_due_at"],
+        unique=True,
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
     )
     op.create_table(
         "teams",
@@ -336,8 +359,23 @@ def downgrade() -> None:
     op.drop_table("entries")
     op.drop_index(op.f("ix_teams_event_id"), table_name="teams")
     op.drop_table("teams")
+    op.drop_index(
+        "uq_notifications_reminder",
+        table_name="notifications",
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_index("ix_notifications_inbox", table_name="notifications")
     op.drop_index(op.f("ix_notifications_event_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_email_queue",
+        table_name="notifications",
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.drop_table("notifications")
     op.drop_index(op.f("ix_event_organizers_user_id"), table_name="event_organizers")
     op.drop_table("event_organizers")

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ColumnElement, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roundcall.accounts.models import User
@@ -35,7 +35,23 @@ class Notification(Entity):
     """`parameters` refer to users by ID only, so a deleted user's name survives nowhere."""
 
     __tablename__ = "notifications"
-    __table_args__ = (Index("ix_notifications_inbox", "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index("ix_notifications_inbox", "user_id", "created_at", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "ix_notifications_email_queue",
+            "email_due_at",
+            postgresql_where=text("email_due_at IS NOT NULL"),
+        ),
+        Index(
+            "uq_notifications_reminder",
+            "event_id",
+            "user_id",
+            "reminder_due_at",
+            unique=True,
+            postgresql_where=text("reminder_due_at IS NOT NULL"),
+        ),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
     event_id: Mapped[UUID | None] = mapped_column(
@@ -44,5 +60,16 @@ class Notification(Entity):
     kind: Mapped[NotificationKind]
     parameters: Mapped[dict[str, Any]] = mapped_column(default=dict)
     read_at: Mapped[datetime | None]
+    # The time of the next delivery attempt. Null when there is no email left to send.
+    email_due_at: Mapped[datetime | None]
+    # Identifies a reminder. It moves with the event's start, so a new start gets new reminders.
+    reminder_due_at: Mapped[datetime | None]
 
     event: Mapped[Event | None] = relationship()
+
+
+def build_thread_condition(thread_id: str) -> ColumnElement[bool]:
+    return and_(
+        Notification.kind == NotificationKind.MESSAGE_RECEIVED,
+        Notification.parameters["threadId"].astext == thread_id,
+    )

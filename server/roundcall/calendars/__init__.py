@@ -1,0 +1,1 @@
+"""A user's joined events by date, and iCalendar files."""
