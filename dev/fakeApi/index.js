@@ -49,7 +49,7 @@ export const createFakeApi = ({ user = null, handlers: handlerOverrides } = {}) 
 
     const handler = handlers[operationId] ?? createFallbackHandler(operation);
     const data = cloneJson(await handler({ ...request, state, user: state.user }));
-    if (responseSchema) {
+    if (responseSchema && data !== undefined) {
       assertMatchesSchema(responseSchema, data, `${operationId} response`);
     }
     return { status: successStatus, data, headers: {}, config };

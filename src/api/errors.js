@@ -10,29 +10,34 @@ const STATUS_CODES = {
   429: 'too_many_requests',
 };
 
-/** Translates `<file>.<section>.<code>` from whichever file has it, else `fallbackCode`. */
-const translateCode = ({ section, code, fallbackCode, values }) =>
-  i18n.t(
-    [
-      ...TRANSLATION_FILE_NAMES.map((fileName) => `${fileName}.${section}.${code}`),
-      `common.${section}.${fallbackCode}`,
-    ],
-    { replace: values, count: values?.count },
-  );
+/** Returns the key of `code` in the `section` of every translation file. */
+const listCandidateKeys = (section, code) =>
+  TRANSLATION_FILE_NAMES.map((fileName) => `${fileName}.${section}.${code}`);
+
+const translateFirstKey = (keys, values) => i18n.t(keys, { replace: values, count: values?.count });
 
 /** Returns true when the request got no response. */
 export const isConnectionError = (error) => error?.status === null;
 
-export const getErrorMessage = (error) =>
-  translateCode({
-    section: 'errors',
-    code: error.code,
-    fallbackCode: error.status >= 500 ? 'server' : (STATUS_CODES[error.status] ?? 'unknown'),
-    values: { ...error, ...error.parameters },
-  });
+/** Translates the error's code, else the code of its first field, else its HTTP status. */
+export const getErrorMessage = (error) => {
+  const [fieldError] = Object.values(error.fields ?? {});
+  const statusCode = error.status >= 500 ? 'server' : (STATUS_CODES[error.status] ?? 'unknown');
+  return translateFirstKey(
+    [
+      ...listCandidateKeys('errors', error.code),
+      ...(fieldError ? listCandidateKeys('fieldErrors', fieldError.code) : []),
+      `common.errors.${statusCode}`,
+    ],
+    { ...error, ...error.parameters, ...fieldError?.parameters },
+  );
+};
 
 export const getFieldErrorMessage = ({ code, parameters }) =>
-  translateCode({ section: 'fieldErrors', code, fallbackCode: 'invalid', values: parameters });
+  translateFirstKey(
+    [...listCandidateKeys('fieldErrors', code), 'common.fieldErrors.invalid'],
+    parameters,
+  );
 
 /** Passes each of `error.fields` to react-hook-form's `setError` and returns the field names. */
 export const setFieldErrors = (error, setError) =>

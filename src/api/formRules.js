@@ -9,10 +9,9 @@ const findViolation = (value, constraint) => {
   const checks = [
     [length < minLength, 'too_short', { min: minLength }],
     [length > maxLength, 'too_long', { max: maxLength }],
-    [length < minItems, 'too_few', { min: minItems }],
-    [length > maxItems, 'too_many', { max: maxItems }],
-    [value < minimum, 'too_small', { min: minimum }],
-    [value > maximum, 'too_large', { max: maximum }],
+    [length < minItems, 'too_few_items', { min: minItems }],
+    [length > maxItems, 'too_many_items', { max: maxItems }],
+    [value < minimum || value > maximum, 'out_of_range', { min: minimum, max: maximum }],
     [pattern && !new RegExp(pattern).test(value), 'invalid'],
   ];
   const [, code, parameters] = checks.find(([isViolated]) => isViolated) ?? [];

@@ -1,7 +1,5 @@
 import axios from 'axios';
 
-import i18n from '../i18n';
-
 export const REQUEST_TIMEOUT_MS = 15000;
 
 /** A failed request. `details` is serializable: `{status, code, message, ...body}`. */
@@ -42,7 +40,6 @@ export const createHttpClient = ({ apiUrl, httpAdapter }) => {
         signal,
         data: body,
         headers: {
-          'Accept-Language': i18n.language,
           ...(token && { Authorization: `Bearer ${token}` }),
           // React Native rejects a FormData body under axios's default content type.
           ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),

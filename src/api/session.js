@@ -54,6 +54,9 @@ export const createSession = ({ sendRequest, tokenStorage, onUserReceived, onEnd
     }
   };
 
+  const requestTokens = ({ refreshToken }) =>
+    sendRequest({ url: '/auth/refresh', method: 'POST', token: refreshToken });
+
   const refreshTokens = async () => {
     const startedGeneration = generation;
     const assertSameSession = () => {
@@ -65,11 +68,7 @@ export const createSession = ({ sendRequest, tokenStorage, onUserReceived, onEnd
     if (!storedTokens) {
       throw createSignedOutError();
     }
-    const tokens = await sendRequest({
-      url: '/auth/refresh',
-      method: 'POST',
-      token: storedTokens.refreshToken,
-    });
+    const tokens = await requestTokens(storedTokens);
     assertSameSession();
     await storeTokens(tokens);
     assertSameSession();
@@ -99,5 +98,17 @@ export const createSession = ({ sendRequest, tokenStorage, onUserReceived, onEnd
   const sendAuthorizedRequest = (request) =>
     endOnUnauthorized(async () => sendRequest({ ...request, token: await getAccessToken() }));
 
-  return { start, end, getAccessToken, expireAccessToken, sendAuthorizedRequest };
+  const revokeTokens = async (storedTokens) => {
+    const tokens = await requestTokens(storedTokens);
+    await sendRequest({ url: '/auth/sign-out', method: 'POST', token: tokens.accessToken });
+  };
+
+  const signOut = async () => {
+    const storedTokens = await tokenStorage.loadTokens();
+    await end();
+    // Signing out must work offline. If the revocation fails, no copy of the tokens remains.
+    revokeTokens(storedTokens).catch(() => {});
+  };
+
+  return { start, signOut, getAccessToken, expireAccessToken, sendAuthorizedRequest };
 };

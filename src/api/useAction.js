@@ -1,7 +1,7 @@
 import { useLayoutEffect, useCallback, useRef } from 'react';
 
 import { useToast } from '../components';
-import { getErrorMessage, getFieldErrorMessage, setFieldErrors } from './errors';
+import { setFieldErrors } from './errors';
 
 /**
  * Wraps a mutation hook so that its failure is always shown: on the fields of `form`, or in a
@@ -10,7 +10,7 @@ import { getErrorMessage, getFieldErrorMessage, setFieldErrors } from './errors'
  */
 const useAction = (useMutation, options = {}) => {
   const [triggerMutation, mutationState] = useMutation();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const optionsRef = useRef(options);
 
   useLayoutEffect(() => {
@@ -33,13 +33,11 @@ const useAction = (useMutation, options = {}) => {
       const fieldNames = form ? setFieldErrors(error, form.setError) : [];
       const isShownOnForm = fieldNames.some((name) => form.getValues(name) !== undefined);
       if (!isShownOnForm) {
-        const [fieldError] = Object.values(error.fields ?? {});
-        const message = fieldError ? getFieldErrorMessage(fieldError) : getErrorMessage(error);
-        showToast(message, { tone: 'error' });
+        showError(error);
       }
       return { error };
     },
-    [triggerMutation, showToast],
+    [triggerMutation, showToast, showError],
   );
 
   return [runAction, mutationState];

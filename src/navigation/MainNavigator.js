@@ -1,20 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { createNavigationTheme, useTheme } from '../theme';
 import { linking, navigateToPath } from './linking';
 import { navigationRef } from './navigationRef';
 import { attachPathHandler } from './openPath';
 import { stackRoutes } from './routes';
 import SessionEffects from './SessionEffects';
 import TabNavigator from './TabNavigator';
+import useNavigationTheme from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator();
 
 const MainNavigator = () => {
-  const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigationTheme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => (isReady ? attachPathHandler(navigateToPath) : undefined), [isReady]);

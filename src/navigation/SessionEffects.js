@@ -1,12 +1,10 @@
-import { useSelector } from 'react-redux';
-
-import { useSocketConnection, useSocketRoom } from '../services/socketHooks';
-import { selectCurrentUserId } from '../store/sessionSlice';
+import { useGetAccountQuery } from '../features/auth/api';
+import { useSocketConnection } from '../services/socketHooks';
 
 /** Runs the app-wide effects of a signed-in user. It unmounts at sign-out. */
 const SessionEffects = () => {
   useSocketConnection();
-  useSocketRoom(`user:${useSelector(selectCurrentUserId)}`);
+  useGetAccountQuery();
   return null;
 };
 

@@ -17,7 +17,7 @@ const preferencesSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(userReceived, (state, { payload: user }) => {
       // Before profile setup, the account's language is only the server's default.
-      if (user.displayName) {
+      if (user.isProfileComplete) {
         state.language = user.language;
       }
     });

@@ -22,7 +22,7 @@ const sessionSlice = createSlice({
     selectIsSignedIn: (state) => state.isSignedIn,
     selectCurrentUser: (state) => state.user,
     selectCurrentUserId: (state) => state.user?.id ?? null,
-    selectHasProfile: (state) => Boolean(state.user?.displayName),
+    selectHasProfile: (state) => Boolean(state.user?.isProfileComplete),
   },
 });
 

@@ -1,0 +1,5 @@
+import auth from './auth';
+
+export default {
+  ...auth,
+};

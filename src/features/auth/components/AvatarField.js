@@ -1,0 +1,47 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Button, Row, Stack, useToast } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+
+const AvatarField = ({ control }) => {
+  const { t } = useTranslation();
+  const { images } = useServices();
+  const { showToast } = useToast();
+  const { field } = useController({ control, name: 'avatar' });
+  const displayName = useWatch({ control, name: 'displayName' });
+
+  const pickAvatar = async () => {
+    try {
+      const [image] = await images.pickImages({ limit: 1 });
+      if (image) {
+        field.onChange(image);
+      }
+    } catch {
+      showToast(t('common.fieldErrors.not_an_image'), { tone: 'error' });
+    }
+  };
+
+  return (
+    <Stack gap="xs" align="center">
+      <Avatar name={displayName} avatarUrl={field.value?.uri} size={96} />
+      <Row gap="lg" justify="center" wrap>
+        <Button
+          variant="text"
+          icon="camera-outline"
+          label={field.value ? t('auth.profile.changePhoto') : t('auth.profile.addPhoto')}
+          onPress={pickAvatar}
+        />
+        {Boolean(field.value) && (
+          <Button
+            variant="text"
+            label={t('auth.profile.removePhoto')}
+            onPress={() => field.onChange(null)}
+          />
+        )}
+      </Row>
+    </Stack>
+  );
+};
+
+export default AvatarField;
