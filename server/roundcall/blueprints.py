@@ -3,6 +3,7 @@
 from roundcall.accounts.routes import account, authentication
 from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
+from roundcall.entries.routes import blocks, check_in, entries, teams
 from roundcall.notifications import routes as notification_routes
 
 BLUEPRINTS = [
@@ -10,6 +11,11 @@ BLUEPRINTS = [
     # Notifications and calendars
     notification_routes.blueprint,
     calendar_routes.blueprint,
+    # Entries
+    entries.blueprint,
+    teams.blueprint,
+    check_in.blueprint,
+    blocks.blueprint,
     # Accounts
     authentication.blueprint,
     account.blueprint,

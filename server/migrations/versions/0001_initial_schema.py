@@ -65,6 +65,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"], ["users.id"], name=op.f("fk_blocks_blocked_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_blocks_organizer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "organizer_id", "blocked_user_id", name=op.f("uq_blocks_organizer_id_blocked_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -288,6 +306,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("join_code", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_teams_event_id"), ondelete="CASCADE"
         ),
@@ -386,5 +405,7 @@ def downgrade() -> None:
     op.drop_table("provider_attempts")
     op.drop_index(op.f("ix_events_owner_id"), table_name="events")
     op.drop_table("events")
+    op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("sign_in_codes")

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roundcall.accounts.models import User
@@ -21,17 +21,27 @@ class EntryStatus(StrEnum):
 
 
 OPEN_ENTRY_STATUSES = (EntryStatus.PENDING, EntryStatus.APPROVED, EntryStatus.WAITLISTED)
+# Omits the characters that look alike: 0, O, 1, I and L.
+JOIN_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+JOIN_CODE_LENGTH = 8
 
 
 def generate_check_in_token() -> str:
     return secrets.token_urlsafe(18)
 
 
+def generate_join_code() -> str:
+    return "".join(secrets.choice(JOIN_CODE_ALPHABET) for _ in range(JOIN_CODE_LENGTH))
+
+
 class Team(Entity):
+    """Its members are the entries that refer to it, and all of them are open."""
+
     __tablename__ = "teams"
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"), index=True)
     name: Mapped[str]
+    join_code: Mapped[str] = mapped_column(default=generate_join_code)
 
 
 class Entry(Entity):
@@ -64,7 +74,7 @@ class Entry(Entity):
 
     event: Mapped[Event] = relationship()
     user: Mapped[User | None] = relationship(lazy="joined")
-    team: Mapped[Team | None] = relationship()
+    team: Mapped[Team | None] = relationship(lazy="joined")
 
     @property
     def display_name(self) -> str:
@@ -73,3 +83,22 @@ class Entry(Entity):
     @property
     def checked_in(self) -> bool:
         return self.checked_in_at is not None
+
+    @property
+    def is_open(self) -> bool:
+        return self.status in OPEN_ENTRY_STATUSES
+
+
+REGISTRATION_ORDER = (Entry.created_at, Entry.id)
+
+
+class Block(Entity):
+    """Stops a user from applying to any event that `organizer_id` organizes."""
+
+    __tablename__ = "blocks"
+    __table_args__ = (UniqueConstraint("organizer_id", "blocked_user_id"),)
+
+    organizer_id: Mapped[UUID] = mapped_column(ForeignKey(User.id))
+    blocked_user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+
+    blocked_user: Mapped[User] = relationship(foreign_keys=blocked_user_id, lazy="joined")

@@ -1,0 +1,56 @@
+from typing import Any
+from uuid import UUID
+
+from roundcall.accounts.models import User
+from roundcall.core.database import db
+from roundcall.core.errors import ConflictError, UnauthorizedError
+from roundcall.core.transactions import open_transaction
+from roundcall.entries.models import Entry, EntryStatus
+from roundcall.entries.operations import teams
+from roundcall.entries.operations.approval import approve_entries
+from roundcall.entries.operations.eligibility import require_eligibility, verify_event_password
+from roundcall.entries.operations.guards import require_open_applications
+from roundcall.entries.operations.listing import find_current_entry
+from roundcall.entries.operations.updates import publish_entry_updates
+from roundcall.events.locking import lock_event
+from roundcall.events.models import Event, EventVisibility
+from roundcall.events.permissions import EventAccess, get_event_access
+
+
+@open_transaction()
+def apply_to_event(event_id: UUID, user_id: UUID, application: dict[str, Any]) -> Entry:
+    """Create the user's entry. A repeated application returns the open entry unchanged."""
+    event = db.session.get_one(Event, event_id)
+    # Hashing is slow, so it must not run under the lock.
+    if (
+        event.visibility == EventVisibility.INVITE
+        and get_event_access(event_id, user_id) < EventAccess.VIEWER
+    ):
+        verify_event_password(event, application.get("password"))
+
+    event = lock_event(event_id)
+    if entry := find_current_entry(event_id, user_id):
+        if entry.is_open:
+            return entry
+        raise ConflictError(
+            "organizer_decision_required", f"Only an organizer can reopen a {entry.status} entry."
+        )
+    require_open_applications(event)
+    # The share lock makes a concurrent account deletion finish first, or wait for this entry.
+    user = db.session.get_one(User, user_id, with_for_update={"read": True})
+    if user.is_deleted:
+        raise UnauthorizedError("The account has been deleted.")
+    require_eligibility(event, user)
+
+    entry = Entry(event_id=event_id, user=user, status=EntryStatus.PENDING)
+    db.session.add(entry)
+    db.session.flush()
+    changed_entries = [entry]
+    if "team_name" in application or "join_code" in application:
+        changed_entries += teams.add_team_member(
+            event, teams.resolve_team_choice(event, application), entry
+        )
+    if event.auto_approve:
+        changed_entries += approve_entries(event, [entry])
+    publish_entry_updates(event, changed_entries)
+    return entry

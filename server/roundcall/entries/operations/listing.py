@@ -1,0 +1,131 @@
+"""Reads entries and teams, as each audience may see them."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import func, or_, select
+
+from roundcall.accounts.models import User
+from roundcall.core.database import db
+from roundcall.core.pagination import Page, fetch_page
+from roundcall.core.text import normalize_search_text
+from roundcall.entries.models import (
+    OPEN_ENTRY_STATUSES,
+    REGISTRATION_ORDER,
+    Entry,
+    EntryStatus,
+    Team,
+)
+from roundcall.entries.operations import units
+from roundcall.entries.operations.units import Unit
+from roundcall.entries.operations.waitlist import find_waitlisted_units
+from roundcall.events.models import Event
+
+
+def find_current_entry(event_id: UUID, user_id: UUID) -> Entry | None:
+    """A user has at most one entry in an event that is not withdrawn."""
+    return db.session.scalar(
+        select(Entry).where(
+            Entry.event_id == event_id,
+            Entry.user_id == user_id,
+            Entry.status != EntryStatus.WITHDRAWN,
+        )
+    )
+
+
+def search_entry_ids(event_id: UUID, search_text: str) -> list[UUID]:
+    """Match part of an entrant's or a team's name. Names change, so no search key is stored."""
+    search_key = normalize_search_text(search_text)
+    rows = db.session.execute(
+        select(Entry.id, func.concat_ws(" ", User.display_name, Entry.guest_name, Team.name))
+        .outerjoin(Entry.user)
+        .outerjoin(Entry.team)
+        .where(Entry.event_id == event_id)
+    )
+    return [entry_id for entry_id, names in rows if search_key in normalize_search_text(names)]
+
+
+def list_entries(
+    event_id: UUID, query: dict[str, Any], *, viewer_id: UUID, is_organizer: bool
+) -> Page:
+    """Other viewers than organizers get the approved entries and their own."""
+    statement = select(Entry).where(Entry.event_id == event_id)
+    if not is_organizer:
+        statement = statement.where(
+            or_(Entry.status == EntryStatus.APPROVED, Entry.user_id == viewer_id)
+        )
+    if "status" in query:
+        statement = statement.where(Entry.status == query["status"])
+    if "checked_in" in query:
+        statement = statement.where(Entry.checked_in_at.is_not(None) == query["checked_in"])
+    if query.get("search_text"):
+        statement = statement.where(Entry.id.in_(search_entry_ids(event_id, query["search_text"])))
+    return fetch_page(statement, REGISTRATION_ORDER, query)
+
+
+def get_team_status(members: Unit) -> EntryStatus:
+    if units.has_slot(members):
+        return EntryStatus.APPROVED
+    if all(member.status == EntryStatus.WAITLISTED for member in members):
+        return EntryStatus.WAITLISTED
+    return EntryStatus.PENDING
+
+
+def describe_team(members: Unit, *, is_insider: bool = True) -> dict[str, Any]:
+    """Only an insider (a member or an organizer) sees the join code and unapproved members."""
+    team = db.session.get_one(Team, members[0].team_id)
+    visible_members = [
+        member for member in members if is_insider or member.status == EntryStatus.APPROVED
+    ]
+    return {
+        "id": team.id,
+        "event_id": team.event_id,
+        "name": team.name,
+        "status": get_team_status(members),
+        "is_complete": units.is_complete(members[0].event, visible_members),
+        "member_ids": [member.user_id for member in visible_members if member.user_id],
+        "members": visible_members,
+        "join_code": team.join_code if is_insider else None,
+    }
+
+
+def list_teams(event_id: UUID, *, viewer_id: UUID, is_organizer: bool) -> dict[str, Any]:
+    """Other viewers than organizers get the approved teams and their own."""
+    event = db.session.get_one(Event, event_id)
+    entries = units.find_entries(event, Entry.status.in_(OPEN_ENTRY_STATUSES))
+    teams = []
+    for members in units.group_into_units(entry for entry in entries if entry.team_id):
+        is_insider = is_organizer or any(member.user_id == viewer_id for member in members)
+        if is_insider or units.has_slot(members):
+            teams.append(describe_team(members, is_insider=is_insider))
+    return {
+        "items": teams,
+        "next_cursor": None,
+        "unassigned_entries": [entry for entry in entries if is_organizer and not entry.team_id],
+    }
+
+
+def get_waitlist_position(entry: Entry) -> int | None:
+    if entry.status != EntryStatus.WAITLISTED:
+        return None
+    queue = enumerate(find_waitlisted_units(entry.event), start=1)
+    return next((position for position, unit in queue if entry in unit), None)
+
+
+def is_reserve_entry(entry: Entry) -> bool:
+    if entry.status != EntryStatus.APPROVED or not entry.event.generated_at:
+        return False
+    return entry.created_at > entry.event.generated_at
+
+
+def get_participation(event_id: UUID, user_id: UUID) -> dict[str, Any]:
+    entry = find_current_entry(event_id, user_id)
+    if entry is None:
+        return {"entry": None, "team": None, "waitlist_position": None, "is_reserve": False}
+    [unit] = units.find_units(entry.event, [entry])
+    return {
+        "entry": entry,
+        "team": describe_team(unit) if entry.team_id else None,
+        "waitlist_position": get_waitlist_position(entry),
+        "is_reserve": is_reserve_entry(entry),
+    }
