@@ -4,10 +4,15 @@ from roundcall.accounts.routes import account, authentication
 from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
 from roundcall.entries.routes import blocks, check_in, entries, teams
+from roundcall.events.routes import events, organizers, templates
 from roundcall.notifications import routes as notification_routes
 
 BLUEPRINTS = [
     health.blueprint,
+    # Events
+    events.blueprint,
+    organizers.blueprint,
+    templates.blueprint,
     # Notifications and calendars
     notification_routes.blueprint,
     calendar_routes.blueprint,

@@ -10,9 +10,14 @@ from celery import Celery, Task
 
 from roundcall import create_app
 from roundcall.accounts import tasks as account_tasks
+from roundcall.events import tasks as event_tasks
 from roundcall.notifications import tasks as notification_tasks
 
 TASK_INTERVALS = [
+    # Events
+    (event_tasks.store_due_statuses, timedelta(seconds=15)),
+    (event_tasks.continue_due_series, timedelta(seconds=30)),
+    (event_tasks.delete_expired_invitations, timedelta(hours=6)),
     # Notifications
     (notification_tasks.send_due_emails, timedelta(seconds=10)),
     (notification_tasks.send_due_reminders, timedelta(seconds=15)),

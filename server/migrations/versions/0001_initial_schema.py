@@ -83,87 +83,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
     op.create_table(
-        "events",
+        "event_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "draft",
-                "published",
-                "ongoing",
-                "completed",
-                "cancelled",
-                name="eventstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("settings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("end_offset_minutes", sa.Integer(), nullable=True),
+        sa.Column("check_in_offset_minutes", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_event_templates_owner_id")
         ),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("is_deleted", sa.Boolean(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("game_title", sa.Text(), nullable=False),
-        sa.Column("custom_game", sa.Boolean(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("rules", sa.Text(), nullable=False),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("check_in_opens_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("time_zone", sa.Text(), nullable=False),
-        sa.Column("is_onsite", sa.Boolean(), nullable=False),
-        sa.Column("venue", sa.Text(), nullable=True),
-        sa.Column(
-            "recurrence",
-            sa.Enum("none", "weekly", "monthly", name="recurrence", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("ranks", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("min_rank", sa.Text(), nullable=True),
-        sa.Column("region", sa.Text(), nullable=True),
-        sa.Column("platform", sa.Text(), nullable=True),
-        sa.Column("max_participants", sa.Integer(), nullable=True),
-        sa.Column("team_size", sa.Integer(), nullable=False),
-        sa.Column("auto_approve", sa.Boolean(), nullable=False),
-        sa.Column("rewards", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column(
-            "format",
-            sa.Enum(
-                "single_elim",
-                "double_elim",
-                "league",
-                "swiss",
-                "meetup",
-                name="eventformat",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("best_of", sa.Integer(), nullable=True),
-        sa.Column("final_best_of", sa.Integer(), nullable=True),
-        sa.Column("allows_player_reports", sa.Boolean(), nullable=False),
-        sa.Column(
-            "visibility",
-            sa.Enum(
-                "public", "private", "invite", name="eventvisibility", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("password_hash", sa.Text(), nullable=True),
-        sa.Column("has_public_results", sa.Boolean(), nullable=False),
-        sa.Column("stream_urls", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("chat_server_url", sa.Text(), nullable=True),
-        sa.Column("approved_count", sa.Integer(), nullable=False),
-        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "approved_count BETWEEN 0 AND max_participants", name=op.f("ck_events_capacity")
-        ),
-        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_events_owner_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_templates")),
+        sa.UniqueConstraint("owner_id", "name", name=op.f("uq_event_templates_owner_id_name")),
     )
-    op.create_index(op.f("ix_events_owner_id"), "events", ["owner_id"], unique=False)
     op.create_table(
         "provider_attempts",
         sa.Column("state", sa.Text(), nullable=False),
@@ -212,6 +145,134 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "ongoing",
+                "completed",
+                "cancelled",
+                name="eventstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("game_title", sa.Text(), nullable=False),
+        sa.Column("custom_game", sa.Boolean(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("rules", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_ngrams", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_opens_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_onsite", sa.Boolean(), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=True),
+        sa.Column(
+            "recurrence",
+            sa.Enum("none", "weekly", "monthly", name="recurrence", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("series_id", sa.Uuid(), nullable=False),
+        sa.Column("series_anchor_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_next_occurrence", sa.Boolean(), nullable=False),
+        sa.Column("ranks", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("min_rank", sa.Text(), nullable=True),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("platform", sa.Text(), nullable=True),
+        sa.Column("max_participants", sa.Integer(), nullable=True),
+        sa.Column("team_size", sa.Integer(), nullable=False),
+        sa.Column("auto_approve", sa.Boolean(), nullable=False),
+        sa.Column("rewards", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum(
+                "single_elim",
+                "double_elim",
+                "league",
+                "swiss",
+                "meetup",
+                name="eventformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("best_of", sa.Integer(), nullable=True),
+        sa.Column("final_best_of", sa.Integer(), nullable=True),
+        sa.Column("allows_player_reports", sa.Boolean(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "public", "private", "invite", name="eventvisibility", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("has_public_results", sa.Boolean(), nullable=False),
+        sa.Column("stream_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("chat_server_url", sa.Text(), nullable=True),
+        sa.Column("approved_count", sa.Integer(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "approved_count BETWEEN 0 AND max_participants", name=op.f("ck_events_capacity")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_events_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["event_templates.id"],
+            name=op.f("fk_events_template_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint(
+            "owner_id", "idempotency_key", name=op.f("uq_events_owner_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        "ix_events_listed",
+        "events",
+        ["start_at", "id", "end_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted"
+        ),
+    )
+    op.create_index(
+        "ix_events_search_ngrams",
+        "events",
+        ["search_ngrams"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted"
+        ),
+    )
+    op.create_index(op.f("ix_events_series_id"), "events", ["series_id"], unique=False)
+    op.create_index(
+        "ix_events_series_tail",
+        "events",
+        ["start_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "recurrence <> 'none' AND NOT has_next_occurrence AND status <> 'draft'"
+        ),
+    )
+    op.create_index("ix_events_status_start_at", "events", ["status", "start_at"], unique=False)
+    op.create_index(op.f("ix_events_template_id"), "events", ["template_id"], unique=False)
     op.create_table(
         "event_organizers",
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -301,6 +362,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
     )
     op.create_table(
+        "organizer_invitations",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_organizer_invitations_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_organizer_invitations")),
+    )
+    op.create_index(
+        op.f("ix_organizer_invitations_event_id"),
+        "organizer_invitations",
+        ["event_id"],
+        unique=False,
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -378,6 +458,8 @@ def downgrade() -> None:
     op.drop_table("entries")
     op.drop_index(op.f("ix_teams_event_id"), table_name="teams")
     op.drop_table("teams")
+    op.drop_index(op.f("ix_organizer_invitations_event_id"), table_name="organizer_invitations")
+    op.drop_table("organizer_invitations")
     op.drop_index(
         "uq_notifications_reminder",
         table_name="notifications",
@@ -398,13 +480,38 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_event_organizers_user_id"), table_name="event_organizers")
     op.drop_table("event_organizers")
+    op.drop_index(op.f("ix_events_template_id"), table_name="events")
+    op.drop_index("ix_events_status_start_at", table_name="events")
+    op.drop_index(
+        "ix_events_series_tail",
+        table_name="events",
+        postgresql_where=sa.text(
+            "recurrence <> 'none' AND NOT has_next_occurrence AND status <> 'draft'"
+        ),
+    )
+    op.drop_index(op.f("ix_events_series_id"), table_name="events")
+    op.drop_index(
+        "ix_events_search_ngrams",
+        table_name="events",
+        postgresql_using="gin",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted"
+        ),
+    )
+    op.drop_index(
+        "ix_events_listed",
+        table_name="events",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted"
+        ),
+    )
+    op.drop_table("events")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
     op.drop_table("provider_identities")
     op.drop_table("provider_attempts")
-    op.drop_index(op.f("ix_events_owner_id"), table_name="events")
-    op.drop_table("events")
+    op.drop_table("event_templates")
     op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_table("users")
