@@ -5,6 +5,7 @@ from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
 from roundcall.entries.routes import blocks, check_in, entries, teams
 from roundcall.events.routes import events, organizers, templates
+from roundcall.matches.routes import brackets, exports, groups, matches
 from roundcall.notifications import routes as notification_routes
 
 BLUEPRINTS = [
@@ -21,6 +22,11 @@ BLUEPRINTS = [
     teams.blueprint,
     check_in.blueprint,
     blocks.blueprint,
+    # Matches
+    groups.blueprint,
+    brackets.blueprint,
+    matches.blueprint,
+    exports.blueprint,
     # Accounts
     authentication.blueprint,
     account.blueprint,

@@ -274,6 +274,25 @@ def upgrade() -> None:
     op.create_index("ix_events_status_start_at", "events", ["status", "start_at"], unique=False)
     op.create_index(op.f("ix_events_template_id"), "events", ["template_id"], unique=False)
     op.create_table(
+        "brackets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("format", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("is_finished", sa.Boolean(), nullable=False),
+        sa.Column("advance_count", sa.Integer(), nullable=False),
+        sa.Column("round_count", sa.Integer(), nullable=True),
+        sa.Column("tie_order", postgresql.ARRAY(sa.BigInteger()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_brackets_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brackets")),
+        sa.UniqueConstraint("event_id", "index", name=op.f("uq_brackets_event_id_index")),
+    )
+    op.create_table(
         "event_organizers",
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -291,6 +310,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_event_organizers_user_id"), "event_organizers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_groups_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+        sa.UniqueConstraint("event_id", "index", name=op.f("uq_groups_event_id_index")),
     )
     op.create_table(
         "notifications",
@@ -381,6 +413,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "revision_floors",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_revision_floors_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_revision_floors")),
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -444,9 +488,191 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status <> 'withdrawn'"),
     )
+    op.create_table(
+        "competitors",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("bracket_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("seed", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), server_default="active", nullable=False),
+        sa.Column("can_qualify", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("placing", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["bracket_id"],
+            ["brackets.id"],
+            name=op.f("fk_competitors_bracket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["entry_id"], ["entries.id"], name=op.f("fk_competitors_entry_id")),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_competitors_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_competitors_team_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_competitors")),
+        sa.UniqueConstraint("entry_id", name=op.f("uq_competitors_entry_id")),
+    )
+    op.create_index(op.f("ix_competitors_bracket_id"), "competitors", ["bracket_id"], unique=False)
+    op.create_index(op.f("ix_competitors_event_id"), "competitors", ["event_id"], unique=False)
+    op.create_table(
+        "group_members",
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entry_id"], ["entries.id"], name=op.f("fk_group_members_entry_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_members_group_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("entry_id", name=op.f("pk_group_members")),
+    )
+    op.create_index(op.f("ix_group_members_group_id"), "group_members", ["group_id"], unique=False)
+    op.create_table(
+        "competitor_members",
+        sa.Column("competitor_id", sa.BigInteger(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("has_left", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_competitor_members_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["entry_id"], ["entries.id"], name=op.f("fk_competitor_members_entry_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_competitor_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("competitor_id", "entry_id", name=op.f("pk_competitor_members")),
+    )
+    op.create_index(
+        op.f("ix_competitor_members_entry_id"), "competitor_members", ["entry_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_competitor_members_user_id"), "competitor_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("bracket_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("section", sa.Text(), nullable=False),
+        sa.Column("round", sa.Integer(), nullable=False),
+        sa.Column("slot", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("loser_placing", sa.Integer(), nullable=True),
+        sa.Column("best_of", sa.Integer(), nullable=True),
+        sa.Column("allows_draw", sa.Boolean(), nullable=False),
+        sa.Column("source_a_kind", sa.Text(), nullable=False),
+        sa.Column("source_a_reference", sa.BigInteger(), nullable=False),
+        sa.Column("source_a_rank", sa.Integer(), nullable=False),
+        sa.Column("source_b_kind", sa.Text(), nullable=False),
+        sa.Column("source_b_reference", sa.BigInteger(), nullable=False),
+        sa.Column("source_b_rank", sa.Integer(), nullable=False),
+        sa.Column("competitor_a_id", sa.BigInteger(), nullable=True),
+        sa.Column("competitor_b_id", sa.BigInteger(), nullable=True),
+        sa.Column("bye_side", sa.Text(), nullable=True),
+        sa.Column("score_a", sa.Integer(), nullable=True),
+        sa.Column("score_b", sa.Integer(), nullable=True),
+        sa.Column("forfeit_side", sa.Text(), nullable=True),
+        sa.Column("is_automatic_forfeit", sa.Boolean(), nullable=False),
+        sa.Column("winner", sa.Text(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default=sa.text("0"), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("station", sa.Text(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reporting_side", sa.Text(), nullable=True),
+        sa.Column("reported_score_a", sa.Integer(), nullable=True),
+        sa.Column("reported_score_b", sa.Integer(), nullable=True),
+        sa.Column("is_disputed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint("allows_draw OR winner <> 'draw'", name=op.f("ck_matches_draw")),
+        sa.CheckConstraint(
+            "(score_a IS NULL) = (score_b IS NULL)", name=op.f("ck_matches_both_scores")
+        ),
+        sa.CheckConstraint(
+            "competitor_a_id <> competitor_b_id", name=op.f("ck_matches_distinct_sides")
+        ),
+        sa.CheckConstraint(
+            "score_a BETWEEN 0 AND 999 AND score_b BETWEEN 0 AND 999",
+            name=op.f("ck_matches_scores"),
+        ),
+        sa.CheckConstraint(
+            "score_a IS NULL OR forfeit_side IS NULL", name=op.f("ck_matches_score_or_forfeit")
+        ),
+        sa.ForeignKeyConstraint(
+            ["bracket_id"], ["brackets.id"], name=op.f("fk_matches_bracket_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["competitor_a_id"],
+            ["competitors.id"],
+            name=op.f("fk_matches_competitor_a_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["competitor_b_id"],
+            ["competitors.id"],
+            name=op.f("fk_matches_competitor_b_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_matches_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("bracket_id", "number", name=op.f("uq_matches_bracket_id_number")),
+    )
+    op.create_index(
+        op.f("ix_matches_competitor_a_id"), "matches", ["competitor_a_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_matches_competitor_b_id"), "matches", ["competitor_b_id"], unique=False
+    )
+    op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
+    op.create_table(
+        "score_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("score_a", sa.Integer(), nullable=True),
+        sa.Column("score_b", sa.Integer(), nullable=True),
+        sa.Column("forfeit_side", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_score_changes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_score_changes_match_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_score_changes")),
+    )
+    op.create_index(
+        "ix_score_changes_match", "score_changes", ["match_id", "created_at", "id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_score_changes_match", table_name="score_changes")
+    op.drop_table("score_changes")
+    op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
+    op.drop_index(op.f("ix_matches_competitor_b_id"), table_name="matches")
+    op.drop_index(op.f("ix_matches_competitor_a_id"), table_name="matches")
+    op.drop_table("matches")
+    op.drop_index(op.f("ix_competitor_members_user_id"), table_name="competitor_members")
+    op.drop_index(op.f("ix_competitor_members_entry_id"), table_name="competitor_members")
+    op.drop_table("competitor_members")
+    op.drop_index(op.f("ix_group_members_group_id"), table_name="group_members")
+    op.drop_table("group_members")
+    op.drop_index(op.f("ix_competitors_event_id"), table_name="competitors")
+    op.drop_index(op.f("ix_competitors_bracket_id"), table_name="competitors")
+    op.drop_table("competitors")
     op.drop_index(
         "uq_entries_current_entry",
         table_name="entries",
@@ -458,6 +684,7 @@ def downgrade() -> None:
     op.drop_table("entries")
     op.drop_index(op.f("ix_teams_event_id"), table_name="teams")
     op.drop_table("teams")
+    op.drop_table("revision_floors")
     op.drop_index(op.f("ix_organizer_invitations_event_id"), table_name="organizer_invitations")
     op.drop_table("organizer_invitations")
     op.drop_index(
@@ -478,8 +705,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("email_due_at IS NOT NULL"),
     )
     op.drop_table("notifications")
+    op.drop_table("groups")
     op.drop_index(op.f("ix_event_organizers_user_id"), table_name="event_organizers")
     op.drop_table("event_organizers")
+    op.drop_table("brackets")
     op.drop_index(op.f("ix_events_template_id"), table_name="events")
     op.drop_index("ix_events_status_start_at", table_name="events")
     op.drop_index(

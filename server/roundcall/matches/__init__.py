@@ -1,0 +1,1 @@
+"""Groups, brackets, matches and their results."""

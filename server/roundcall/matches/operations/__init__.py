@@ -1,0 +1,1 @@
+"""Operations that change or read an event's groups and matches."""

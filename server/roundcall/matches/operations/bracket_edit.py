@@ -1,0 +1,181 @@
+"""A pending change to one bracket, and how it is written and published."""
+
+from dataclasses import replace
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam, insert, update
+
+from roundcall.core.clock import get_current_time
+from roundcall.core.database import db
+from roundcall.formats import types
+from roundcall.formats.advancement import derive_matches, get_destinations
+from roundcall.formats.types import Occupant
+from roundcall.matches.competitors import Payload, get_competitor_payloads
+from roundcall.matches.models import Bracket, Competitor, Match, ScoreChange
+from roundcall.matches.payloads import build_progress, build_standing, fetch_matches
+from roundcall.matches.realtime import (
+    publish_bracket_reset,
+    publish_bracket_update,
+    publish_schedule_update,
+)
+from roundcall.matches.storage import LoadedBracket, get_derived_columns
+
+NO_REPORT = {
+    "reporting_side": None,
+    "reported_score_a": None,
+    "reported_score_b": None,
+    "is_disputed": False,
+}
+# The keys of the parameters select the columns to set.
+MATCH_UPDATE = update(Match).where(Match.id == bindparam("match_id"))
+RESULT_UPDATE = MATCH_UPDATE.values(version=Match.version + 1)
+
+
+class BracketEdit:
+    """Operations replace `state` and mark what else they changed. `stored` stays as loaded."""
+
+    def __init__(self, stored: LoadedBracket) -> None:
+        self.stored = stored
+        self.state = stored.state
+        self.touched_competitor_ids: set[int] = set()
+        self.columns_by_number: dict[int, dict[str, Any]] = {}
+        self.stored_summary = self.summary = stored.summarize_state(stored.state)
+        self.changes: list[tuple[types.Match, types.Match]] = []
+
+    def get_match(self, number: int) -> types.Match:
+        return self.state.matches[number - 1]
+
+    def replace_match(self, match: types.Match) -> None:
+        matches = list(self.state.matches)
+        matches[match.number - 1] = match
+        self.state = self.state._replace(matches=matches)
+
+    def set_columns(self, number: int, **columns: Any) -> None:
+        """Set columns of match `number` that derivation does not manage."""
+        self.columns_by_number.setdefault(number, {}).update(columns)
+
+    def derive_state(self, qualifiers: dict[int, list[Occupant]], is_stopped: bool) -> None:
+        matches = derive_matches(
+            self.state.matches, self.state.inactive_ids, qualifiers, is_stopped
+        )
+        self.state = self.state._replace(matches=matches)
+        self.summary = self.stored.summarize_state(self.state)
+        self.changes = [
+            (before, after)
+            for before, after in zip(self.stored.state.matches, matches, strict=True)
+            if before is not after and before != after
+        ]
+
+    def list_cleared_match_ids(self) -> list[str]:
+        """Return the played and live matches whose sides change. Call `derive_state` first."""
+        return [
+            self.stored.match_ids[before.number]
+            for before, after in self.changes
+            if (before.has_entered_result or before.status == "live")
+            and _has_other_sides(before, after)
+        ]
+
+    def save(self, brackets: list[Bracket], author_id: UUID | None) -> Payload | None:
+        """Write the derived state and return the published update, or None without a change."""
+        row = self.stored.row
+        standings_before = {item.competitor_id: item for item in self.stored_summary.standings}
+        standings = [
+            standing
+            for standing in self.summary.standings
+            if standing != standings_before.get(standing.competitor_id)
+        ]
+        competitor_ids = self.touched_competitor_ids & standings_before.keys()
+        if not (self.changes or self.columns_by_number or standings or competitor_ids):
+            return None
+
+        self._write_matches(author_id)
+        row.revision += 1
+        row.is_finished = self.summary.is_finished
+
+        numbers = {after.number for _, after in self.changes} | self.columns_by_number.keys()
+        affected_ids = {
+            side
+            for number in numbers
+            for matches in (self.stored.state.matches, self.state.matches)
+            for side in matches[number - 1].competitor_ids
+        }
+        publish_schedule_update(row.event_id, Competitor.id.in_(affected_ids))
+
+        destinations = get_destinations(self.state.matches, self.state.inactive_ids)
+        destinations_before = get_destinations(
+            self.stored.state.matches, self.stored.state.inactive_ids
+        )
+        numbers |= {
+            source.reference for source, _ in destinations.items() - destinations_before.items()
+        }
+        entry_ids = self.stored.entry_ids
+        competitors = (
+            get_competitor_payloads(Competitor.id.in_(competitor_ids)) if competitor_ids else {}
+        )
+        bracket_update = {
+            "eventId": str(row.event_id),
+            "groupId": str(row.id),
+            "revision": row.revision,
+            "competitors": list(competitors.values()),
+            "matches": fetch_matches(
+                replace(self.stored, state=self.state), brackets, numbers, destinations
+            ),
+            "standings": [build_standing(standing, entry_ids) for standing in standings],
+            "progress": build_progress(self.summary, entry_ids),
+        }
+        # An update cannot remove rows, so a change of a playoff's competitors needs a refetch.
+        if standings_before.keys() == {item.competitor_id for item in self.summary.standings}:
+            publish_bracket_update(row, bracket_update)
+        else:
+            publish_bracket_reset(row.event_id, row.id)
+        return bracket_update
+
+    def _write_matches(self, author_id: UUID | None) -> None:
+        columns_by_number = {number: {**row} for number, row in self.columns_by_number.items()}
+        result_changes = {}
+        for before, after in self.changes:
+            columns = columns_by_number.setdefault(after.number, {})
+            columns.update(get_derived_columns(after))
+            has_other_sides = _has_other_sides(before, after)
+            if has_other_sides:
+                columns.update(NO_REPORT, station=None)
+            if before.result != after.result or (has_other_sides and after.result):
+                result_changes[after.number] = (before, after)
+                columns.update(NO_REPORT)
+                if not (before.result and after.result):
+                    columns["finished_at"] = after.result and get_current_time()
+
+        # One `executemany` call needs the same keys in every row.
+        batches: dict[tuple[bool, frozenset[str]], list[dict[str, Any]]] = {}
+        for number, columns in columns_by_number.items():
+            batch = batches.setdefault((number in result_changes, frozenset(columns)), [])
+            batch.append({"match_id": UUID(self.stored.match_ids[number]), **columns})
+        connection = db.session.connection()
+        for (is_result_change, _), batch in batches.items():
+            connection.execute(RESULT_UPDATE if is_result_change else MATCH_UPDATE, batch)
+
+        if result_changes:
+            log_rows = [
+                self._build_log_row(before, after, author_id)
+                for before, after in result_changes.values()
+            ]
+            connection.execute(insert(ScoreChange), log_rows)
+
+    def _build_log_row(
+        self, before: types.Match, after: types.Match, author_id: UUID | None
+    ) -> dict[str, Any]:
+        result = after.result or types.Result()
+        action = "changed" if before.result else "entered"
+        return {
+            "match_id": UUID(self.stored.match_ids[after.number]),
+            "author_id": author_id,
+            "action": action if after.result else "cleared",
+            "score_a": result.score_a,
+            "score_b": result.score_b,
+            "forfeit_side": result.forfeit_side,
+        }
+
+
+def _has_other_sides(before: types.Match, after: types.Match) -> bool:
+    return before.side_a != after.side_a or before.side_b != after.side_b

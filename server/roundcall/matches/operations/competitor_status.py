@@ -1,0 +1,101 @@
+"""Disqualification, withdrawal and reinstatement of competitors."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from roundcall.core.database import db
+from roundcall.core.errors import ConflictError, NotFoundError
+from roundcall.core.transactions import open_transaction
+from roundcall.events.locking import lock_event
+from roundcall.formats.types import Match
+from roundcall.matches.models import Competitor, CompetitorMember, CompetitorStatus
+from roundcall.matches.operations.bracket_edit import BracketEdit
+from roundcall.matches.operations.event_edit import EventEdit
+from roundcall.matches.operations.guards import require_active_event, require_uncancelled_event
+
+
+@open_transaction()
+def update_competitor_status(
+    event_id: UUID,
+    entry_id: UUID,
+    author_id: UUID,
+    status: CompetitorStatus,
+    confirmed_ids: Collection[UUID] | None,
+) -> None:
+    event = lock_event(event_id)
+    require_uncancelled_event(event)
+    competitor = db.session.scalar(
+        select(Competitor).where(Competitor.event_id == event_id, Competitor.entry_id == entry_id)
+    )
+    if competitor is None:
+        raise NotFoundError("Competitor")
+    if competitor.status == status:
+        return
+
+    event_edit = EventEdit(event, author_id)
+    if status == "active":
+        _require_remaining_member(competitor)
+        reinstate_competitor(event_edit, competitor)
+    else:
+        require_active_event(event)
+        deactivate_competitor(event_edit, competitor, status)
+    event_edit.derive_changes()
+    event_edit.require_confirmation(confirmed_ids)
+    event_edit.save_changes()
+
+
+def deactivate_competitor(
+    event_edit: EventEdit, competitor: Competitor, status: CompetitorStatus
+) -> None:
+    """Make `competitor` forfeit its remaining matches. It keeps a playoff slot that it has won."""
+    edits = _open_brackets(event_edit, competitor)
+    competitor.status = status
+    competitor.can_qualify = competitor.id in edits[0].stored_summary.qualifiers
+    ineligible_ids = set() if competitor.can_qualify else {competitor.id}
+    for edit in edits:
+        edit.state = edit.state._replace(
+            inactive_ids=edit.state.inactive_ids | {competitor.id},
+            ineligible_ids=edit.state.ineligible_ids | ineligible_ids,
+        )
+
+
+def reinstate_competitor(event_edit: EventEdit, competitor: Competitor) -> None:
+    """Make `competitor` active and remove its automatic forfeits."""
+    edits = _open_brackets(event_edit, competitor)
+    competitor.status = "active"
+    competitor.can_qualify = True
+    for edit in edits:
+        edit.state = edit.state._replace(
+            inactive_ids=edit.state.inactive_ids - {competitor.id},
+            ineligible_ids=edit.state.ineligible_ids - {competitor.id},
+            matches=[
+                match._replace(result=None)
+                if _is_automatic_forfeit_by(match, competitor.id)
+                else match
+                for match in edit.state.matches
+            ],
+        )
+
+
+def _open_brackets(event_edit: EventEdit, competitor: Competitor) -> list[BracketEdit]:
+    """Open the competitor's own bracket, then the playoff if there is one."""
+    edits = [event_edit.open_bracket(competitor.bracket_id)]
+    if event_edit.playoff:
+        edits.append(event_edit.open_bracket(event_edit.playoff.id))
+    for edit in edits:
+        edit.touched_competitor_ids.add(competitor.id)
+    return edits
+
+
+def _is_automatic_forfeit_by(match: Match, competitor_id: int) -> bool:
+    if not (match.result and match.result.is_automatic and competitor_id in match.competitor_ids):
+        return False
+    return match.result.forfeit_side in ("both", "A" if match.side_a == competitor_id else "B")
+
+
+def _require_remaining_member(competitor: Competitor) -> None:
+    is_member = (CompetitorMember.competitor_id == competitor.id) & ~CompetitorMember.has_left
+    if not db.session.scalar(select(exists().where(is_member))):
+        raise ConflictError("competitor_left", "Every member of the competitor left the event.")

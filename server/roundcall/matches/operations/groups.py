@@ -1,0 +1,143 @@
+"""Splitting entrants into groups and moving them between groups."""
+
+from collections.abc import Iterable
+from string import ascii_uppercase
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from roundcall.core.database import db
+from roundcall.core.errors import InvalidInputError, NotFoundError
+from roundcall.core.realtime import recheck_room_access
+from roundcall.core.transactions import open_transaction
+from roundcall.events.locking import lock_event
+from roundcall.events.models import Event, EventFormat
+from roundcall.formats.seeding import split_into_groups
+from roundcall.matches.models import Group, GroupMember, Match
+from roundcall.matches.operations.generation import discard_brackets
+from roundcall.matches.operations.guards import has_entered_results, require_active_event
+from roundcall.matches.realtime import publish_groups_update
+from roundcall.matches.storage import insert_rows, list_groups
+from roundcall.matches.units import Unit, list_units, order_units, select_group_units
+
+
+def get_group_list(event_id: UUID) -> dict[str, Any]:
+    """Return the input of GroupListSchema."""
+    event = db.session.get_one(Event, event_id)
+    units = list_units(event)
+    items = []
+    for group in list_groups(event_id):
+        members = select_group_units(units, group.id)
+        entry_ids = [unit.entry_id for unit in members]
+        items.append(
+            {
+                "id": group.id,
+                "event_id": event_id,
+                "name": group.name,
+                "entry_ids": entry_ids,
+                "members": members,
+            }
+        )
+    return {
+        "items": items,
+        "next_cursor": None,
+        "ungrouped": select_group_units(units, None),
+        "is_generated": event.generated_at is not None,
+        "has_results": has_entered_results(Match.event_id == event_id),
+    }
+
+
+@open_transaction()
+def split_groups(
+    event_id: UUID, group_count: int, seed_order: str, is_checked_in_only: bool
+) -> None:
+    """Replace all memberships. Groups that remain keep their IDs, and with them their chats."""
+    event = _lock_for_grouping(event_id)
+    units = order_units(list_units(event, is_checked_in_only), seed_order)
+    if group_count > len(units):
+        raise InvalidInputError.from_field(
+            "groupCount",
+            "out_of_range",
+            f"Must not exceed the {len(units)} competitors.",
+            min=1,
+            max=len(units),
+        )
+    _recheck_chat_access(list_units(event))
+    db.session.execute(delete(Group).where(Group.event_id == event_id, Group.index >= group_count))
+    groups = list(list_groups(event_id))
+    groups += [Group(event_id=event_id, index=index) for index in range(len(groups), group_count)]
+    for group in groups:
+        group.name = _get_group_name(event, group.index)
+    db.session.add_all(groups)
+    db.session.flush()
+    _replace_members(
+        dict(
+            zip([group.id for group in groups], split_into_groups(units, group_count), strict=True)
+        )
+    )
+
+
+@open_transaction()
+def delete_groups(event_id: UUID) -> None:
+    event = _lock_for_grouping(event_id)
+    _recheck_chat_access(list_units(event))
+    db.session.execute(delete(Group).where(Group.event_id == event_id))
+
+
+@open_transaction()
+def move_group_member(
+    event_id: UUID, entry_id: UUID, group_id: UUID | None, index: int | None
+) -> None:
+    """Move the unit of `entry_id` to seed `index` (None: last) of `group_id` (None: no group)."""
+    event = _lock_for_grouping(event_id)
+    units = list_units(event)
+    moved = next((unit for unit in units if entry_id in {row.id for row in unit.entries}), None)
+    if moved is None:
+        raise NotFoundError("Approved entry")
+    if group_id and group_id not in {group.id for group in list_groups(event_id)}:
+        raise NotFoundError("Group")
+
+    _recheck_chat_access([moved])
+    db.session.execute(
+        delete(GroupMember).where(GroupMember.entry_id.in_([entry.id for entry in moved.entries]))
+    )
+    if group_id:
+        members = [unit for unit in select_group_units(units, group_id) if unit is not moved]
+        members.insert(len(members) if index is None else index, moved)
+        _replace_members({group_id: members})
+
+
+def _lock_for_grouping(event_id: UUID) -> Event:
+    """Lock the event and discard its unplayed brackets, which came from the previous groups."""
+    event = lock_event(event_id)
+    require_active_event(event)
+    discard_brackets(event)
+    publish_groups_update(event_id)
+    return event
+
+
+def _replace_members(units_by_group: dict[UUID, list[Unit]]) -> None:
+    db.session.execute(delete(GroupMember).where(GroupMember.group_id.in_(units_by_group)))
+    rows = [
+        {"entry_id": entry.id, "group_id": group_id, "position": position}
+        for group_id, units in units_by_group.items()
+        for position, unit in enumerate(units)
+        for entry in unit.entries
+    ]
+    insert_rows(GroupMember, rows)
+
+
+def _recheck_chat_access(units: Iterable[Unit]) -> None:
+    recheck_room_access(
+        f"user:{user_id}" for unit in units if unit.group_id for user_id in unit.user_ids
+    )
+
+
+def _get_group_name(event: Event, index: int) -> str:
+    """Return 1, 2, 3 for a meetup's tables, and otherwise A to Z, then AA, AB."""
+    if event.format == EventFormat.MEETUP:
+        return str(index + 1)
+    prefix_index, letter_index = divmod(index, len(ascii_uppercase))
+    prefix = ascii_uppercase[prefix_index - 1] if prefix_index else ""
+    return prefix + ascii_uppercase[letter_index]

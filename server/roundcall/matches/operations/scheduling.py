@@ -1,0 +1,79 @@
+"""When and where matches are played."""
+
+from datetime import datetime
+from uuid import UUID
+
+from roundcall.core.errors import NotFoundError
+from roundcall.core.transactions import open_transaction
+from roundcall.events.locking import lock_event
+from roundcall.formats.types import Section
+from roundcall.matches.competitors import Payload
+from roundcall.matches.models import Competitor
+from roundcall.matches.operations.event_edit import EventEdit
+from roundcall.matches.operations.guards import require_active_event
+from roundcall.matches.operations.match_edit import MatchEdit
+from roundcall.matches.realtime import list_member_user_ids
+from roundcall.notifications.models import NotificationKind
+from roundcall.notifications.operations.creation import create_notifications
+
+
+@open_transaction()
+def start_match(match_id: UUID, author_id: UUID, station: str | None) -> Payload:
+    """Set the match live and notify both sides. A repeat notifies only of another station."""
+    edit = MatchEdit(match_id, author_id)
+    edit.require_unfinished_match()
+    if edit.match.status == "live" and station == edit.row.station:
+        return edit.build_unchanged_response()
+    edit.bracket_edit.replace_match(edit.match._replace(status="live"))
+    edit.set_columns(station=station)
+    create_notifications(
+        list_member_user_ids(Competitor.id.in_(edit.match.competitor_ids)),
+        NotificationKind.MATCH_LIVE,
+        edit.event,
+        {"matchId": str(match_id), "groupId": str(edit.row.bracket_id), "station": station},
+    )
+    return edit.save_changes()
+
+
+@open_transaction()
+def stop_match(match_id: UUID, author_id: UUID) -> Payload:
+    edit = MatchEdit(match_id, author_id)
+    edit.require_unfinished_match()
+    edit.bracket_edit.replace_match(edit.match._replace(status="scheduled"))
+    edit.set_columns(station=None)
+    return edit.save_changes()
+
+
+@open_transaction()
+def schedule_match(match_id: UUID, author_id: UUID, scheduled_at: datetime | None) -> Payload:
+    edit = MatchEdit(match_id, author_id)
+    require_active_event(edit.event)
+    edit.set_columns(scheduled_at=scheduled_at)
+    return edit.save_changes()
+
+
+@open_transaction()
+def schedule_round(
+    event_id: UUID,
+    group_id: UUID | None,
+    section: Section,
+    round_number: int,
+    scheduled_at: datetime | None,
+) -> None:
+    """Set the time of each match of the round that is still to be played."""
+    event = lock_event(event_id)
+    require_active_event(event)
+    event_edit = EventEdit(event)
+    edit = event_edit.open_bracket(group_id)
+    matches = [
+        match
+        for match in edit.state.matches
+        if match.section == section and match.round == round_number
+    ]
+    if not matches:
+        raise NotFoundError("Round")
+    for match in matches:
+        if match.status != "done" and match.bye_side is None:
+            edit.set_columns(match.number, scheduled_at=scheduled_at)
+    event_edit.derive_changes()
+    event_edit.save_changes()

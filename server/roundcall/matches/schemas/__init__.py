@@ -1,0 +1,1 @@
+"""Request and response schemas of groups, brackets and matches."""
