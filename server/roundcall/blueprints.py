@@ -6,7 +6,9 @@ from roundcall.core import health
 from roundcall.entries.routes import blocks, check_in, entries, teams
 from roundcall.events.routes import events, organizers, templates
 from roundcall.matches.routes import brackets, exports, groups, matches
+from roundcall.messages import routes as message_routes
 from roundcall.notifications import routes as notification_routes
+from roundcall.reports import routes as report_routes
 
 BLUEPRINTS = [
     health.blueprint,
@@ -27,6 +29,9 @@ BLUEPRINTS = [
     brackets.blueprint,
     matches.blueprint,
     exports.blueprint,
+    # Messages and reports
+    message_routes.blueprint,
+    report_routes.blueprint,
     # Accounts
     authentication.blueprint,
     account.blueprint,

@@ -19,6 +19,7 @@ from roundcall.accounts.permissions import can_join_user_room, find_session_user
 from roundcall.core.database import db
 from roundcall.core.realtime import ACCESS_CHANGE_CHANNEL, socketio
 from roundcall.events.permissions import can_join_event_room
+from roundcall.messages.permissions import can_join_team_room, can_join_thread_room
 
 NAMESPACE = "/"
 MAX_ROOMS_PER_SOCKET = 100
@@ -28,6 +29,8 @@ LISTENER_RETRY_SECONDS = 1
 ROOM_ACCESS_RULES: dict[str, Callable[[UUID, UUID], bool]] = {
     "user": can_join_user_room,
     "event": can_join_event_room,
+    "team": can_join_team_room,
+    "thread": can_join_thread_room,
 }
 
 logger = logging.getLogger(__name__)

@@ -12,6 +12,7 @@ from roundcall import create_app
 from roundcall.accounts import tasks as account_tasks
 from roundcall.events import tasks as event_tasks
 from roundcall.notifications import tasks as notification_tasks
+from roundcall.reports import tasks as report_tasks
 
 TASK_INTERVALS = [
     # Events
@@ -22,6 +23,10 @@ TASK_INTERVALS = [
     (notification_tasks.send_due_emails, timedelta(seconds=10)),
     (notification_tasks.send_due_reminders, timedelta(seconds=15)),
     (notification_tasks.delete_expired_notifications, timedelta(hours=6)),
+    # Reports
+    (report_tasks.email_operator_reports, timedelta(seconds=10)),
+    (report_tasks.escalate_stranded_reports, timedelta(minutes=5)),
+    (report_tasks.delete_orphaned_evidence, timedelta(hours=6)),
     # Accounts
     (account_tasks.delete_expired_credentials, timedelta(minutes=10)),
     (account_tasks.delete_orphaned_avatars, timedelta(hours=6)),

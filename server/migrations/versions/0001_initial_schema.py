@@ -98,6 +98,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_id", "name", name=op.f("uq_event_templates_owner_id_name")),
     )
     op.create_table(
+        "mutes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["muted_user_id"], ["users.id"], name=op.f("fk_mutes_muted_user_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mutes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "muted_user_id", name=op.f("pk_mutes")),
+    )
+    op.create_index(op.f("ix_mutes_muted_user_id"), "mutes", ["muted_user_id"], unique=False)
+    op.create_table(
         "provider_attempts",
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("nonce", sa.Text(), nullable=False),
@@ -413,6 +424,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("target_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cheating",
+                "harassment",
+                "rules",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("image_filenames", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("message_body", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "reviewing",
+                "resolved",
+                "dismissed",
+                name="reportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("organizer_note", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column("is_for_operator", sa.Boolean(), nullable=False),
+        sa.Column("operator_emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_reports_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"], ["users.id"], name=op.f("fk_reports_target_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id", "idempotency_key", name=op.f("uq_reports_reporter_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        "ix_reports_event_order", "reports", ["event_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_reports_not_emailed",
+        "reports",
+        ["status"],
+        unique=False,
+        postgresql_where=sa.text("operator_emailed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_reports_target_user_id"), "reports", ["target_user_id"], unique=False)
+    op.create_table(
         "revision_floors",
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
@@ -489,6 +563,50 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'withdrawn'"),
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column("participant_id", sa.Uuid(), nullable=True),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(organizer_id IS NULL) = (participant_id IS NULL)", name=op.f("ck_threads_direct_pair")
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(participant_id, team_id, group_id) = 1", name=op.f("ck_threads_one_kind")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_threads_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_threads_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"], ["users.id"], name=op.f("fk_threads_organizer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["participant_id"], ["users.id"], name=op.f("fk_threads_participant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_threads_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint(
+            "event_id",
+            "organizer_id",
+            "participant_id",
+            name=op.f("uq_threads_event_id_organizer_id_participant_id"),
+        ),
+        sa.UniqueConstraint("group_id", name=op.f("uq_threads_group_id")),
+        sa.UniqueConstraint("team_id", name=op.f("uq_threads_team_id")),
+    )
+    op.create_index(op.f("ix_threads_organizer_id"), "threads", ["organizer_id"], unique=False)
+    op.create_index(op.f("ix_threads_participant_id"), "threads", ["participant_id"], unique=False)
+    op.create_table(
         "competitors",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -531,6 +649,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("entry_id", name=op.f("pk_group_members")),
     )
     op.create_index(op.f("ix_group_members_group_id"), "group_members", ["group_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "thread_id",
+            "idempotency_key",
+            name=op.f("uq_messages_sender_id_thread_id_idempotency_key"),
+        ),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_table(
+        "read_marks",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_read_marks_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_read_marks_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_read_marks")),
+    )
+    op.create_index(op.f("ix_read_marks_user_id"), "read_marks", ["user_id"], unique=False)
     op.create_table(
         "competitor_members",
         sa.Column("competitor_id", sa.BigInteger(), nullable=False),
@@ -668,11 +820,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_competitor_members_user_id"), table_name="competitor_members")
     op.drop_index(op.f("ix_competitor_members_entry_id"), table_name="competitor_members")
     op.drop_table("competitor_members")
+    op.drop_index(op.f("ix_read_marks_user_id"), table_name="read_marks")
+    op.drop_table("read_marks")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_group_members_group_id"), table_name="group_members")
     op.drop_table("group_members")
     op.drop_index(op.f("ix_competitors_event_id"), table_name="competitors")
     op.drop_index(op.f("ix_competitors_bracket_id"), table_name="competitors")
     op.drop_table("competitors")
+    op.drop_index(op.f("ix_threads_participant_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_organizer_id"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(
         "uq_entries_current_entry",
         table_name="entries",
@@ -685,6 +843,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_teams_event_id"), table_name="teams")
     op.drop_table("teams")
     op.drop_table("revision_floors")
+    op.drop_index(op.f("ix_reports_target_user_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_not_emailed",
+        table_name="reports",
+        postgresql_where=sa.text("operator_emailed_at IS NULL"),
+    )
+    op.drop_index("ix_reports_event_order", table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_organizer_invitations_event_id"), table_name="organizer_invitations")
     op.drop_table("organizer_invitations")
     op.drop_index(
@@ -740,6 +906,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_provider_identities_user_id"), table_name="provider_identities")
     op.drop_table("provider_identities")
     op.drop_table("provider_attempts")
+    op.drop_index(op.f("ix_mutes_muted_user_id"), table_name="mutes")
+    op.drop_table("mutes")
     op.drop_table("event_templates")
     op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
     op.drop_table("blocks")

@@ -1,0 +1,1 @@
+"""Direct threads, team rooms and group rooms."""

@@ -1,0 +1,1 @@
+"""Reports of misconduct, their evidence and their review."""
