@@ -1,10 +1,12 @@
 import { useGetAccountQuery } from '../features/auth/api';
+import useNotificationEffects from '../features/notifications/useNotificationEffects';
 import { useSocketConnection } from '../services/socketHooks';
 
 /** Runs the app-wide effects of a signed-in user. It unmounts at sign-out. */
 const SessionEffects = () => {
   useSocketConnection();
   useGetAccountQuery();
+  useNotificationEffects();
   return null;
 };
 

@@ -1,5 +1,7 @@
 import auth from './auth';
+import notifications from './notifications';
 
 export default {
   ...auth,
+  ...notifications,
 };

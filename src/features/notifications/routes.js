@@ -1,1 +1,3 @@
-export default [];
+import NotificationsScreen from './screens/NotificationsScreen';
+
+export default [{ name: 'Notifications', component: NotificationsScreen, path: 'notifications' }];

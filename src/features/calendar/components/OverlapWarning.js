@@ -1,0 +1,30 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components';
+import { formatDateRange } from '../../../utils/dates';
+import { describeOverlaps } from '../describeOverlaps';
+import { listOverlappingEvents } from '../schedule';
+import useCalendarEvents from '../useCalendarEvents';
+
+const ACTIVE_STATUSES = ['published', 'ongoing'];
+
+const OverlapWarning = ({ event, style }) => {
+  const { t } = useTranslation();
+  const { events } = useCalendarEvents();
+  const isActive = ACTIVE_STATUSES.includes(event.status) && moment().isBefore(event.endAt);
+  const overlappingEvents = isActive ? listOverlappingEvents(event, events) : [];
+
+  return (
+    overlappingEvents.length > 0 && (
+      <Banner
+        icon="calendar-alert"
+        title={describeOverlaps(overlappingEvents, t)}
+        message={formatDateRange(overlappingEvents[0].startAt, overlappingEvents[0].endAt)}
+        style={style}
+      />
+    )
+  );
+};
+
+export default OverlapWarning;

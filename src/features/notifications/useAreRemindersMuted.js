@@ -1,0 +1,6 @@
+import useCurrentUser from '../auth/useCurrentUser';
+
+const useAreRemindersMuted = () =>
+  Boolean(useCurrentUser()?.mutedNotificationCategories.includes('reminders'));
+
+export default useAreRemindersMuted;

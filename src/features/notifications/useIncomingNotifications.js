@@ -1,0 +1,47 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { baseApi } from '../../api/baseApi';
+import { navigationRef } from '../../navigation/navigationRef';
+import { useServices } from '../../services/ServicesContext';
+import { useSocketEvent } from '../../services/socketHooks';
+import { buildDeviceNotification } from './describeNotification';
+import usePushGateway from './usePushGateway';
+
+const CHAT_ROUTE_NAMES = ['Thread', 'Room'];
+
+const changesCalendar = ({ kind }) => /^(entry|event)_/.test(kind);
+
+const needsAlert = ({ kind }) => {
+  const isChatOpen = CHAT_ROUTE_NAMES.includes(navigationRef.current?.getCurrentRoute()?.name);
+  // The phone has its own scheduled alert for each reminder.
+  return kind !== 'reminder' && !(kind === 'message_received' && isChatOpen);
+};
+
+/** Refreshes the inbox and shows an OS alert when a notification arrives by socket or push. */
+const useIncomingNotifications = () => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { notifications } = useServices();
+
+  const handleNotification = useCallback(
+    async (notification) => {
+      const tags = changesCalendar(notification) ? ['Notification', 'Calendar'] : ['Notification'];
+      dispatch(baseApi.util.invalidateTags(tags));
+      if (needsAlert(notification) && (await notifications.getPermission()) === 'granted') {
+        await notifications.display(buildDeviceNotification(notification, t));
+      }
+    },
+    [dispatch, notifications, t],
+  );
+
+  useSocketEvent('notification:new', handleNotification);
+  useSocketEvent('reminder', handleNotification);
+  useSocketEvent('notification:read', () =>
+    dispatch(baseApi.util.invalidateTags(['Notification'])),
+  );
+  usePushGateway(handleNotification);
+};
+
+export default useIncomingNotifications;
