@@ -9,6 +9,7 @@ from roundcall.matches.routes import brackets, exports, groups, matches
 from roundcall.messages import routes as message_routes
 from roundcall.notifications import routes as notification_routes
 from roundcall.reports import routes as report_routes
+from roundcall.stats import routes as stats_routes
 
 BLUEPRINTS = [
     health.blueprint,
@@ -35,4 +36,5 @@ BLUEPRINTS = [
     # Accounts
     authentication.blueprint,
     account.blueprint,
+    stats_routes.blueprint,
 ]

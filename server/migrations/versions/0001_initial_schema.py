@@ -65,6 +65,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "achievements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_achievements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "code", name=op.f("pk_achievements")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -911,5 +921,6 @@ def downgrade() -> None:
     op.drop_table("event_templates")
     op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_table("achievements")
     op.drop_table("users")
     op.drop_table("sign_in_codes")

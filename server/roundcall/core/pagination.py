@@ -10,6 +10,7 @@ from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import Schema, fields
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from roundcall.core.database import db
 from roundcall.core.errors import InvalidInputError
@@ -19,7 +20,7 @@ from roundcall.core.validators import Range
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
 
-SortColumns = Sequence[InstrumentedAttribute[Any]]
+SortColumns = Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
 
 
 @dataclass
@@ -65,7 +66,7 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
 
 
 def fetch_page(
-    statement: Select[Any],
+    statement: Select[*tuple[Any, ...]],
     sort_columns: SortColumns,
     query: dict[str, Any],
     *,

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from werkzeug.datastructures import FileStorage
 
 from roundcall.accounts.models import User
+from roundcall.accounts.operations.competitor_names import refresh_competitor_names
 from roundcall.core.database import db
 from roundcall.core.text import normalize_search_text
 from roundcall.core.transactions import open_transaction
@@ -22,6 +23,8 @@ def update_profile(user: User, changes: dict[str, Any]) -> User:
         changes["games"] = list(games_by_key.values())
     if "display_name" in changes:
         changes["is_profile_complete"] = True
+        if changes["display_name"] != user.display_name:
+            refresh_competitor_names(user.id)
     for attribute_name, value in changes.items():
         setattr(user, attribute_name, value)
     return user
@@ -30,13 +33,15 @@ def update_profile(user: User, changes: dict[str, Any]) -> User:
 @open_transaction()
 def replace_avatar(user: User, upload: FileStorage | None) -> User:
     """Remove the avatar when `upload` is None."""
-    if user.avatar_filename:
-        delete_image(AVATAR_CATEGORY, user.avatar_filename)
-    user.avatar_filename = None
+    filename = None
     if upload is not None:
-        user.avatar_filename = store_image(
+        filename = store_image(
             upload, field_path="image", category=AVATAR_CATEGORY, max_side_pixels=AVATAR_SIDE_PIXELS
         )
+    refresh_competitor_names(user.id)
+    if user.avatar_filename:
+        delete_image(AVATAR_CATEGORY, user.avatar_filename)
+    user.avatar_filename = filename
     return user
 
 

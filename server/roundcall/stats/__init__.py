@@ -1,0 +1,1 @@
+"""Statistics, achievements, analytics and the profiles that show them."""

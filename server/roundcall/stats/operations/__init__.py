@@ -1,0 +1,1 @@
+"""Everything here is derived from matches and entries, so a correction cannot count twice."""

@@ -1,0 +1,107 @@
+"""An organizer's figures across completed events."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import bindparam, func, select
+
+from roundcall.core.database import db
+from roundcall.entries.models import Entry, EntryStatus
+from roundcall.events.models import Event, EventFormat, EventOrganizer, EventStatus
+from roundcall.matches.models import Bracket, CompetitorMember
+from roundcall.stats.queries import IS_FINISHED, MATCH_SIDES
+
+MAX_EVENT_COUNT = 100
+HOURS_PER_DAY = 24
+
+# An entry whose opponent forfeited was there to play. Manual completion voids unplayed matches.
+HAS_PLAYED_LAST_MATCH = (
+    select(IS_FINISHED & (MATCH_SIDES.c.is_win | ~MATCH_SIDES.c.is_forfeit))
+    .join_from(
+        CompetitorMember, MATCH_SIDES, MATCH_SIDES.c.competitor_id == CompetitorMember.competitor_id
+    )
+    .join(Bracket, Bracket.id == MATCH_SIDES.c.bracket_id)
+    .where(CompetitorMember.entry_id == Entry.id)
+    .order_by(Bracket.index.desc(), MATCH_SIDES.c.number.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+CHECKED_IN_COUNT = select(func.count(Entry.id)).where(
+    Entry.event_id == Event.id,
+    Entry.status == EntryStatus.APPROVED,
+    Entry.checked_in_at.is_not(None),
+)
+EVENT_QUERY = (
+    select(
+        Event.id,
+        Event.title,
+        Event.format,
+        Event.start_at,
+        Event.time_zone,
+        Event.approved_count,
+        CHECKED_IN_COUNT.scalar_subquery(),
+        CHECKED_IN_COUNT.where(HAS_PLAYED_LAST_MATCH).scalar_subquery(),
+    )
+    .join(EventOrganizer, EventOrganizer.event_id == Event.id)
+    .where(
+        EventOrganizer.user_id == bindparam("user_id"),
+        Event.status == EventStatus.COMPLETED,
+        ~Event.is_deleted,
+    )
+    .order_by(Event.start_at.desc())
+    .limit(MAX_EVENT_COUNT)
+)
+
+
+def compute_rate(count: int, total_count: int) -> float | None:
+    return count / total_count if total_count else None
+
+
+@dataclass
+class EventFigures:
+    id: UUID
+    title: str
+    format: EventFormat
+    start_at: datetime
+    time_zone: str
+    approved_count: int
+    checked_in_count: int
+    finisher_count: int
+
+    @property
+    def is_meetup(self) -> bool:
+        return self.format == EventFormat.MEETUP
+
+    @property
+    def attendance_rate(self) -> float | None:
+        return compute_rate(self.checked_in_count, self.approved_count)
+
+    @property
+    def completion_rate(self) -> float | None:
+        return None if self.is_meetup else compute_rate(self.finisher_count, self.approved_count)
+
+
+def compute_analytics(user_id: UUID) -> dict[str, Any]:
+    """Cover the user's MAX_EVENT_COUNT latest completed events, listed newest first."""
+    events = [EventFigures(*row) for row in db.session.execute(EVENT_QUERY, {"user_id": user_id})]
+    tournaments = [event for event in events if not event.is_meetup]
+    entry_count = sum(event.approved_count for event in events)
+    entry_counts_by_hour = [0] * HOURS_PER_DAY
+    for event in events:
+        local_start_at = event.start_at.astimezone(ZoneInfo(event.time_zone))
+        entry_counts_by_hour[local_start_at.hour] += event.approved_count
+    return {
+        "events": events,
+        "entry_count": entry_count,
+        "entry_counts_by_hour": entry_counts_by_hour,
+        "attendance_rate": compute_rate(
+            sum(event.checked_in_count for event in events), entry_count
+        ),
+        "completion_rate": compute_rate(
+            sum(event.finisher_count for event in tournaments),
+            sum(event.approved_count for event in tournaments),
+        ),
+    }

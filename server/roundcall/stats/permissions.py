@@ -1,0 +1,62 @@
+"""Who may see a user's games and statistics."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.orm import aliased
+
+from roundcall.accounts.models import ProfileVisibility, User
+from roundcall.accounts.permissions import get_current_user_id
+from roundcall.core.database import db
+from roundcall.core.errors import ForbiddenError, NotFoundError
+from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
+from roundcall.events.models import EventOrganizer
+
+
+def build_approved_condition(event_id: ColumnElement[UUID], user_id: UUID) -> ColumnElement[bool]:
+    entry = aliased(Entry)
+    return exists().where(
+        entry.event_id == event_id, entry.user_id == user_id, entry.status == EntryStatus.APPROVED
+    )
+
+
+def build_organizer_condition(event_id: ColumnElement[UUID], user_id: UUID) -> ColumnElement[bool]:
+    return exists().where(EventOrganizer.event_id == event_id, EventOrganizer.user_id == user_id)
+
+
+def is_fellow_participant(viewer_id: UUID, user_id: UUID) -> bool:
+    """True when both are approved for one event, or `user_id` applied to the viewer's event."""
+    event_id = Entry.event_id.expression
+    is_both_approved = (Entry.status == EntryStatus.APPROVED) & build_approved_condition(
+        event_id, viewer_id
+    )
+    shared_entry = exists().where(
+        Entry.user_id == user_id,
+        Entry.status.in_(OPEN_ENTRY_STATUSES),
+        is_both_approved | build_organizer_condition(event_id, viewer_id),
+    )
+    return bool(db.session.scalar(select(shared_entry)))
+
+
+def can_view_field(viewer_id: UUID, user: User, visibility: ProfileVisibility) -> bool:
+    if user.is_deleted:
+        return False
+    if viewer_id == user.id or visibility == ProfileVisibility.PUBLIC:
+        return True
+    return visibility == ProfileVisibility.PARTICIPANTS and is_fellow_participant(
+        viewer_id, user.id
+    )
+
+
+def get_user(user_id: UUID) -> User:
+    user = db.session.get(User, user_id)
+    if user is None:
+        raise NotFoundError("User")
+    return user
+
+
+def require_stats_viewer(user_id: UUID) -> None:
+    viewer_id = get_current_user_id()
+    user = get_user(user_id)
+    if not can_view_field(viewer_id, user, user.stats_visibility):
+        raise ForbiddenError("stats_hidden", "This user's statistics are hidden from the caller.")
