@@ -3,7 +3,7 @@
 from roundcall.accounts.routes import account, authentication
 from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
-from roundcall.entries.routes import blocks, check_in, entries, teams
+from roundcall.entries.routes import blocks, check_in, dashboard, entries, export, teams
 from roundcall.events.routes import events, organizers, templates
 from roundcall.matches.routes import brackets, exports, groups, matches
 from roundcall.messages import routes as message_routes
@@ -25,6 +25,8 @@ BLUEPRINTS = [
     teams.blueprint,
     check_in.blueprint,
     blocks.blueprint,
+    dashboard.blueprint,
+    export.blueprint,
     # Matches
     groups.blueprint,
     brackets.blueprint,

@@ -162,6 +162,7 @@ class TicketEventSchema(ResponseSchema):
     id = fields.UUID()
     title = fields.String()
     game_title = fields.String()
+    genre = fields.String()
     start_at = fields.AwareDateTime()
     end_at = fields.AwareDateTime()
     time_zone = fields.String()

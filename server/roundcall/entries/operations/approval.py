@@ -5,6 +5,7 @@ from roundcall.entries.operations import units
 from roundcall.entries.operations.units import Unit
 from roundcall.entries.operations.updates import notify_entrants
 from roundcall.events.models import Event
+from roundcall.matches.operations import roster
 from roundcall.notifications.models import NotificationKind
 
 
@@ -35,6 +36,8 @@ def approve_entries(event: Event, entries: Sequence[Entry]) -> list[Entry]:
             ]
     units.set_entry_status(event, approved_entries + substitute_entries, EntryStatus.APPROVED)
     units.set_entry_status(event, waitlisted_entries, EntryStatus.WAITLISTED)
+    for team_entries in units.group_into_units(substitute_entries):
+        roster.add_team_entries(event, team_entries)
     notify_entrants(
         event,
         approved_entries,

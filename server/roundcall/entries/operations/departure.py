@@ -11,6 +11,7 @@ from roundcall.entries.operations import units
 from roundcall.entries.operations.updates import publish_entry_updates
 from roundcall.entries.operations.waitlist import promote_waitlisted_entries
 from roundcall.events.models import Event
+from roundcall.matches.operations import roster
 
 
 def detach_from_teams(event: Event, entries: Sequence[Entry]) -> list[Entry]:
@@ -45,6 +46,7 @@ def release_entries(event: Event, entries: Sequence[Entry], status: EntryStatus)
             unit for unit in units.find_units(event, approved_entries) if not units.has_slot(unit)
         ]
         promote_waitlisted_entries(event, vacated_units)
+        roster.withdraw_entries(event, approved_entries)
     teammates = detach_from_teams(event, entries)
     recheck_room_access(f"user:{entry.user_id}" for entry in entries if entry.user_id)
     publish_entry_updates(event, [*entries, *teammates])

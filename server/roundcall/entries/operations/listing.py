@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import exists, func, or_, select
 
 from roundcall.accounts.models import User
 from roundcall.core.database import db
@@ -20,6 +20,7 @@ from roundcall.entries.operations import units
 from roundcall.entries.operations.units import Unit
 from roundcall.entries.operations.waitlist import find_waitlisted_units
 from roundcall.events.models import Event
+from roundcall.matches.models import CompetitorMember
 
 
 def find_current_entry(event_id: UUID, user_id: UUID) -> Entry | None:
@@ -115,7 +116,7 @@ def get_waitlist_position(entry: Entry) -> int | None:
 def is_reserve_entry(entry: Entry) -> bool:
     if entry.status != EntryStatus.APPROVED or not entry.event.generated_at:
         return False
-    return entry.created_at > entry.event.generated_at
+    return not db.session.scalar(select(exists().where(CompetitorMember.entry_id == entry.id)))
 
 
 def get_participation(event_id: UUID, user_id: UUID) -> dict[str, Any]:

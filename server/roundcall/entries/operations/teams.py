@@ -21,6 +21,7 @@ from roundcall.entries.operations.guards import (
 from roundcall.entries.operations.updates import publish_entry_updates
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event
+from roundcall.matches.operations import roster
 
 HAS_MEMBERS = exists().where(Entry.team_id == Team.id)
 
@@ -167,5 +168,6 @@ def rename_team(team_id: UUID, name: str) -> list[Entry]:
     team = db.session.get_one(Team, team_id)
     require_unique_team_name(team, name, "name")
     team.name = name
+    roster.touch_competitor_names(event)
     publish_entry_updates(event, members)
     return members

@@ -5,6 +5,7 @@ from roundcall.entries.operations import units
 from roundcall.entries.operations.units import Unit
 from roundcall.entries.operations.updates import notify_entrants, publish_entry_updates
 from roundcall.events.models import Event
+from roundcall.matches.operations import roster
 from roundcall.notifications.models import NotificationKind
 
 
@@ -25,9 +26,13 @@ def promote_waitlisted_entries(event: Event, leaving_units: Sequence[Unit] = ())
         return
     promoted_entries: list[Entry] = []
     reserve_entries: list[Entry] = []
+    vacated_units = iter(leaving_units)
     for unit in find_waitlisted_units(event)[:free_slot_count]:
         units.set_entry_status(event, unit, EntryStatus.APPROVED)
-        is_reserve = event.generated_at is not None
+        is_replacement = any(
+            roster.replace_entries(event, vacated_unit, unit) for vacated_unit in vacated_units
+        )
+        is_reserve = event.generated_at is not None and not is_replacement
         (reserve_entries if is_reserve else promoted_entries).extend(unit)
     notify_entrants(event, promoted_entries, NotificationKind.ENTRY_PROMOTED)
     notify_entrants(event, reserve_entries, NotificationKind.ENTRY_RESERVE)
