@@ -1,4 +1,4 @@
-import Ajv from 'ajv/dist/2020';
+import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 
 import specification from '../../server/openapi.json';
@@ -59,7 +59,7 @@ const buildString = ({ format }) =>
 export const buildMinimalValue = (node) => {
   const schema = resolveReference(node);
   const options = schema.anyOf ?? schema.oneOf ?? schema.allOf;
-  if ([schema, ...(options ?? [])].some(({ type }) => [type].flat().includes('null'))) {
+  if ([schema, ...(options ?? [])].some(({ nullable }) => nullable)) {
     return null;
   }
   if (options) {

@@ -1,5 +1,7 @@
 import { useGetAccountQuery } from '../features/auth/api';
 import useNotificationEffects from '../features/notifications/useNotificationEffects';
+import useBracketUpdates from '../features/bracket/useBracketUpdates';
+import useScoreSender from '../features/scoring/queue/useScoreSender';
 import { useSocketConnection } from '../services/socketHooks';
 
 /** Runs the app-wide effects of a signed-in user. It unmounts at sign-out. */
@@ -7,6 +9,8 @@ const SessionEffects = () => {
   useSocketConnection();
   useGetAccountQuery();
   useNotificationEffects();
+  useBracketUpdates();
+  useScoreSender();
   return null;
 };
 

@@ -4,32 +4,11 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import App from '../../App';
-import { createFakeApi } from '../../dev/fakeApi';
-import { buildUser } from '../../dev/fakeApi/handlers/auth';
 import { useGetAccountQuery } from '../../src/features/auth/api';
 import { useSocketConnection } from '../../src/services/socketHooks';
 import AppProviders from '../../src/store/AppProviders';
 import { selectCurrentUser, selectIsSignedIn } from '../../src/store/sessionSlice';
-import { createTestServices } from './createTestServices';
-
-export { buildUser };
-
-/**
- * Creates device services that reach a fake API. `user` is signed in, unless it is null; its
- * fields override those of a default account. `path` is the link that launches the app.
- */
-export const createTestEnvironment = async ({ user = {}, path, handlers, services } = {}) => {
-  const fakeApi = createFakeApi({ user: user && buildUser(user), handlers });
-  const environment = createTestServices({
-    initialUrl: path && `roundcall://${path.replace(/^\//, '')}`,
-    ...fakeApi.services,
-    ...services,
-  });
-  if (user) {
-    await environment.services.tokenStorage.saveTokens({ refreshToken: 'refresh' });
-  }
-  return { ...environment, fakeApi };
-};
+import { createTestEnvironment } from './environment';
 
 /** Renders the whole app. Use `findBy` queries: the first screen appears asynchronously. */
 export const renderApp = async (options) => {

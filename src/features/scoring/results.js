@@ -39,18 +39,14 @@ export const getWinner = ({ scoreA, scoreB, forfeitSide }) => {
 export const getRequiredWins = (bestOf) => Math.floor(bestOf / 2) + 1;
 
 /**
- * Returns why the server would refuse the scores for `match`, or null. The check is repeated on
- * the phone because an offline score advances its winner long before the server sees it.
+ * Returns whether the server would accept the scores for the match. The check is repeated on the
+ * phone because an offline score advances its winner long before the server sees it.
  */
-export const findScoreProblem = ({ scoreA, scoreB }, { bestOf, allowsDraw }) => {
-  const isDraw = scoreA === scoreB;
-  if (bestOf) {
-    const isPossible = isDraw
-      ? scoreA * 2 === bestOf
-      : Math.max(scoreA, scoreB) === getRequiredWins(bestOf) && scoreA + scoreB <= bestOf;
-    if (!isPossible) {
-      return 'impossibleScore';
-    }
+export const isPossibleScore = ({ scoreA, scoreB }, { bestOf, allowsDraw }) => {
+  if (scoreA === scoreB) {
+    return allowsDraw && (!bestOf || scoreA + scoreB === bestOf);
   }
-  return isDraw && !allowsDraw ? 'drawNotAllowed' : null;
+  return (
+    !bestOf || (Math.max(scoreA, scoreB) === getRequiredWins(bestOf) && scoreA + scoreB <= bestOf)
+  );
 };

@@ -1,1 +1,3 @@
-export default [];
+import ScoreConflictsScreen from './screens/ScoreConflictsScreen';
+
+export default [{ name: 'ScoreConflicts', component: ScoreConflictsScreen, path: 'unsent-scores' }];

@@ -25,7 +25,7 @@ const buildRequestBody = ({ result, version, sideA, sideB, clearMatchIds }) => (
 });
 
 /** Sends the queued scores of `userId` in order, one at a time, and retries with backoff. */
-export const createScoreSender = ({ store, persistor, userId, reportError }) => {
+export const createScoreSender = ({ store, persistor, userId, onRefused, reportError }) => {
   const { dispatch, getState } = store;
   let isSending = false;
   let isStopped = false;
@@ -46,11 +46,13 @@ export const createScoreSender = ({ store, persistor, userId, reportError }) => 
         { track: false },
       ),
     );
+    if (error && !isRefusal(error)) {
+      return false;
+    }
     if (error) {
-      if (isRefusal(error)) {
-        await dispatch(recordRefusal({ userId, scoreId: score.id, refusal: error }));
-      }
-      return isRefusal(error);
+      await dispatch(recordRefusal({ userId, scoreId: score.id, refusal: error }));
+      onRefused(score, error);
+      return true;
     }
 
     // The score leaves the queue only once the stored bracket has it. Otherwise a connection loss

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useToast } from '../../../components';
+import i18n from '../../../i18n';
 import { useServices } from '../../../services/ServicesContext';
 import { useRuntime } from '../../../store/RuntimeContext';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
@@ -13,17 +15,30 @@ import { selectQueuedScores } from './scoreQueueSlice';
 const useScoreSender = () => {
   const { store, persistor } = useRuntime();
   const { reportError } = useServices().crashReports;
+  const { showToast } = useToast();
   const userId = useSelector(selectCurrentUserId);
   const scores = useSelector(selectQueuedScores);
   const isOnline = useIsOnline();
   const [sender, setSender] = useState(null);
 
   useEffect(() => {
-    const userSender = createScoreSender({ store, persistor, userId, reportError });
+    const handleRefusal = ({ eventTitle }, refusal) => {
+      // A request for confirmation is a normal step of a correction, and its sheet shows it.
+      if (refusal.code !== 'confirmation_required') {
+        showToast(i18n.t('scoring.queue.refused', { eventTitle }), { tone: 'error' });
+      }
+    };
+    const userSender = createScoreSender({
+      store,
+      persistor,
+      userId,
+      onRefused: handleRefusal,
+      reportError,
+    });
     setSender(userSender);
     store.dispatch(loadQueue()).catch(reportError);
     return userSender.stop;
-  }, [store, persistor, userId, reportError]);
+  }, [store, persistor, userId, showToast, reportError]);
 
   useEffect(() => {
     sender?.sendPendingScores();
