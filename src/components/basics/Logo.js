@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import Icon from './Icon';
 
-const Logo = ({ size = 72, icon = 'tournament', style }) => {
+const Logo = ({ size = 72, icon = 'trophy', style }) => {
   const { colors } = useTheme();
   const tileStyle = {
     width: size,
@@ -13,7 +13,7 @@ const Logo = ({ size = 72, icon = 'tournament', style }) => {
 
   return (
     <View style={[styles.tile, tileStyle, style]}>
-      <Icon name={icon} size={size * 0.56} color="onBrand" />
+      <Icon name={icon} size={size * 0.62} color="onBrand" />
     </View>
   );
 };

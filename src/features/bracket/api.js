@@ -3,6 +3,11 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { generatedApi } from '../../api/generated/endpoints';
 
+const ROUND_WRITE = {
+  invalidatesTags: (bracket, error, { eventId }) =>
+    error ? [] : ['NextMatch', ...['Bracket', 'MatchList'].map((type) => ({ type, id: eventId }))],
+};
+
 export const bracketApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getBracket: {
@@ -14,10 +19,25 @@ export const bracketApi = generatedApi.enhanceEndpoints({
           ? cached
           : copyWithStructuralSharing(original(cached), received),
     },
+    getNextMatches: { providesTags: ['NextMatch'] },
+    // Placings exist only while the event is completed, so they follow the event's status.
+    listPlacings: {
+      providesTags: (placings, error, { eventId }) =>
+        ['Event', 'Bracket'].map((type) => ({ type, id: eventId })),
+    },
+    pairNextRound: ROUND_WRITE,
+    resolveQualificationTie: ROUND_WRITE,
   },
 });
 
-export const { useGetBracketQuery } = bracketApi;
+export const {
+  useCreateResultsExportMutation,
+  useGetBracketQuery,
+  useGetNextMatchesQuery,
+  useListPlacingsQuery,
+  usePairNextRoundMutation,
+  useResolveQualificationTieMutation,
+} = bracketApi;
 
 /** Returns `[{args, bracket}]` for the cache entries of `groupId`, which may be the default group. */
 export const findCachedBrackets = (state, groupId) =>
@@ -57,5 +77,10 @@ export const applyBracketUpdate = (update) => (dispatch, getState) => {
   const hasGap = entries.some(({ bracket }) => bracket.revision < update.revision - 1);
   if (hasGap || entries.length === 0) {
     dispatch(invalidateBrackets(update.groupId));
+  }
+
+  // A change to a finished group can complete or reopen the event, and reorder its placings.
+  if (update.progress.isFinished || entries.some(({ bracket }) => bracket.progress.isFinished)) {
+    dispatch(bracketApi.util.invalidateTags([{ type: 'Event', id: update.eventId }]));
   }
 };

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 
 import { useSocketEvent } from '../../services/socketHooks';
-import { applyBracketUpdate, invalidateBrackets } from './api';
+import { applyBracketUpdate, bracketApi, invalidateBrackets } from './api';
 
 /** Applies the bracket messages of every joined event room to the cache. */
 const useBracketUpdates = () => {
@@ -10,6 +10,7 @@ const useBracketUpdates = () => {
   useSocketEvent('bracket:reset', ({ eventId, groupId }) =>
     dispatch(invalidateBrackets(groupId ?? eventId)),
   );
+  useSocketEvent('schedule:updated', () => dispatch(bracketApi.util.invalidateTags(['NextMatch'])));
 };
 
 export default useBracketUpdates;

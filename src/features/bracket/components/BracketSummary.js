@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, QueryState, SkeletonList, Stack } from '../../../components';
+import TableSummary from '../../groups/components/TableSummary';
+import { useListPlacingsQuery } from '../api';
+import { BracketProvider } from '../BracketContext';
+import { findChampion, isTableFormat } from '../rounds';
+import useEventRole from '../useEventRole';
+import useSelectedBracket from '../useSelectedBracket';
+import BracketPreview from './BracketPreview';
+import GroupTabs from './GroupTabs';
+import NoBracketState from './NoBracketState';
+import ChampionBanner from './results/ChampionBanner';
+import Podium from './results/Podium';
+
+const CompetitionSummary = ({ event }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const eventId = event.id;
+  const { canManage } = useEventRole(event);
+  const { query, bracket, groups, groupId, selectGroup } = useSelectedBracket(eventId);
+  const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
+
+  const openBracket = useCallback(
+    (matchId) => navigation.navigate('Bracket', { eventId, groupId, matchId }),
+    [eventId, groupId, navigation],
+  );
+
+  const renderBracket = () =>
+    bracket.groupId ? (
+      <BracketProvider bracket={bracket} onSelectMatch={openBracket}>
+        <Button
+          variant="secondary"
+          icon={isTableFormat(bracket.format) ? 'table' : 'tournament'}
+          label={t(
+            isTableFormat(bracket.format)
+              ? 'bracket.summary.openStandings'
+              : 'bracket.summary.openBracket',
+          )}
+          onPress={() => openBracket()}
+        />
+        <BracketPreview onOpen={() => openBracket()} />
+      </BracketProvider>
+    ) : (
+      <NoBracketState event={event} canManage={canManage} isCompact />
+    );
+
+  return (
+    <Stack gap="lg">
+      {placings.length > 0 && (
+        <ChampionBanner
+          placings={placings}
+          onPress={() => navigation.navigate('Results', { eventId })}
+        />
+      )}
+      {findChampion(placings) && <Podium placings={placings} />}
+      <GroupTabs groups={groups} groupId={groupId} onSelect={selectGroup} />
+      <QueryState query={query} skeleton={<SkeletonList variant="block" height={80} />}>
+        {renderBracket}
+      </QueryState>
+    </Stack>
+  );
+};
+
+/** The Bracket tab of Event detail. */
+const BracketSummary = ({ event }) =>
+  event.format === 'meetup' ? <TableSummary event={event} /> : <CompetitionSummary event={event} />;
+
+export default BracketSummary;

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Card, Fill, Icon, Row, Text } from '../../../components';
+import { useStyles } from '../../../theme';
+import { getOppositeSide } from '../../scoring/results';
+import { useGetNextMatchesQuery } from '../api';
+import { formatMatchTime } from '../matchText';
+import { getCompetitorName, getMatchLabel } from '../names';
+
+const getHeadline = ({ status, station, scheduledAt }, t) => {
+  const parts =
+    status === 'live'
+      ? [t('bracket.nextMatch.live'), station && t('bracket.station', { station })]
+      : [t('bracket.nextMatch.next'), scheduledAt && formatMatchTime(scheduledAt)];
+  return parts.filter(Boolean).join(' · ');
+};
+
+const Contender = ({ competitor, name, align }) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <Row style={[styles.contender, align === 'right' && styles.reversed]}>
+      <Avatar
+        name={competitor && getCompetitorName(competitor, t)}
+        avatarUrl={competitor?.avatarUrl}
+      />
+      <Fill>
+        <Text
+          variant={competitor ? 'bodyStrong' : 'bodySmall'}
+          color={competitor ? 'text' : 'textSecondary'}
+          align={align}
+          numberOfLines={1}
+        >
+          {name}
+        </Text>
+        {competitor && (
+          <Text variant="caption" color="textSecondary" align={align}>
+            {t('bracket.seed', { seed: competitor.seed })}
+          </Text>
+        )}
+      </Fill>
+    </Row>
+  );
+};
+
+/** The user's live or next match. Renders nothing when there is none. */
+const NextMatchCard = ({ style }) => {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const detail = useGetNextMatchesQuery().data?.items[0];
+
+  if (!detail) {
+    return null;
+  }
+
+  const { match, mySide, eventTitle } = detail;
+  const opponent = detail[`competitor${getOppositeSide(mySide)}`];
+  const opponentName = opponent ? getCompetitorName(opponent, t) : t('bracket.notDecided');
+  const headline = getHeadline(match, t);
+  const roundName = getMatchLabel(match, t);
+  const description = t('bracket.matchDescription', {
+    round: roundName,
+    sideA: t('common.you'),
+    sideB: opponentName,
+  });
+
+  const openMatch = () =>
+    navigation.navigate('Bracket', {
+      eventId: match.eventId,
+      groupId: match.groupId,
+      matchId: match.id,
+    });
+
+  return (
+    <Card
+      isPadded={false}
+      label={[headline, description, eventTitle].join(', ')}
+      onPress={openMatch}
+      style={[styles.card, style]}
+    >
+      <Row style={styles.header}>
+        <Icon
+          name={match.status === 'live' ? 'bullhorn' : 'clock-outline'}
+          size={18}
+          color="onBrand"
+        />
+        <Fill>
+          <Text variant="label" color="onBrand">
+            {headline}
+          </Text>
+        </Fill>
+        <Text variant="bodySmall" color="onBrand" align="right" style={styles.round}>
+          {roundName}
+        </Text>
+      </Row>
+      <Row style={styles.body}>
+        <Contender competitor={detail[`competitor${mySide}`]} name={t('common.you')} align="left" />
+        <Text variant="captionStrong" color="textSecondary">
+          {t('bracket.versus')}
+        </Text>
+        <Contender competitor={opponent} name={opponentName} align="right" />
+      </Row>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        numberOfLines={1}
+        style={styles.eventTitle}
+      >
+        {eventTitle}
+      </Text>
+    </Card>
+  );
+};
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    card: { borderColor: colors.brand },
+    header: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.brand,
+    },
+    round: { maxWidth: '45%' },
+    body: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+    contender: { flex: 1 },
+    reversed: { flexDirection: 'row-reverse' },
+    eventTitle: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  });
+
+export default NextMatchCard;

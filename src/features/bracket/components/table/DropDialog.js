@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import useAction from '../../../../api/useAction';
+import { ConfirmDialog } from '../../../../components';
+import { useUpdateCompetitorMutation } from '../../../scoring/api';
+import { getCompetitorName } from '../../names';
+
+/** Open while `competitor` is set. */
+const DropDialog = ({ eventId, competitor, onClose }) => {
+  const { t } = useTranslation();
+  const name = competitor ? getCompetitorName(competitor, t) : '';
+  const [updateCompetitor, { isLoading }] = useAction(useUpdateCompetitorMutation, {
+    successMessage: t('bracket.drop.done', { name }),
+  });
+
+  const dropCompetitor = async () => {
+    await updateCompetitor({ eventId, entryId: competitor.entryId, body: { status: 'withdrawn' } });
+    onClose();
+  };
+
+  return (
+    <ConfirmDialog
+      isVisible={Boolean(competitor)}
+      isDestructive
+      icon="exit-run"
+      title={t('bracket.drop.title', { name })}
+      message={t('bracket.drop.message')}
+      confirmLabel={t('bracket.drop.confirm')}
+      isLoading={isLoading}
+      onConfirm={dropCompetitor}
+      onClose={onClose}
+    />
+  );
+};
+
+export default DropDialog;

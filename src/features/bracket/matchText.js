@@ -1,0 +1,91 @@
+import moment from 'moment';
+
+import { formatDateTime, formatTime } from '../../utils/dates';
+import { getCompetitorName, getGroupName, getMatchLabel } from './names';
+
+export const NO_SCORE = '–';
+
+export const formatMatchTime = (scheduledAt) =>
+  moment(scheduledAt).isSame(Date.now(), 'day')
+    ? formatTime(scheduledAt)
+    : formatDateTime(scheduledAt);
+
+export const getOwnAwareName = (competitor, isOwn, t) => {
+  const name = getCompetitorName(competitor, t);
+  return isOwn ? t('bracket.ownName', { name }) : name;
+};
+
+/** A short name for a round's tab; the section is displayed separately. */
+export const getRoundName = ({ section, label, round, matches }, isTree, t) =>
+  isTree && section === 'main' && label === 'round'
+    ? t('bracket.topCount', { competitorCount: matches.length * 2 })
+    : t(`bracket.roundNames.${label}`, { round });
+
+/** Describes where the competitor of an empty `side` of `match` will come from. */
+export const getPlaceholder = (match, side, { matchesById, bracket }, t) => {
+  const source = match[`source${side}`];
+  if (match.byeSide === side || match.byeSide === 'both') {
+    return t('bracket.bye');
+  }
+  if (source?.kind === 'group_rank') {
+    const group = bracket.groups.find(({ id }) => id === source.groupId);
+    const groupName = (group && getGroupName(group, t)) ?? t('bracket.standings');
+    return t('bracket.sources.group_rank', { groupName, rank: source.rank });
+  }
+  const number = matchesById.get(source?.matchId)?.number;
+  return number ? t(`bracket.sources.${source.kind}`, { number }) : t('bracket.notDecided');
+};
+
+export const getScoreText = (match, side, competitor, t) => {
+  if (competitor && (match.forfeitSide === side || match.forfeitSide === 'both')) {
+    return t(
+      competitor.status === 'disqualified' ? 'bracket.disqualifiedShort' : 'bracket.forfeitShort',
+    );
+  }
+  if (match.winner === side && match.forfeitSide) {
+    return t('bracket.walkoverShort');
+  }
+  return competitor && !match.isBye ? String(match[`score${side}`] ?? NO_SCORE) : '';
+};
+
+/** Returns the StatusBadge props for the most urgent state of `match`, or null. */
+export const getMatchBadge = ({ syncStatus, status, report }, t) => {
+  if (syncStatus === 'conflict') {
+    return { tone: 'error', icon: 'alert', label: t('bracket.states.conflict') };
+  }
+  if (syncStatus) {
+    return { tone: 'warning', icon: 'cloud-off-outline', label: t('bracket.states.notSent') };
+  }
+  if (report?.isDisputed) {
+    return { tone: 'error', label: t('bracket.states.disputed') };
+  }
+  if (report) {
+    return { tone: 'warning', label: t('bracket.states.reported') };
+  }
+  return status === 'live' ? { tone: 'live', label: t('bracket.states.live') } : null;
+};
+
+const getStateText = (match, t) => {
+  const isReset = match.label === 'grand_final_reset';
+  if (match.status === 'void') {
+    return t(isReset ? 'bracket.states.notNeeded' : 'bracket.states.notPlayed');
+  }
+  if (match.status !== 'scheduled' || match.report) {
+    return null;
+  }
+  if (match.sideA && match.sideB) {
+    return t('bracket.states.ready');
+  }
+  return isReset ? t('bracket.states.ifNeeded') : null;
+};
+
+/** Returns the line above a match card, such as "Ready · 21:15" or "Station 4". */
+export const getMatchCaption = (match, t) =>
+  [
+    match.section === 'third_place' && getMatchLabel(match, t),
+    getStateText(match, t),
+    match.status === 'live' && match.station && t('bracket.station', { station: match.station }),
+    match.status === 'scheduled' && match.scheduledAt && formatMatchTime(match.scheduledAt),
+  ]
+    .filter(Boolean)
+    .join(' · ');

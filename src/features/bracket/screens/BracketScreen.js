@@ -1,0 +1,141 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FloatingButton, IconButton, QueryState, Screen } from '../../../components';
+import useLiveEvent from '../../events/useLiveEvent';
+import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
+import { useGetNextMatchesQuery, useListPlacingsQuery } from '../api';
+import BracketBody from '../components/BracketBody';
+import BracketMenu from '../components/BracketMenu';
+import BracketSkeleton from '../components/BracketSkeleton';
+import CompetitorSearch from '../components/CompetitorSearch';
+import GroupTabs from '../components/GroupTabs';
+import NoBracketState from '../components/NoBracketState';
+import ChampionBanner from '../components/results/ChampionBanner';
+import PairRoundButton from '../components/table/PairRoundButton';
+import QualificationTie from '../components/table/QualificationTie';
+import { findCurrentMatch, isTableFormat, isUnfinished } from '../rounds';
+import useEventRole from '../useEventRole';
+import useSelectedBracket from '../useSelectedBracket';
+import useShareResults from '../useShareResults';
+
+/** Returns the user's match to go to: in the displayed group, or else their next one in another. */
+const useOwnMatch = (eventId, bracket, userId) => {
+  const nextMatch = useGetNextMatchesQuery().data?.items.find(
+    ({ match }) => match.eventId === eventId,
+  )?.match;
+  const ownCompetitor = bracket?.competitors.find(({ userIds }) => userIds.includes(userId));
+  const groupMatch = ownCompetitor && findCurrentMatch(bracket.matches, ownCompetitor.entryId);
+
+  return groupMatch && isUnfinished(groupMatch) ? groupMatch : (nextMatch ?? groupMatch);
+};
+
+const BracketScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { eventId, matchId } = route.params;
+  const eventQuery = useLiveEvent(eventId);
+  const event = eventQuery.currentData;
+  const { userId, isOrganizer, canManage } = useEventRole(event);
+  const { query, bracket, groups, groupId, selectGroup } = useSelectedBracket(
+    eventId,
+    route.params.groupId,
+  );
+  const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
+  const shareResults = useShareResults(event, placings);
+  const ownMatch = useOwnMatch(eventId, bracket, userId);
+  const [focus, setFocus] = useState({ matchId, requestCount: 0 });
+  const isTable = isTableFormat(bracket?.format ?? event?.format);
+  const isGenerated = Boolean(event && bracket?.groupId);
+
+  useEffect(() => {
+    setFocus((current) =>
+      current.matchId === matchId ? current : { matchId, requestCount: current.requestCount + 1 },
+    );
+  }, [matchId]);
+
+  const requestFocus = (target) => setFocus({ ...target, requestCount: focus.requestCount + 1 });
+
+  const focusOwnMatch = () => {
+    selectGroup(ownMatch.groupId);
+    requestFocus({ matchId: ownMatch.id });
+  };
+
+  const actions = isGenerated && (
+    <>
+      <CompetitorSearch
+        competitors={bracket.competitors}
+        onSelect={(entryId) => requestFocus({ entryId })}
+      />
+      {isOrganizer ? (
+        <BracketMenu event={event} bracket={bracket} canManage={canManage} onShare={shareResults} />
+      ) : (
+        <IconButton icon="share-variant" label={t('common.actions.share')} onPress={shareResults} />
+      )}
+    </>
+  );
+
+  const toolbar = (
+    <>
+      <ScoreQueueBanner />
+      {placings.length > 0 && (
+        <ChampionBanner
+          placings={placings}
+          onPress={() => navigation.navigate('Results', { eventId })}
+        />
+      )}
+      <GroupTabs groups={groups} groupId={groupId} onSelect={selectGroup} />
+      {bracket?.progress.qualificationTie && (
+        <QualificationTie bracket={bracket} canManage={canManage} />
+      )}
+    </>
+  );
+
+  const renderBracket = () =>
+    isGenerated ? (
+      <BracketBody
+        event={event}
+        bracket={bracket}
+        focus={focus}
+        canManage={canManage}
+        onRefresh={query.refetch}
+      />
+    ) : (
+      <NoBracketState event={event} canManage={canManage} />
+    );
+
+  const skeleton = <BracketSkeleton isTable={isTable} />;
+
+  return (
+    <Screen
+      title={t(isTable ? 'bracket.standings' : 'bracket.title')}
+      subtitle={event?.title}
+      actions={actions}
+      hasOfflineBanner={false}
+      toolbar={toolbar}
+      footer={
+        canManage && bracket?.progress.canPairNextRound && <PairRoundButton bracket={bracket} />
+      }
+      floating={
+        isGenerated &&
+        ownMatch && (
+          <FloatingButton
+            isExtended
+            icon="crosshairs-gps"
+            label={t('bracket.myMatch')}
+            onPress={focusOwnMatch}
+          />
+        )
+      }
+    >
+      <QueryState query={eventQuery} skeleton={skeleton}>
+        {() => (
+          <QueryState query={query} skeleton={skeleton}>
+            {renderBracket}
+          </QueryState>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default BracketScreen;

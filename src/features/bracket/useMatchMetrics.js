@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
+const CAPTION_HEIGHT = 26;
+const SIDE_HEIGHT = 38;
+
+/** Returns the heights in dp that align a match card with the tree's connectors at any text size. */
+const useMatchMetrics = () => {
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const captionHeight = CAPTION_HEIGHT * scale;
+  const sideHeight = SIDE_HEIGHT * scale;
+  const cardHeight = 2 * sideHeight + 3 * sizes.border;
+
+  return {
+    captionHeight,
+    sideHeight,
+    cardHeight,
+    slotHeight: captionHeight + cardHeight + spacing.md,
+    cardCenter: captionHeight + cardHeight / 2,
+  };
+};
+
+export default useMatchMetrics;

@@ -1,0 +1,74 @@
+import { isTableFormat } from '../bracket/rounds';
+import { listUnits } from './groupRows';
+
+const DEFAULT_PLAYOFF_SIZE = 4;
+const MIN_THIRD_PLACE_SIZE = 4;
+
+export const INITIAL_CHOICES = {
+  seedOrder: 'registration',
+  seedEntryIds: [],
+  isCheckedInOnly: false,
+  hasThirdPlaceMatch: false,
+  hasGrandFinalReset: true,
+  hasPlayoff: false,
+  advanceCount: null,
+  roundCount: null,
+};
+
+/**
+ * Combines the organizer's `choices` with the field's size. Returns which options apply, their
+ * limits, and the request `body`. A null count in `choices` selects its default.
+ */
+export const getGenerationOptions = (format, groups, choices) => {
+  const countEntrants = (units) =>
+    units.filter(({ isCheckedIn }) => isCheckedIn || !choices.isCheckedInOnly).length;
+  const hasGroups = groups.items.length > 0;
+  const competitorCount = countEntrants(listUnits(groups));
+  const groupSizes = hasGroups
+    ? groups.items.map(({ members }) => countEntrants(members))
+    : [competitorCount];
+  const smallestSize = Math.min(...groupSizes);
+
+  const hasPlayoff = isTableFormat(format) && choices.hasPlayoff;
+  const minAdvanceCount = groupSizes.length > 1 ? 1 : 2;
+  const maxAdvanceCount = Math.max(smallestSize, minAdvanceCount);
+  const defaultAdvanceCount = groupSizes.length > 1 ? 2 : DEFAULT_PLAYOFF_SIZE;
+  const advanceCount = hasPlayoff
+    ? Math.min(choices.advanceCount ?? defaultAdvanceCount, maxAdvanceCount)
+    : 0;
+
+  const maxRoundCount = Math.max(smallestSize - 1, 1);
+  const defaultRoundCount = Math.ceil(Math.log2(Math.max(...groupSizes, 2)));
+  const roundCount = Math.min(choices.roundCount ?? defaultRoundCount, maxRoundCount);
+
+  const eliminationSize = groupSizes.length > 1 ? groupSizes.length : competitorCount;
+  const finalTreeSize =
+    format === 'single_elim' ? eliminationSize : advanceCount * groupSizes.length;
+  const canHaveThirdPlace = finalTreeSize >= MIN_THIRD_PLACE_SIZE;
+  const seedOrder = hasGroups ? 'registration' : choices.seedOrder;
+
+  return {
+    hasGroups,
+    competitorCount,
+    canHaveThirdPlace,
+    minAdvanceCount,
+    maxAdvanceCount,
+    maxRoundCount,
+    body: {
+      seedOrder,
+      isCheckedInOnly: choices.isCheckedInOnly,
+      hasThirdPlaceMatch: canHaveThirdPlace && choices.hasThirdPlaceMatch,
+      hasGrandFinalReset: choices.hasGrandFinalReset,
+      advanceCount,
+      ...(seedOrder === 'manual' && { seedEntryIds: choices.seedEntryIds }),
+      ...(format === 'swiss' && { roundCount }),
+    },
+  };
+};
+
+/** Orders `units` by `seedEntryIds`; the units that it does not list follow in their own order. */
+export const sortBySeeds = (units, seedEntryIds) => {
+  const indexes = new Map(seedEntryIds.map((entryId, index) => [entryId, index]));
+  const getIndex = ({ entryId }) => indexes.get(entryId) ?? indexes.size;
+  return [...units].sort((first, second) => getIndex(first) - getIndex(second));
+};
