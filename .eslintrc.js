@@ -1,7 +1,9 @@
 const APP_FILES = ['./App.js', './index.js', 'src/**/*.js'];
 const JEST_FILES = ['*.test.js', 'test/jest/**/*.js', 'test/support/**/*.js'];
 
-const TOUCHABLE = 'JSXOpeningElement[name.name=/^(Pressable|Touchable.*)$/]';
+const TOUCHABLE = 'JSXOpeningElement[name.name=/^(Pressable|Touchable.+)$/]';
+// The design system's Touchable has a default role and takes its name as `label`.
+const THEMED_TOUCHABLE = 'JSXOpeningElement[name.name="Touchable"]';
 const INPUT = 'JSXOpeningElement[name.name=/^(Switch|TextInput)$/]';
 
 /** Selects elements that have none of `attributeNames`, no spread and no `accessible={false}`. */
@@ -19,6 +21,10 @@ const APP_SYNTAX_RESTRICTIONS = [
     selector: selectMissingAttribute(elementSelector, ['accessibilityLabel', 'aria-label']),
     message: 'A control needs accessibilityLabel.',
   })),
+  {
+    selector: selectMissingAttribute(THEMED_TOUCHABLE, ['label', 'aria-label']),
+    message: 'A Touchable needs label.',
+  },
   {
     selector:
       'JSXAttribute[name.name=/^(accessibilityHint|accessibilityLabel|aria-label|label|placeholder|title)$/] > Literal[value=/[a-z]{2}/]',
