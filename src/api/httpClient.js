@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 /** A failed request. `details` is serializable: `{status, code, message, ...body}`. */
 export class ApiError extends Error {
@@ -21,7 +21,10 @@ const getErrorDetails = ({ response, code, message }) => {
   return { ...body, status: response.status };
 };
 
-/** Returns a function that sends one request and resolves to its body or throws `ApiError`. */
+/**
+ * Returns a function that sends one request and resolves to its body or throws `ApiError`.
+ * A request is an axios configuration plus `body` and `token`.
+ */
 export const createHttpClient = ({ apiUrl, httpAdapter }) => {
   const client = axios.create({
     baseURL: apiUrl,
@@ -31,13 +34,10 @@ export const createHttpClient = ({ apiUrl, httpAdapter }) => {
     paramsSerializer: { indexes: null },
   });
 
-  return async ({ url, method, body, params, headers, token, signal }) => {
+  return async ({ body, headers, token, ...requestConfig }) => {
     try {
       const response = await client.request({
-        url,
-        method,
-        params,
-        signal,
+        ...requestConfig,
         data: body,
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
