@@ -194,7 +194,7 @@ def build_empty_bracket(event_id: str, revision: int) -> Payload:
     }
 
 
-def build_match_details(rows: Sequence[Row[Any]]) -> list[Payload]:
+def build_match_details(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[Payload]:
     """Convert rows of MATCH_DETAIL_QUERY, with one more query for all their competitors."""
     competitor_ids = {side for row in rows for side in (row.competitor_a_id, row.competitor_b_id)}
     competitors = get_competitor_payloads(Competitor.id.in_(competitor_ids - {None}))

@@ -43,7 +43,3 @@ def publish_schedule_update(event_id: UUID, condition: ColumnElement[bool]) -> N
     """Tell the members of the competitors that meet `condition` to refetch their next match."""
     rooms = [f"user:{user_id}" for user_id in list_member_user_ids(condition)]
     publish_message(rooms, "schedule:updated", {"eventId": str(event_id)})
-
-
-def publish_event_update(event_id: UUID) -> None:
-    publish_message(f"event:{event_id}", "event:updated", {"eventId": str(event_id)})

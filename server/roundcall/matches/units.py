@@ -32,7 +32,7 @@ APPROVED_ENTRY_QUERY = (
 class Unit:
     """`entries` are rows of APPROVED_ENTRY_QUERY. The first is the captain's."""
 
-    entries: list[Row[Any]]
+    entries: list[Row[*tuple[Any, ...]]]
 
     def __post_init__(self) -> None:
         self.entries.sort(key=lambda entry: not entry.is_captain)
@@ -56,7 +56,7 @@ class Unit:
 
 def list_units(event: Event, is_checked_in_only: bool = False) -> list[Unit]:
     """Return the units in registration order. A team event omits entries without a team."""
-    entries_by_unit: dict[UUID, list[Row[Any]]] = {}
+    entries_by_unit: dict[UUID, list[Row[*tuple[Any, ...]]]] = {}
     for entry in db.session.execute(APPROVED_ENTRY_QUERY, {"event_id": event.id}):
         if entry.team_id or event.team_size == 1:
             entries_by_unit.setdefault(entry.team_id or entry.id, []).append(entry)

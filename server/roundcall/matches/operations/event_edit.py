@@ -9,14 +9,15 @@ from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError
 from roundcall.events.models import Event, EventStatus
+from roundcall.events.operations.announcements import publish_event_update
 from roundcall.formats.placings import get_final_placings
 from roundcall.matches.competitors import Payload
 from roundcall.matches.models import Competitor, Match
 from roundcall.matches.operations.bracket_edit import BracketEdit
 from roundcall.matches.operations.guards import select_bracket
 from roundcall.matches.payloads import MATCH_DETAIL_QUERY, build_match_details
-from roundcall.matches.realtime import publish_event_update
 from roundcall.matches.storage import list_brackets, load_bracket
+from roundcall.stats.operations.achievements import update_achievements
 
 
 class EventEdit:
@@ -111,4 +112,5 @@ class EventEdit:
         if placings:
             rows = [{"id": key, "placing": placing} for key, placing in placings.items()]
             db.session.execute(update(Competitor), rows)
-        publish_event_update(self.event.id)
+        update_achievements(self.event)
+        publish_event_update(self.event)

@@ -12,6 +12,7 @@ from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.transactions import open_transaction
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventFormat
+from roundcall.events.operations.announcements import publish_event_update
 from roundcall.formats.advancement import derive_matches
 from roundcall.formats.bracket import GROUP_SIZE_LIMITS, build_matches
 from roundcall.formats.seeding import seed_playoff
@@ -28,7 +29,6 @@ from roundcall.matches.models import (
 from roundcall.matches.operations.guards import has_entered_results, require_active_event
 from roundcall.matches.realtime import (
     publish_bracket_reset,
-    publish_event_update,
     publish_schedule_update,
 )
 from roundcall.matches.storage import (
@@ -103,7 +103,7 @@ def generate_brackets(event_id: UUID, options: Mapping[str, Any]) -> None:
     event.generated_at = get_current_time()
     publish_schedule_update(event_id, Competitor.event_id == event_id)
     publish_bracket_reset(event_id)
-    publish_event_update(event_id)
+    publish_event_update(event)
 
 
 @open_transaction()
@@ -118,7 +118,7 @@ def discard_brackets(event: Event) -> None:
     if event.generated_at is not None:
         _delete_brackets(event)
         publish_bracket_reset(event.id)
-        publish_event_update(event.id)
+        publish_event_update(event)
 
 
 def _delete_brackets(event: Event) -> None:
