@@ -18,12 +18,18 @@ const resolveReference = (node) =>
 
 const getJsonSchema = (node) => resolveReference(node).content?.['application/json']?.schema;
 
+/** The capture groups have the camelCase names that the generated endpoints use. */
+const createPathPattern = (path) => {
+  const camelCasePath = path.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+  return new RegExp(`^${camelCasePath.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`);
+};
+
 const describeOperation = (path, method, operation) => {
   const [status, response] = Object.entries(operation.responses).find(([code]) => code < 400) ?? [];
   return {
     operationId: operation.operationId,
     method,
-    pathPattern: new RegExp(`^${path.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`),
+    pathPattern: createPathPattern(path),
     successStatus: Number(status),
     responseSchema: response && getJsonSchema(response),
   };

@@ -1,0 +1,138 @@
+import { buildKnockoutBracket } from '../../../../dev/fakeApi/brackets';
+import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
+import { buildUser } from '../../../../dev/fakeApi/handlers/auth';
+import { createTestRuntime } from '../../../../test/support/runtime';
+import { bracketApi } from '../../bracket/api';
+import { createScoreSender } from './createScoreSender';
+import { createQueuedScore, enqueueScore, loadQueue, overrideRefusal } from './queueActions';
+import { selectQueuedScores } from './scoreQueueSlice';
+
+const bracket = buildKnockoutBracket();
+const [firstSemiFinal, secondSemiFinal, final] = bracket.matches;
+
+const acceptScore = ({ params, body }) => ({
+  ...bracket.matches.find(({ id }) => id === params.matchId),
+  version: body.version + 1,
+  update: null,
+});
+
+const failWith = (status, code, details) => () => {
+  throw new FakeApiError(status, code, details);
+};
+
+const CONFLICT = failWith(409, 'version_conflict', { match: { ...firstSemiFinal, version: 4 } });
+
+const listScores = ({ store }) => selectQueuedScores(store.getState());
+
+/** Queues a 2–0 for each of `matches`, and creates a sender that has not run yet. */
+const createQueue = async (matches) => {
+  const saveMatchResult = jest.fn(acceptScore);
+  const runtime = await createTestRuntime({ handlers: { saveMatchResult } });
+  for (const match of matches) {
+    const result = { scoreA: 2, scoreB: 0 };
+    await runtime.dispatch(enqueueScore(createQueuedScore({ event: {}, match, result })));
+  }
+  const sender = createScoreSender({
+    ...runtime,
+    userId: runtime.fakeApi.state.user.id,
+    onRefused: jest.fn(),
+    reportError: runtime.services.crashReports.reportError,
+  });
+  const listRequests = () => runtime.fakeApi.listRequests('saveMatchResult');
+  const listSentMatchIds = () => listRequests().map(({ params }) => params.matchId);
+  return { ...runtime, ...sender, saveMatchResult, listRequests, listSentMatchIds };
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('scores are sent in order and removed', async () => {
+  const queue = await createQueue([secondSemiFinal, firstSemiFinal]);
+  await queue.sendPendingScores();
+
+  expect(queue.listSentMatchIds()).toEqual([secondSemiFinal.id, firstSemiFinal.id]);
+  expect(listScores(queue)).toEqual([]);
+});
+
+test('the queue survives a restart', async () => {
+  const queue = await createQueue([firstSemiFinal]);
+  const restarted = await queue.restartRuntime();
+  await restarted.dispatch(loadQueue());
+
+  expect(listScores(restarted)).toEqual(listScores(queue));
+});
+
+test('a score that cannot be stored is not queued', async () => {
+  const queue = await createQueue([]);
+  jest.spyOn(queue.services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full.'));
+
+  await expect(queue.dispatch(enqueueScore({ id: 'score' }))).rejects.toThrow('Disk full.');
+  expect(listScores(queue)).toEqual([]);
+});
+
+test.each([null, 429, 503])('status %s is retried before any later score', async (status) => {
+  const queue = await createQueue([firstSemiFinal, secondSemiFinal]);
+  queue.saveMatchResult.mockImplementationOnce(failWith(status, 'failed'));
+  await queue.sendPendingScores();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(queue.listSentMatchIds()).toEqual(
+    [firstSemiFinal, firstSemiFinal, secondSemiFinal].map(({ id }) => id),
+  );
+});
+
+test("the phone's second score of a match carries the version of its first", async () => {
+  const queue = await createQueue([firstSemiFinal, firstSemiFinal]);
+  await queue.sendPendingScores();
+
+  expect(queue.listRequests().map(({ body }) => body.version)).toEqual([0, 1]);
+});
+
+test('a conflict stays queued and holds its dependant, but not other matches', async () => {
+  const queue = await createQueue([firstSemiFinal, secondSemiFinal, final]);
+  queue.saveMatchResult.mockImplementationOnce(CONFLICT);
+  await queue.sendPendingScores();
+
+  expect(queue.listSentMatchIds()).toEqual([firstSemiFinal.id, secondSemiFinal.id]);
+  expect(listScores(queue).map(({ matchId }) => matchId)).toEqual([firstSemiFinal.id, final.id]);
+});
+
+test("replacing sends the score with the server's version", async () => {
+  const queue = await createQueue([firstSemiFinal]);
+  queue.saveMatchResult.mockImplementationOnce(CONFLICT);
+  await queue.sendPendingScores();
+  await queue.dispatch(overrideRefusal(listScores(queue)[0]));
+  await queue.sendPendingScores();
+
+  expect(queue.listRequests().map(({ body }) => body.version)).toEqual([0, 4]);
+});
+
+test('an acknowledged score stays queued until the cached bracket has it', async () => {
+  const queue = await createQueue([firstSemiFinal]);
+  queue.fakeApi.handlers.getBracket = jest.fn(failWith(null)).mockReturnValueOnce(bracket);
+  await queue.dispatch(bracketApi.endpoints.getBracket.initiate({ eventId: bracket.eventId }));
+  await queue.sendPendingScores();
+
+  expect(listScores(queue)).toHaveLength(1);
+});
+
+test('scores are not sent under another account', async () => {
+  const queue = await createQueue([firstSemiFinal]);
+  await queue.session.signOut();
+  await queue.session.start({ accessToken: 'other', expiresIn: 900, user: buildUser() });
+  await queue.dispatch(loadQueue());
+  await queue.sendPendingScores();
+
+  expect(listScores(queue)).toEqual([]);
+  expect(queue.listRequests()).toEqual([]);
+});
+
+test('a score that met a 401 is still queued when its user signs in again', async () => {
+  const queue = await createQueue([firstSemiFinal]);
+  queue.saveMatchResult.mockImplementationOnce(failWith(401, 'unauthorized'));
+  await queue.sendPendingScores();
+  await queue.session.start({ accessToken: 'new', expiresIn: 900, user: queue.fakeApi.state.user });
+  await queue.dispatch(loadQueue());
+
+  expect(listScores(queue)).toMatchObject([{ matchId: firstSemiFinal.id, refusal: null }]);
+});
