@@ -75,6 +75,19 @@ class AccountChangesSchema(RequestSchema):
     )
 
 
+class AffectedEventSchema(ResponseSchema):
+    id = fields.UUID()
+    title = fields.String()
+
+
+class DeletionPreviewSchema(ResponseSchema):
+    transferred_events = fields.List(fields.Nested(AffectedEventSchema))
+    cancelled_events = fields.List(fields.Nested(AffectedEventSchema))
+    withdrawn_events = fields.List(fields.Nested(AffectedEventSchema))
+    draft_count = fields.Integer()
+    template_count = fields.Integer()
+
+
 class AvatarUploadSchema(RequestSchema):
     image = Upload(required=True)
 

@@ -4,8 +4,8 @@ from flask import Response
 
 from roundcall.accounts import schemas
 from roundcall.accounts.models import User
-from roundcall.accounts.operations import profile
-from roundcall.accounts.permissions import get_current_user, get_user_rate_limit_key, require_user
+from roundcall.accounts.operations import deletion, profile
+from roundcall.accounts.permissions import get_current_user, get_current_user_id, get_user_rate_limit_key, require_user
 from roundcall.core.api import Blueprint, allow_anonymous, authorize
 from roundcall.core.rate_limits import limiter
 from roundcall.core.uploads import accept_images, send_image
@@ -26,6 +26,20 @@ def get_account() -> User:
 @blueprint.response(200, schemas.AccountSchema)
 def update_account(changes: dict[str, Any]) -> User:
     return profile.update_profile(get_current_user(), changes)
+
+
+@blueprint.get("/account/deletion-preview")
+@authorize(require_user)
+@blueprint.response(200, schemas.DeletionPreviewSchema)
+def get_deletion_preview() -> dict[str, Any]:
+    return deletion.preview_deletion(get_current_user_id())
+
+
+@blueprint.delete("/account")
+@authorize(require_user)
+@blueprint.response(204)
+def delete_account() -> None:
+    deletion.delete_account(get_current_user())
 
 
 @blueprint.put("/account/avatar")

@@ -42,8 +42,8 @@ EVENT_QUERY = (
         Event.start_at,
         Event.time_zone,
         Event.approved_count,
-        CHECKED_IN_COUNT.scalar_subquery(),
-        CHECKED_IN_COUNT.where(HAS_PLAYED_LAST_MATCH).scalar_subquery(),
+        CHECKED_IN_COUNT.label("checked_in_count"),
+        CHECKED_IN_COUNT.where(HAS_PLAYED_LAST_MATCH).label("finisher_count"),
     )
     .join(EventOrganizer, EventOrganizer.event_id == Event.id)
     .where(
@@ -86,7 +86,8 @@ class EventFigures:
 
 def compute_analytics(user_id: UUID) -> dict[str, Any]:
     """Cover the user's MAX_EVENT_COUNT latest completed events, listed newest first."""
-    events = [EventFigures(*row) for row in db.session.execute(EVENT_QUERY, {"user_id": user_id})]
+    rows = db.session.execute(EVENT_QUERY, {"user_id": user_id})
+    events = [EventFigures(**row._asdict()) for row in rows]
     tournaments = [event for event in events if not event.is_meetup]
     entry_count = sum(event.approved_count for event in events)
     entry_counts_by_hour = [0] * HOURS_PER_DAY
