@@ -5,7 +5,12 @@ from flask import Response
 from roundcall.accounts import schemas
 from roundcall.accounts.models import User
 from roundcall.accounts.operations import deletion, profile
-from roundcall.accounts.permissions import get_current_user, get_current_user_id, get_user_rate_limit_key, require_user
+from roundcall.accounts.permissions import (
+    get_current_user,
+    get_current_user_id,
+    get_user_rate_limit_key,
+    require_user,
+)
 from roundcall.core.api import Blueprint, allow_anonymous, authorize
 from roundcall.core.rate_limits import limiter
 from roundcall.core.uploads import accept_images, send_image
