@@ -95,7 +95,7 @@ def get_destinations(
     absent_sides: dict[int, tuple[bool, bool]] = {}
     absent_ids = {BYE, *inactive_ids}
     for match in matches:
-        if match.status == "done":
+        if match.has_entered_result:
             continue
         is_a_absent = match.side_a in absent_ids or match.source_a in absent_sources
         is_b_absent = match.side_b in absent_ids or match.source_b in absent_sources

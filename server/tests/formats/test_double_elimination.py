@@ -115,3 +115,11 @@ def test_following_destinations_alone_plays_the_same_matches_as_derivation(seed)
             destination = destinations.get(Source(kind, match.number))
             if destination and destination.if_winner in (None, result.winner):
                 offline_sides[destination.match_number][destination.side] = competitor_id
+
+
+def test_destination_still_skips_a_bye_after_the_loser_has_passed_through_it():
+    matches = create_matches("double_elim", 5)
+
+    assert get_destinations(enter_results(matches, {2: A_WINS}), set()) == get_destinations(
+        matches, set()
+    )

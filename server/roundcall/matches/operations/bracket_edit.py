@@ -9,8 +9,8 @@ from sqlalchemy import bindparam, insert, update
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
 from roundcall.formats import types
-from roundcall.formats.advancement import derive_matches, get_destinations
-from roundcall.formats.types import Occupant
+from roundcall.formats.advancement import Destination, derive_matches, get_destinations
+from roundcall.formats.types import Occupant, Source
 from roundcall.matches.competitors import Payload, get_competitor_payloads
 from roundcall.matches.models import Bracket, Competitor, Match, ScoreChange
 from roundcall.matches.payloads import build_progress, build_standing, fetch_matches
@@ -103,12 +103,7 @@ class BracketEdit:
         publish_schedule_update(row.event_id, Competitor.id.in_(affected_ids))
 
         destinations = get_destinations(self.state.matches, self.state.inactive_ids)
-        destinations_before = get_destinations(
-            self.stored.state.matches, self.stored.state.inactive_ids
-        )
-        numbers |= {
-            source.reference for source, _ in destinations.items() - destinations_before.items()
-        }
+        numbers |= self._find_rerouted_numbers(destinations)
         entry_ids = self.stored.entry_ids
         competitors = (
             get_competitor_payloads(Competitor.id.in_(competitor_ids)) if competitor_ids else {}
@@ -130,6 +125,17 @@ class BracketEdit:
         else:
             publish_bracket_reset(row.event_id, row.id)
         return bracket_update
+
+    def _find_rerouted_numbers(self, destinations: dict[Source, Destination | None]) -> set[int]:
+        """Return the matches whose destinations changed. Only byes and inactivity move them."""
+        stored_state = self.stored.state
+        has_other_byes = any(before.bye_side != after.bye_side for before, after in self.changes)
+        if not (has_other_byes or self.state.inactive_ids or stored_state.inactive_ids):
+            return set()
+        stored_destinations = get_destinations(stored_state.matches, stored_state.inactive_ids)
+        return {
+            source.reference for source, _ in destinations.items() - stored_destinations.items()
+        }
 
     def _write_matches(self, author_id: UUID | None) -> None:
         columns_by_number = {number: {**row} for number, row in self.columns_by_number.items()}

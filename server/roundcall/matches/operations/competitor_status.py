@@ -3,11 +3,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select, update
 
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, NotFoundError
 from roundcall.core.transactions import open_transaction
+from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.locking import lock_event
 from roundcall.formats.types import Match
 from roundcall.matches.models import Competitor, CompetitorMember, CompetitorStatus
@@ -36,7 +37,7 @@ def update_competitor_status(
 
     event_edit = EventEdit(event, author_id)
     if status == "active":
-        _require_remaining_member(competitor)
+        _restore_members(competitor)
         reinstate_competitor(event_edit, competitor)
     else:
         require_active_event(event)
@@ -95,7 +96,18 @@ def _is_automatic_forfeit_by(match: Match, competitor_id: int) -> bool:
     return match.result.forfeit_side in ("both", "A" if match.side_a == competitor_id else "B")
 
 
-def _require_remaining_member(competitor: Competitor) -> None:
-    is_member = (CompetitorMember.competitor_id == competitor.id) & ~CompetitorMember.has_left
-    if not db.session.scalar(select(exists().where(is_member))):
+def _restore_members(competitor: Competitor) -> None:
+    """Take back each member whose entry is approved, and require at least one."""
+    restored_ids = db.session.scalars(
+        update(CompetitorMember)
+        .where(
+            CompetitorMember.competitor_id == competitor.id,
+            CompetitorMember.entry_id == Entry.id,
+            Entry.status == EntryStatus.APPROVED,
+            Entry.team_id.is_not_distinct_from(competitor.team_id),
+        )
+        .values(has_left=False)
+        .returning(CompetitorMember.entry_id)
+    ).all()
+    if not restored_ids:
         raise ConflictError("competitor_left", "Every member of the competitor left the event.")

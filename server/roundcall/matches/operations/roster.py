@@ -59,10 +59,13 @@ def replace_entries(
 ) -> bool:
     """Give one promoted player or team the slot of `leaving_entries`. False means a reserve."""
     if event.generated_at is not None:
+        captain = min(promoted_entries, key=lambda entry: not entry.is_captain)
+        # An entry that was removed and readmitted still names its former competitor.
+        if db.session.scalar(select(Competitor.id).where(Competitor.entry_id == captain.id)):
+            return False
         competitor = _find_replaceable_competitor(leaving_entries)
         if competitor is None or not _reactivate_competitor(event, competitor):
             return False
-        captain = min(promoted_entries, key=lambda entry: not entry.is_captain)
         competitor.entry_id = captain.id
         competitor.team_id = captain.team_id
         db.session.execute(

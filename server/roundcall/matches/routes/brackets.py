@@ -1,13 +1,14 @@
 from typing import Any
 from uuid import UUID
 
-from flask import Response, jsonify, request
+from flask import Response, jsonify
 
 from roundcall.accounts.permissions import get_current_user_id
 from roundcall.core.api import Blueprint, authorize
 from roundcall.events.permissions import require_event_organizer, require_event_viewer
 from roundcall.matches.operations import competitor_status, generation, lists, rounds, scheduling
 from roundcall.matches.operations.bracket_reads import get_serialized_bracket
+from roundcall.matches.responses import send_revalidated
 from roundcall.matches.schemas import requests
 from roundcall.matches.schemas.responses import (
     BracketSchema,
@@ -20,17 +21,7 @@ blueprint = Blueprint("brackets", __name__)
 
 def send_bracket(event_id: UUID, group_id: UUID | None) -> Response:
     bracket = get_serialized_bracket(event_id, group_id)
-    headers = {
-        "ETag": f'W/"{bracket.etag}"',
-        "Cache-Control": "private, no-cache",
-        "Vary": "Accept-Encoding",
-    }
-    if request.method == "GET" and request.if_none_match.contains_weak(bracket.etag):
-        return Response(status=304, headers=headers)
-    if request.accept_encodings["gzip"]:
-        headers["Content-Encoding"] = "gzip"
-        return Response(bracket.gzipped_body, headers=headers, content_type="application/json")
-    return Response(bracket.body, headers=headers, content_type="application/json")
+    return send_revalidated(bracket.etag, "application/json", bracket.body, bracket.gzipped_body)
 
 
 @blueprint.get("/events/<uuid:event_id>/bracket")
