@@ -115,7 +115,7 @@ function createFactories(stack) {
 
   /**
    * Shifts an event's schedule so that it starts at `startAt`. The API refuses a start in the past,
-   * so this factory alone writes to the database.
+   * so this writes to the database.
    */
   const moveEventStart = (event, startAt) =>
     runQuery(
@@ -128,11 +128,26 @@ function createFactories(stack) {
       [event.id, startAt],
     );
 
+  /** Spreads an event's entries, in their order, over the `dayCount` days before now or its start. */
+  const backdateEntries = (event, dayCount) =>
+    runQuery(
+      stack.databaseUrl,
+      `UPDATE entries
+       SET created_at = LEAST(now(), events.start_at) - make_interval(days => $2) * ranked.age ^ 2
+       FROM events, (
+         SELECT id, cume_dist() OVER (ORDER BY created_at DESC, id DESC) AS age
+         FROM entries WHERE event_id = $1
+       ) AS ranked
+       WHERE entries.id = ranked.id AND events.id = $1`,
+      [event.id, dayCount],
+    );
+
   return {
     addApprovedEntry,
     addGuests,
     addHoursToNow,
     applyToEvent,
+    backdateEntries,
     createDraft,
     createEvent,
     createUser,

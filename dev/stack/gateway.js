@@ -12,7 +12,7 @@ const { ROOT_DIRECTORY } = require('./settings');
 const PUBLIC_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/public');
 const ASSET_PATH_PATTERN = /^\/__dev\/assets\/(.+\.(?:png|ttf))$/;
 // Routes of the server that a browser navigates to.
-const SERVER_PAGE_PATTERN = /^\/(auth|calendar-files|downloads)\//;
+const SERVER_PAGE_PATTERN = /^\/(auth|calendar-files|downloads|exports)\//;
 
 const isAppNavigation = (request) =>
   request.get('Sec-Fetch-Mode') === 'navigate' && !SERVER_PAGE_PATTERN.test(request.path);
@@ -21,9 +21,19 @@ function sendPage(response, fileName) {
   response.set('Cache-Control', 'no-store').sendFile(fileName, { root: PUBLIC_DIRECTORY });
 }
 
+// A browser cannot open the app's URL scheme, so a relay page hands such a link to the preview.
+function redirectAppLinkToRelay({ headers }) {
+  if (headers.location?.startsWith('roundcall://')) {
+    headers.location = `/__dev/linkRelay.html?${new URLSearchParams({ url: headers.location })}`;
+  }
+}
+
 /** `previewRouter` serves /__dev/bundle.js, and may take over any other request. */
 function attachGateway(server, { apiUrl, previewRouter }) {
-  const apiProxy = createProxyMiddleware({ target: apiUrl });
+  const apiProxy = createProxyMiddleware({
+    target: apiUrl,
+    on: { proxyRes: redirectAppLinkToRelay },
+  });
   const networkSwitch = createNetworkSwitch();
 
   function forwardRequest(request, response, next) {

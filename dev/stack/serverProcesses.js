@@ -26,7 +26,7 @@ const startApi = ({ port, workerCount, env, log }) =>
   startProcess({
     name: 'api',
     command: getServerProgram('gunicorn'),
-    args: [`--bind=${HOST}:${port}`, `--workers=${workerCount}`],
+    args: [`--bind=${HOST}:${port}`, `--workers=${workerCount}`, '--no-control-socket'],
     cwd: SERVER_DIRECTORY,
     env,
     log,

@@ -94,3 +94,6 @@ export function defineScenarios(feature, { seed, scenarios }) {
     }
   }
 }
+
+export { loadDemoData } from '../../../dev/demo';
+export { loadStressData } from './stressData';
