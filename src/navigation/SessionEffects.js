@@ -1,6 +1,8 @@
 import { useGetAccountQuery } from '../features/auth/api';
 import useNotificationEffects from '../features/notifications/useNotificationEffects';
 import useBracketUpdates from '../features/bracket/useBracketUpdates';
+import useMessageEffects from '../features/messages/useMessageEffects';
+import useReportEffects from '../features/reports/useReportEffects';
 import useScoreSender from '../features/scoring/queue/useScoreSender';
 import { useSocketConnection } from '../services/socketHooks';
 
@@ -8,6 +10,8 @@ import { useSocketConnection } from '../services/socketHooks';
 const SessionEffects = () => {
   useSocketConnection();
   useGetAccountQuery();
+  useMessageEffects();
+  useReportEffects();
   useNotificationEffects();
   useBracketUpdates();
   useScoreSender();

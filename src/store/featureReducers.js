@@ -1,2 +1,4 @@
+import outboxReducer from '../features/messages/outboxSlice';
+
 /** Feature state by key. It is persisted, and reset at sign-out. */
-export const featureReducers = {};
+export const featureReducers = { outbox: outboxReducer };

@@ -9,7 +9,7 @@ from roundcall.accounts.models import User
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import Entity, Model
 from roundcall.entries.models import Team
-from roundcall.events.models import Event
+from roundcall.events.models import Event, EventFormat
 from roundcall.matches.models import Group
 
 
@@ -17,6 +17,8 @@ class ThreadKind(StrEnum):
     DIRECT = "direct"
     TEAM = "team"
     GROUP = "group"
+    # A group of a meetup.
+    TABLE = "table"
 
 
 class Thread(Entity):
@@ -52,7 +54,9 @@ class Thread(Entity):
     def kind(self) -> ThreadKind:
         if self.team_id:
             return ThreadKind.TEAM
-        return ThreadKind.GROUP if self.group_id else ThreadKind.DIRECT
+        if self.group_id:
+            return ThreadKind.TABLE if self.event.format == EventFormat.MEETUP else ThreadKind.GROUP
+        return ThreadKind.DIRECT
 
     @property
     def name(self) -> str | None:

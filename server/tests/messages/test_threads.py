@@ -2,6 +2,7 @@ import pytest
 
 from roundcall.core.database import db
 from roundcall.entries.models import EntryStatus
+from roundcall.events.models import EventFormat
 from tests.support.factories import create_entry, create_event, create_guest_entries
 from tests.support.messages import (
     create_direct_thread,
@@ -126,6 +127,13 @@ def test_group_room_with_a_guest_accepts_messages(organizer, player):
 
     assert {member["displayName"] for member in room["members"]} == {"Player", "Guest 1"}
     assert send_message(player, room["thread"]).status_code == 201
+
+
+def test_group_of_a_meetup_is_a_table(organizer, player):
+    event = create_event(organizer, format=EventFormat.MEETUP)
+    create_group(event, [create_entry(event, player)])
+
+    assert list_rooms(player, event)[0]["thread"]["kind"] == "table"
 
 
 def test_ungrouped_solo_player_has_no_room(organizer, player):

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, FieldFrame, Fill, Row, Text } from '../../../components';
+import { getDisplayName } from '../../../utils/displayName';
+import EvidenceImage from './EvidenceImage';
+import ImageRow from './ImageRow';
+import MessageQuote from './MessageQuote';
+
+const Person = ({ caption, user }) => {
+  const { t } = useTranslation();
+  const name = getDisplayName(user, t);
+
+  return (
+    <Fill>
+      <Row>
+        <Avatar name={name} avatarUrl={user.avatarUrl} size={36} />
+        <Fill>
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+        </Fill>
+      </Row>
+    </Fill>
+  );
+};
+
+/** What was submitted. `report.reporter` is present only for a reviewer. */
+const ReportDetails = ({ report: { reporter, targetUser, text, messageBody, imageUrls } }) => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {Boolean(targetUser ?? reporter) && (
+        <Row align="flex-start">
+          {targetUser && <Person caption={t('reports.details.target')} user={targetUser} />}
+          {reporter && <Person caption={t('reports.details.reporter')} user={reporter} />}
+        </Row>
+      )}
+      <Text selectable>{text}</Text>
+      {Boolean(messageBody) && <MessageQuote sender={targetUser} body={messageBody} />}
+      {imageUrls.length > 0 && (
+        <FieldFrame label={t('reports.evidence.title')}>
+          <ImageRow>
+            {imageUrls.map((path, index) => (
+              <EvidenceImage
+                key={path}
+                path={path}
+                label={t('reports.evidence.image', { number: index + 1, total: imageUrls.length })}
+              />
+            ))}
+          </ImageRow>
+        </FieldFrame>
+      )}
+    </>
+  );
+};
+
+export default ReportDetails;
