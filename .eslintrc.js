@@ -51,7 +51,7 @@ module.exports = {
     '/build/',
     '/ios/',
     '/screenshots/',
-    '/server/',
+    '/server/.venv/',
     '/test-results/',
     '*.d.ts',
   ],
@@ -98,7 +98,7 @@ module.exports = {
     },
     { files: JEST_FILES, env: { jest: true, node: true } },
     {
-      files: ['*.config.js', 'benchmarks/**', 'dev/**', 'scripts/**', 'test/**'],
+      files: ['*.config.js', 'benchmarks/**', 'dev/**', 'scripts/**', 'server/**', 'test/**'],
       env: { browser: true, node: true },
     },
     {
