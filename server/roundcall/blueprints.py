@@ -4,7 +4,7 @@ from roundcall.accounts.routes import account, authentication
 from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
 from roundcall.entries.routes import blocks, check_in, dashboard, entries, export, teams
-from roundcall.events.routes import events, organizers, templates
+from roundcall.events.routes import events, organizers, share_page, templates
 from roundcall.matches.routes import brackets, exports, groups, matches
 from roundcall.messages import routes as message_routes
 from roundcall.notifications import routes as notification_routes
@@ -17,6 +17,7 @@ BLUEPRINTS = [
     events.blueprint,
     organizers.blueprint,
     templates.blueprint,
+    share_page.blueprint,
     # Notifications and calendars
     notification_routes.blueprint,
     calendar_routes.blueprint,

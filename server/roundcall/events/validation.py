@@ -10,6 +10,7 @@ from roundcall.core.database import db
 from roundcall.core.errors import FieldError
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import Entry
+from roundcall.entries.operations.units import count_free_slots
 from roundcall.events.models import Event, EventFormat, EventStatus, EventVisibility
 
 MIN_TITLE_LENGTH = 3
@@ -48,9 +49,13 @@ def find_capacity_errors(event: Event) -> FieldErrors:
         return
     competitor_count = MIN_COMPETITOR_COUNTS.get(event.format, DEFAULT_MIN_COMPETITOR_COUNT)
     minimum = competitor_count * event.team_size
-    if event.max_participants < event.approved_count:
-        message = f"Must not be below the approved count, {event.approved_count}."
-        error = FieldError("below_approved_count", message, min=event.approved_count)
+    # An approved team that has lost a member still holds all its places.
+    taken_count = (
+        event.max_participants // event.team_size - count_free_slots(event)
+    ) * event.team_size
+    if event.max_participants < taken_count:
+        message = f"Must not be below the approved count, {taken_count}."
+        error = FieldError("below_approved_count", message, min=taken_count)
     elif event.max_participants % event.team_size:
         message = f"Must be a multiple of teamSize, {event.team_size}."
         error = FieldError("not_team_size_multiple", message, teamSize=event.team_size)

@@ -25,7 +25,7 @@ class EventView:
 
     event: Event
     user_id: UUID
-    my_entry: Row[Any] | None
+    my_entry: Row[*tuple[Any, ...]] | None
     # Null unless the user is an organizer.
     pending_count: int | None
 

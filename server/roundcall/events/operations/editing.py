@@ -11,6 +11,7 @@ from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
+from roundcall.entries.operations.waitlist import promote_waitlisted_entries
 from roundcall.events.catalog import get_game
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
@@ -96,10 +97,12 @@ def edit_published_event(event: Event, changes: dict[str, Any]) -> None:
         return
     has_started = event.current_status == EventStatus.ONGOING
     errors = find_lock_errors(event, changes)
-    apply_changes(event, changes)
-    errors |= find_publication_errors(
-        event, requires_future_start="start_at" in changes and not has_started
-    )
+    # A flush of an invalid value would violate a constraint before the error is reported.
+    with db.session.no_autoflush:
+        apply_changes(event, changes)
+        errors |= find_publication_errors(
+            event, requires_future_start="start_at" in changes and not has_started
+        )
     if errors:
         raise InvalidInputError(errors)
     if "start_at" in changes:
@@ -109,6 +112,8 @@ def edit_published_event(event: Event, changes: dict[str, Any]) -> None:
         event.series_anchor_at = None
     if changes.keys() & RESCHEDULING_NAMES:
         notify_entrants(event, NotificationKind.EVENT_RESCHEDULED)
+    if "max_participants" in changes:
+        promote_waitlisted_entries(event)
     if "visibility" in changes:
         recheck_room_access([f"event:{event.id}"])
 

@@ -11,10 +11,16 @@ from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
 from roundcall.events.locking import lock_event, lock_events
 from roundcall.events.models import Event, EventFormat, EventStatus, Recurrence
-from roundcall.events.operations.announcements import notify_entrants, publish_event_update
+from roundcall.events.operations.announcements import (
+    list_entrant_ids,
+    notify_entrants,
+    publish_event_update,
+)
 from roundcall.events.operations.series import continue_series
 from roundcall.events.validation import find_publication_errors
+from roundcall.matches.operations.completion import void_unplayed_matches
 from roundcall.notifications.models import NotificationKind
+from roundcall.stats.operations.achievements import update_achievements
 
 STATUS_BATCH_SIZE = 500
 
@@ -28,6 +34,8 @@ def require_active_event(event: Event) -> None:
 
 def set_status(event: Event, status: EventStatus) -> None:
     event.status = status
+    if status == EventStatus.COMPLETED:
+        update_achievements(event)
     publish_event_update(event)
 
 
@@ -61,6 +69,7 @@ def complete_event(event_id: UUID) -> None:
     event = lock_event(event_id)
     if event.current_status != EventStatus.COMPLETED:
         require_active_event(event)
+        void_unplayed_matches(event)
         set_status(event, EventStatus.COMPLETED)
 
 
@@ -73,7 +82,8 @@ def delete_draft(event: Event) -> None:
 def delete_event(event_id: UUID) -> None:
     """A published event keeps its row for the players' histories, and does not recur."""
     event = lock_event(event_id)
-    recheck_room_access([f"event:{event.id}"])
+    member_ids = [*list_entrant_ids(event), *event.organizer_ids]
+    recheck_room_access([f"event:{event.id}", *(f"user:{user_id}" for user_id in member_ids)])
     if event.status == EventStatus.DRAFT:
         delete_draft(event)
         return
