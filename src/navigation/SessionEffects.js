@@ -1,4 +1,5 @@
 import { useGetAccountQuery } from '../features/auth/api';
+import useEventUpdates from '../features/events/useEventUpdates';
 import useNotificationEffects from '../features/notifications/useNotificationEffects';
 import useBracketUpdates from '../features/bracket/useBracketUpdates';
 import useMessageEffects from '../features/messages/useMessageEffects';
@@ -12,6 +13,7 @@ const SessionEffects = () => {
   useGetAccountQuery();
   useMessageEffects();
   useReportEffects();
+  useEventUpdates();
   useNotificationEffects();
   useBracketUpdates();
   useScoreSender();

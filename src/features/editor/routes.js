@@ -1,1 +1,3 @@
-export default [];
+import EventEditorScreen from './screens/EventEditorScreen';
+
+export default [{ name: 'EventEditor', component: EventEditorScreen, path: 'editor' }];

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, OptionSheet } from '../../../components';
+import { useListTemplatesQuery } from '../../events/api';
+
+const TemplatePicker = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const templates = useListTemplatesQuery().data?.items ?? [];
+  const [isOpen, setIsOpen] = useState(false);
+  const [templateId, setTemplateId] = useState(null);
+
+  return (
+    templates.length > 0 && (
+      <>
+        <ListGroup>
+          <ListRow
+            icon="content-copy"
+            title={t('editor.useTemplate')}
+            onPress={() => setIsOpen(true)}
+          />
+        </ListGroup>
+        <OptionSheet
+          isVisible={isOpen}
+          onClose={() => setIsOpen(false)}
+          onHidden={() => templateId && navigation.setParams({ templateId })}
+          title={t('events.templates.title')}
+          options={templates.map(({ id, name, snapshot }) => ({
+            value: id,
+            label: name,
+            description: snapshot.gameTitle,
+          }))}
+          value={templateId}
+          onChange={setTemplateId}
+        />
+      </>
+    )
+  );
+};
+
+export default TemplatePicker;

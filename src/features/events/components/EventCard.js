@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Fill, ProgressBar, Row, Text, Touchable } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDateTime } from '../../../utils/dates';
+import { getEventBadge, getEventTitle, joinDetails } from '../labels';
+import EventCover from './EventCover';
+import EventStatusBadge from './EventStatusBadge';
+
+const COVER_SIZE = 84;
+const COMPACT_COVER_SIZE = 60;
+const COMPACT_WINDOW_WIDTH = 360;
+
+/** `trailing` is outside the pressable area, so it can be a button. */
+const EventCard = ({ event, onPress, trailing }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const isCompact = width < COMPACT_WINDOW_WIDTH || Boolean(trailing);
+  const title = getEventTitle(event);
+  const date = event.startAt ? formatDateTime(event.startAt) : t('events.card.noDate');
+  const details = joinDetails([event.gameTitle, t(`events.formats.${event.format}`)]);
+  const hasCapacity = event.status !== 'draft' && Boolean(event.maxParticipants);
+  const capacity =
+    hasCapacity &&
+    t('events.capacity', { approved: event.approvedCount, max: event.maxParticipants });
+  const openDetail = () => navigation.navigate('EventDetail', { eventId: event.id });
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Touchable
+        role="button"
+        aria-label={joinDetails([title, details, date, capacity, getEventBadge(event)?.label])}
+        onPress={onPress ?? openDetail}
+        style={[styles.content, Boolean(trailing) && styles.contentBeforeTrailing]}
+      >
+        <EventCover event={event} size={isCompact ? COMPACT_COVER_SIZE : COVER_SIZE} />
+        <Fill style={styles.texts}>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="captionStrong" color="brandText">
+              {date}
+            </Text>
+            <EventStatusBadge event={event} />
+          </Row>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {details}
+          </Text>
+          {hasCapacity && (
+            <Row aria-hidden style={styles.capacity}>
+              <Fill>
+                <ProgressBar
+                  value={event.approvedCount}
+                  max={event.maxParticipants}
+                  label={capacity}
+                />
+              </Fill>
+              <Text variant="caption" color="textSecondary">
+                <Text variant="captionStrong">{event.approvedCount}</Text>
+                {`/${event.maxParticipants}`}
+              </Text>
+            </Row>
+          )}
+        </Fill>
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  contentBeforeTrailing: { paddingRight: 0 },
+  texts: { gap: spacing.xxs },
+  capacity: { marginTop: spacing.xs },
+});
+
+export default memo(EventCard);

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Fill, Row, Text, Touchable } from '../../../components';
+import { sizes, spacing } from '../../../theme';
+import useCurrentUser from '../../auth/useCurrentUser';
+import NotificationBell from '../../notifications/components/NotificationBell';
+
+const getDayPeriod = (hour) => {
+  if (hour < 5 || hour >= 18) {
+    return 'evening';
+  }
+  return hour < 12 ? 'morning' : 'afternoon';
+};
+
+const HomeHeader = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+
+  return (
+    <Row style={styles.header}>
+      <Fill>
+        <Text variant="caption" color="textSecondary">
+          {t(`events.home.greetings.${getDayPeriod(new Date().getHours())}`)}
+        </Text>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {user.displayName}
+        </Text>
+      </Fill>
+      <NotificationBell />
+      <Touchable
+        role="button"
+        aria-label={t('events.home.openProfile')}
+        onPress={() => navigation.navigate('Profile')}
+      >
+        <Avatar name={user.displayName} avatarUrl={user.avatarUrl} size={sizes.touchTarget} />
+      </Touchable>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { minHeight: 64, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});
+
+export default HomeHeader;

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { AvatarStack, Card, Fill, ProgressBar, Row, Stack, Text } from '../../../../components';
+import { useListEntriesQuery } from '../../../../api/generated/endpoints';
+import { isEventActive, isEventFull } from '../../eventRules';
+
+const AVATAR_COUNT = 4;
+
+const describeAvailability = (event, t) => {
+  if (event.isGenerated) {
+    return t('events.detail.entriesClosed');
+  }
+  return isEventFull(event)
+    ? t('events.card.full')
+    : t('events.detail.spotsLeft', { count: event.maxParticipants - event.approvedCount });
+};
+
+const CapacityCard = ({ event, onPress }) => {
+  const { t } = useTranslation();
+  const { approvedCount, maxParticipants } = event;
+  const entrants =
+    useListEntriesQuery({ eventId: event.id, status: 'approved', limit: AVATAR_COUNT }).currentData
+      ?.items ?? [];
+  const capacity = t('events.capacity', { approved: approvedCount, max: maxParticipants });
+
+  return (
+    <Card onPress={onPress}>
+      <Stack>
+        <Row gap="md">
+          {entrants.length > 0 && <AvatarStack people={entrants} />}
+          <Fill>
+            <Text variant="label">{capacity}</Text>
+          </Fill>
+          {isEventActive(event) && (
+            <Text variant="captionStrong" color="brandText">
+              {describeAvailability(event, t)}
+            </Text>
+          )}
+        </Row>
+        <ProgressBar value={approvedCount} max={maxParticipants} label={capacity} />
+      </Stack>
+    </Card>
+  );
+};
+
+export default CapacityCard;

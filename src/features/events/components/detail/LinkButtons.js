@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, Button, Row } from '../../../../components';
+import useAddToCalendar from '../../../calendar/useAddToCalendar';
+import { hasOpenEntry, isEventActive } from '../../eventRules';
+import { getHttpsHost } from '../../urls';
+import useOpenUrl from '../../useOpenUrl';
+
+const LinkButtons = ({ event }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  const { addToCalendar, isLoading } = useAddToCalendar(event);
+  const [isChoosingStream, setIsChoosingStream] = useState(false);
+  const { streamUrls, chatServerUrl, myEntry } = event;
+  const hasRoom = hasOpenEntry(event) && (myEntry.status === 'approved' || myEntry.teamId);
+
+  const openStream = (url) => navigation.navigate('Stream', { url });
+
+  const buttons = [
+    streamUrls.length > 0 && {
+      label: t('events.detail.watchLive'),
+      icon: 'play-circle-outline',
+      onPress: () =>
+        streamUrls.length > 1 ? setIsChoosingStream(true) : openStream(streamUrls[0]),
+    },
+    chatServerUrl && {
+      label: t('events.detail.chatServer'),
+      icon: 'forum-outline',
+      onPress: () => openUrl(chatServerUrl),
+    },
+    hasRoom && {
+      label: myEntry.teamId ? t('events.detail.teamRoom') : t('events.detail.groupRoom'),
+      icon: 'account-group-outline',
+      onPress: () => navigation.navigate('Room', { eventId: event.id }),
+    },
+    isEventActive(event) && {
+      label: t('calendar.addToCalendar'),
+      icon: 'calendar-plus',
+      isLoading,
+      onPress: () => addToCalendar(),
+    },
+  ].filter(Boolean);
+
+  return (
+    buttons.length > 0 && (
+      <Row wrap align="stretch">
+        {buttons.map((button) => (
+          <Button
+            key={button.icon}
+            variant="secondary"
+            size="small"
+            style={styles.button}
+            {...button}
+          />
+        ))}
+        <ActionSheet
+          isVisible={isChoosingStream}
+          onClose={() => setIsChoosingStream(false)}
+          title={t('events.detail.watchLive')}
+          actions={streamUrls.map((url, index) => ({
+            label: t('events.detail.stream', { number: index + 1, host: getHttpsHost(url) }),
+            description: url,
+            icon: 'play-circle-outline',
+            onPress: () => openStream(url),
+          }))}
+        />
+      </Row>
+    )
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexBasis: 140 },
+});
+
+export default LinkButtons;

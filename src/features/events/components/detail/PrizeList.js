@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Icon, Row, SectionHeader, Stack, Text } from '../../../../components';
+import { spacing } from '../../../../theme';
+import { isPlacingPrize } from '../../labels';
+
+const MEDAL_COLORS = ['gold', 'silver', 'bronze'];
+
+const PrizeList = ({ event }) => {
+  const { t } = useTranslation();
+
+  const renderPrize = (reward, index) => {
+    const isForPlacing = isPlacingPrize(event.format, index);
+    return (
+      <Card key={index} accessible style={styles.prize}>
+        <Icon
+          name={isForPlacing ? 'trophy' : 'gift-outline'}
+          size={24}
+          color={isForPlacing ? MEDAL_COLORS[index] : 'brandText'}
+          style={styles.icon}
+        />
+        {isForPlacing && (
+          <Text variant="caption" color="textSecondary">
+            {t(`events.placings.${index + 1}`)}
+          </Text>
+        )}
+        <Text variant="label">{reward}</Text>
+      </Card>
+    );
+  };
+
+  return (
+    <Stack gap="xs">
+      <SectionHeader title={t('events.detail.prizes')} />
+      <Row align="stretch" wrap>
+        {event.rewards.map(renderPrize)}
+      </Row>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  prize: { flexGrow: 1, flexBasis: 88, padding: spacing.md },
+  icon: { marginBottom: spacing.xs },
+});
+
+export default PrizeList;

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import moment from 'moment-timezone';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { formatDateRange, formatDateTime, formatTime } from '../../../../utils/dates';
+import { formatTimeZone, joinDetails } from '../../labels';
+
+const describeCheckIn = ({ effectiveCheckInOpensAt: opensAt, startAt }, t) =>
+  t('events.detail.checkInOpens', {
+    time: moment(opensAt).isSame(startAt, 'day') ? formatTime(opensAt) : formatDateTime(opensAt),
+  });
+
+/** Times are in the device's zone, so an event in another zone also shows its own start. */
+const describeZone = ({ startAt, timeZone }, t) =>
+  moment.tz(startAt, timeZone).utcOffset() !== moment(startAt).utcOffset() &&
+  t('events.detail.localStart', {
+    time: formatDateTime(startAt, timeZone),
+    zone: formatTimeZone(timeZone),
+  });
+
+const splitVenue = (venue) => {
+  const [, name, address] = /^([^,、]+)[,、]\s*(.+)$/.exec(venue) ?? [];
+  return name ? { title: name, subtitle: address } : { title: venue };
+};
+
+const ScheduleRows = ({ event }) => {
+  const { t } = useTranslation();
+  const hasDates = Boolean(event.startAt && event.endAt);
+  const isRecurring = Boolean(event.recurrence) && event.recurrence !== 'none';
+  const notes = [
+    joinDetails([
+      event.effectiveCheckInOpensAt && describeCheckIn(event, t),
+      isRecurring && t(`events.detail.recurrences.${event.recurrence}`),
+    ]),
+    hasDates && describeZone(event, t),
+  ];
+
+  return (
+    <View>
+      <ListRow
+        icon="calendar-clock"
+        title={hasDates ? formatDateRange(event.startAt, event.endAt) : t('events.card.noDate')}
+        subtitle={notes.filter(Boolean).join('\n')}
+      />
+      {Boolean(event.isOnsite && event.venue) && (
+        <ListRow icon="map-marker-outline" {...splitVenue(event.venue)} />
+      )}
+    </View>
+  );
+};
+
+export default ScheduleRows;

@@ -1,0 +1,10 @@
+const OPEN_ENTRY_STATUSES = ['pending', 'approved', 'waitlisted'];
+
+export const isEventOrganizer = (event) => event.role === 'owner' || event.role === 'organizer';
+
+export const isEventActive = (event) => event.status === 'published' || event.status === 'ongoing';
+
+export const isEventFull = (event) =>
+  Boolean(event.maxParticipants) && event.approvedCount >= event.maxParticipants;
+
+export const hasOpenEntry = (event) => OPEN_ENTRY_STATUSES.includes(event.myEntry?.status);

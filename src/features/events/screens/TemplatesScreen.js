@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import useAction from '../../../api/useAction';
+import {
+  Card,
+  ConfirmDialog,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { useDeleteTemplateMutation, useListTemplatesQuery } from '../api';
+import EventCover from '../components/EventCover';
+import { joinDetails } from '../labels';
+
+const COVER_SIZE = 52;
+
+const TemplatesScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const templates = useListTemplatesQuery();
+  const [selectedTemplate, setSelectedTemplate] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [deleteTemplate, { isLoading }] = useAction(useDeleteTemplateMutation, {
+    successMessage: t('events.templates.deleted'),
+  });
+
+  const askToDelete = (template) => {
+    setSelectedTemplate(template);
+    setIsConfirming(true);
+  };
+
+  const confirmDeletion = async () => {
+    const { error } = await deleteTemplate({ templateId: selectedTemplate.id });
+    setIsConfirming(Boolean(error));
+  };
+
+  const describeSnapshot = ({ gameTitle, format, maxParticipants }) =>
+    joinDetails([
+      gameTitle,
+      format && t(`events.formats.${format}`),
+      maxParticipants && t('events.templates.capacity', { max: maxParticipants }),
+    ]);
+
+  const renderTemplate = ({ item: template }) => (
+    <Card isPadded={false} style={styles.card}>
+      <ListRow
+        leading={<EventCover event={template} size={COVER_SIZE} />}
+        title={template.name}
+        subtitle={describeSnapshot(template.snapshot)}
+        label={t('events.templates.use', { name: template.name })}
+        onPress={() => navigation.navigate('EventEditor', { templateId: template.id })}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            variant="plain"
+            label={t('events.templates.delete', { name: template.name })}
+            onPress={() => askToDelete(template)}
+          />
+        }
+      />
+    </Card>
+  );
+
+  return (
+    <Screen title={t('events.templates.title')} subtitle={t('events.templates.subtitle')}>
+      <PagedList
+        query={templates}
+        renderItem={renderTemplate}
+        empty={
+          <EmptyState
+            icon="content-copy"
+            title={t('events.templates.emptyTitle')}
+            message={t('events.templates.emptyMessage')}
+            actionIcon="plus"
+            actionLabel={t('events.createEvent')}
+            onAction={() => navigation.navigate('EventEditor')}
+          />
+        }
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        icon="trash-can-outline"
+        title={t('events.templates.delete', { name: selectedTemplate?.name })}
+        message={t('events.templates.deleteMessage')}
+        confirmLabel={t('common.actions.delete')}
+        isLoading={isLoading}
+        onConfirm={confirmDeletion}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
+});
+
+export default TemplatesScreen;

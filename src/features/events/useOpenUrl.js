@@ -1,0 +1,11 @@
+import { useToast } from '../../components';
+import { useServices } from '../../services/ServicesContext';
+
+/** Returns a function that opens a URL outside the app, and shows an error when nothing can. */
+const useOpenUrl = () => {
+  const { links } = useServices();
+  const { showError } = useToast();
+  return (url) => links.openUrl(url).catch(() => showError({ code: 'link_not_opened' }));
+};
+
+export default useOpenUrl;

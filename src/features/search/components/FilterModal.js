@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, ChipGroup, DateTimeField, FieldFrame } from '../../../components';
+import useCatalog from '../../events/useCatalog';
+import { countFilters, EMPTY_FILTERS } from '../filters';
+
+/** Each change applies at once. `game` is the well-known game that the search text names. */
+const FilterModal = ({ filters, game, onChange, isVisible, onClose }) => {
+  const { t } = useTranslation();
+  const { regionOptions, platformOptions } = useCatalog();
+  const ranks = [...new Set([...(game?.ranks ?? []), filters.minRank].filter(Boolean))];
+
+  const renderDate = (name) => (
+    <DateTimeField
+      mode="date"
+      isClearable
+      label={t(`search.filters.${name}`)}
+      placeholder={t('search.filters.anyDate')}
+      value={filters[name]}
+      onChange={(value) => onChange({ [name]: value })}
+    />
+  );
+
+  const renderChoice = (name, label, options, dependentFilters) => (
+    <FieldFrame label={label}>
+      <ChipGroup
+        label={label}
+        options={[{ value: null, label: t('events.any') }, ...options]}
+        value={filters[name]}
+        onChange={(value) => onChange({ ...dependentFilters, [name]: value })}
+      />
+    </FieldFrame>
+  );
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('search.filters.title')}
+      footer={
+        <>
+          <Button label={t('search.filters.show')} onPress={onClose} />
+          {countFilters(filters) > 0 && (
+            <Button
+              variant="text"
+              label={t('search.filters.clear')}
+              onPress={() => onChange(EMPTY_FILTERS)}
+            />
+          )}
+        </>
+      }
+    >
+      {renderDate('firstDate')}
+      {renderDate('lastDate')}
+      {renderChoice('isTeam', t('editor.fields.playAs'), [
+        { value: false, label: t('events.solo') },
+        { value: true, label: t('events.teams') },
+      ])}
+      {renderChoice(
+        'requiresRank',
+        t('search.filters.rank'),
+        [
+          { value: false, label: t('search.filters.noRank') },
+          { value: true, label: t('search.filters.rankRequired') },
+        ],
+        { minRank: null },
+      )}
+      {Boolean(filters.requiresRank && ranks.length) &&
+        renderChoice(
+          'minRank',
+          t('editor.fields.minRank'),
+          ranks.map((rank) => ({ value: rank, label: rank })),
+        )}
+      {renderChoice('platform', t('events.platform'), platformOptions)}
+      {renderChoice('region', t('events.region'), regionOptions)}
+    </BottomSheet>
+  );
+};
+
+export default FilterModal;
