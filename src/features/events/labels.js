@@ -52,9 +52,6 @@ export const getEventBadge = (event) => {
 /** "America/New_York" becomes "New York". */
 export const formatTimeZone = (timeZone) => timeZone.split('/').pop().replaceAll('_', ' ');
 
-export const getUserName = (user) =>
-  user.isDeleted ? i18n.t('common.deletedUser') : user.displayName;
-
 const PLACING_PRIZE_COUNT = 3;
 
 /** The first rewards of a competition go to its top placings. */

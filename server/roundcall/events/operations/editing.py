@@ -12,10 +12,10 @@ from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
 from roundcall.entries.operations.waitlist import promote_waitlisted_entries
+from roundcall.events.announcements import notify_entrants, publish_event_update
 from roundcall.events.catalog import get_game
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
-from roundcall.events.operations.announcements import notify_entrants, publish_event_update
 from roundcall.events.operations.templates import get_template
 from roundcall.events.permissions import EventAccess, require_event_access
 from roundcall.events.settings import SCHEDULE_NAMES

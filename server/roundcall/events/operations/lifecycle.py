@@ -9,13 +9,13 @@ from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
-from roundcall.events.locking import lock_event, lock_events
-from roundcall.events.models import Event, EventFormat, EventStatus, Recurrence
-from roundcall.events.operations.announcements import (
+from roundcall.events.announcements import (
     list_entrant_ids,
     notify_entrants,
     publish_event_update,
 )
+from roundcall.events.locking import lock_event, lock_events
+from roundcall.events.models import Event, EventFormat, EventStatus, Recurrence
 from roundcall.events.operations.series import continue_series
 from roundcall.events.validation import find_publication_errors
 from roundcall.matches.operations.completion import void_unplayed_matches

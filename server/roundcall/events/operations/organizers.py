@@ -15,9 +15,9 @@ from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
+from roundcall.events.announcements import list_entrant_ids, publish_event_update
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventOrganizer, OrganizerInvitation
-from roundcall.events.operations.announcements import list_entrant_ids, publish_event_update
 from roundcall.notifications.models import NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 

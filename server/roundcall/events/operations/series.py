@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
 from roundcall.core.transactions import open_transaction
+from roundcall.events.announcements import publish_event_update
 from roundcall.events.locking import lock_events
 from roundcall.events.models import (
     SERIES_TAIL_PREDICATE,
@@ -15,7 +16,6 @@ from roundcall.events.models import (
     EventStatus,
     Recurrence,
 )
-from roundcall.events.operations.announcements import publish_event_update
 from roundcall.events.recurrence import get_next_start
 from roundcall.events.settings import SCHEDULE_NAMES, copy_settings
 

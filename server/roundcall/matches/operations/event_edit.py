@@ -8,8 +8,8 @@ from sqlalchemy import update
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError
+from roundcall.events.announcements import publish_event_update
 from roundcall.events.models import Event, EventStatus
-from roundcall.events.operations.announcements import publish_event_update
 from roundcall.formats.placings import get_final_placings
 from roundcall.matches.competitors import Payload
 from roundcall.matches.models import Competitor, Match

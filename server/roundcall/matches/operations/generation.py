@@ -10,9 +10,9 @@ from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.transactions import open_transaction
+from roundcall.events.announcements import publish_event_update
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventFormat
-from roundcall.events.operations.announcements import publish_event_update
 from roundcall.formats.advancement import derive_matches
 from roundcall.formats.bracket import GROUP_SIZE_LIMITS, build_matches
 from roundcall.formats.seeding import seed_playoff

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Fill, Row, Text, Touchable } from '../../../components';
 import { sizes, spacing } from '../../../theme';
 import useCurrentUser from '../../auth/useCurrentUser';
+import MessagesButton from '../../messages/components/MessagesButton';
 import NotificationBell from '../../notifications/components/NotificationBell';
 
 const getDayPeriod = (hour) => {
@@ -29,6 +30,7 @@ const HomeHeader = () => {
           {user.displayName}
         </Text>
       </Fill>
+      <MessagesButton />
       <NotificationBell />
       <Touchable
         role="button"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow } from '../../../components';
-import { getUserName } from '../labels';
+import { getDisplayName } from '../../../utils/displayName';
 
 const OrganizerRow = ({ event, user, ...rowProps }) => {
   const { t } = useTranslation();
@@ -11,8 +11,8 @@ const OrganizerRow = ({ event, user, ...rowProps }) => {
 
   return (
     <ListRow
-      leading={<Avatar name={getUserName(user)} avatarUrl={user.avatarUrl} />}
-      title={getUserName(user)}
+      leading={<Avatar name={getDisplayName(user, t)} avatarUrl={user.avatarUrl} />}
+      title={getDisplayName(user, t)}
       subtitle={
         user.id === event.owner.id
           ? t('events.organizers.owner')

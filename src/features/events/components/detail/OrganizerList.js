@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListGroup, SectionHeader, Stack } from '../../../../components';
 import { hasOpenEntry, isEventOrganizer } from '../../eventRules';
-import { getUserName } from '../../labels';
 import OrganizerRow from '../OrganizerRow';
 
 const OrganizerList = ({ event }) => {
@@ -15,7 +14,7 @@ const OrganizerList = ({ event }) => {
   const renderMessageButton = (user) => (
     <IconButton
       icon="message-text-outline"
-      label={t('events.detail.message', { name: getUserName(user) })}
+      label={t('events.detail.message', { name: user.displayName })}
       onPress={() => navigation.navigate('Thread', { eventId: event.id, userId: user.id })}
     />
   );
