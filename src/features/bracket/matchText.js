@@ -1,6 +1,8 @@
 import moment from 'moment';
 
 import { formatDateTime, formatTime } from '../../utils/dates';
+import { getMatchBadge } from '../scoring/components/MatchBadge';
+import { joinDetails } from '../scoring/descriptions';
 import { getCompetitorName, getGroupName, getMatchLabel } from './names';
 
 export const NO_SCORE = '–';
@@ -25,7 +27,7 @@ export const getRoundName = ({ section, label, round, matches }, isTree, t) =>
 export const getPlaceholder = (match, side, { matchesById, bracket }, t) => {
   const source = match[`source${side}`];
   if (match.byeSide === side || match.byeSide === 'both') {
-    return t('bracket.bye');
+    return t('scoring.bye');
   }
   if (source?.kind === 'group_rank') {
     const group = bracket.groups.find(({ id }) => id === source.groupId);
@@ -33,7 +35,7 @@ export const getPlaceholder = (match, side, { matchesById, bracket }, t) => {
     return t('bracket.sources.group_rank', { groupName, rank: source.rank });
   }
   const number = matchesById.get(source?.matchId)?.number;
-  return number ? t(`bracket.sources.${source.kind}`, { number }) : t('bracket.notDecided');
+  return number ? t(`bracket.sources.${source.kind}`, { number }) : t('scoring.undecided');
 };
 
 export const getScoreText = (match, side, competitor, t) => {
@@ -48,44 +50,31 @@ export const getScoreText = (match, side, competitor, t) => {
   return competitor && !match.isBye ? String(match[`score${side}`] ?? NO_SCORE) : '';
 };
 
-/** Returns the StatusBadge props for the most urgent state of `match`, or null. */
-export const getMatchBadge = ({ syncStatus, status, report }, t) => {
-  if (syncStatus === 'conflict') {
-    return { tone: 'error', icon: 'alert', label: t('bracket.states.conflict') };
-  }
-  if (syncStatus) {
-    return { tone: 'warning', icon: 'cloud-off-outline', label: t('bracket.states.notSent') };
-  }
-  if (report?.isDisputed) {
-    return { tone: 'error', label: t('bracket.states.disputed') };
-  }
-  if (report) {
-    return { tone: 'warning', label: t('bracket.states.reported') };
-  }
-  return status === 'live' ? { tone: 'live', label: t('bracket.states.live') } : null;
-};
+/** Returns the StatusBadge props of `match`, or null. The station and time go in its caption. */
+export const getStateBadge = (match, t) =>
+  match.status === 'void' ? null : getMatchBadge({ ...match, station: null, scheduledAt: null }, t);
 
 const getStateText = (match, t) => {
   const isReset = match.label === 'grand_final_reset';
   if (match.status === 'void') {
-    return t(isReset ? 'bracket.states.notNeeded' : 'bracket.states.notPlayed');
+    return t(isReset ? 'bracket.states.notNeeded' : 'scoring.notPlayed');
   }
   if (match.status !== 'scheduled' || match.report) {
     return null;
   }
   if (match.sideA && match.sideB) {
-    return t('bracket.states.ready');
+    return t('scoring.states.ready');
   }
   return isReset ? t('bracket.states.ifNeeded') : null;
 };
 
 /** Returns the line above a match card, such as "Ready · 21:15" or "Station 4". */
 export const getMatchCaption = (match, t) =>
-  [
+  joinDetails([
     match.section === 'third_place' && getMatchLabel(match, t),
     getStateText(match, t),
-    match.status === 'live' && match.station && t('bracket.station', { station: match.station }),
+    match.status === 'live' &&
+      match.station &&
+      t('scoring.start.stationName', { station: match.station }),
     match.status === 'scheduled' && match.scheduledAt && formatMatchTime(match.scheduledAt),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);

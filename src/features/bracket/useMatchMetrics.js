@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes, spacing } from '../../theme';
+import { sizes } from '../../theme';
 
 const MAX_FONT_SCALE = 2;
 const CAPTION_HEIGHT = 26;
@@ -17,7 +17,7 @@ const useMatchMetrics = () => {
     captionHeight,
     sideHeight,
     cardHeight,
-    slotHeight: captionHeight + cardHeight + spacing.md,
+    matchHeight: captionHeight + cardHeight,
     cardCenter: captionHeight + cardHeight / 2,
   };
 };

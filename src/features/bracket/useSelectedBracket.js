@@ -1,15 +1,24 @@
 import { useEffect, useState } from 'react';
 
 import useProvisionalBracket from '../scoring/useProvisionalBracket';
+import { useGetNextMatchesQuery } from './api';
 import useLiveBracket from './useLiveBracket';
 
-/** Holds the selected group and returns its live bracket with this phone's unsent scores applied. */
+/**
+ * Holds the selected group and returns its live bracket with this phone's unsent scores applied.
+ * The selection starts at `initialGroupId`, else at the group of the user's next match.
+ */
 const useSelectedBracket = (eventId, initialGroupId) => {
   const [groupId, selectGroup] = useState(initialGroupId);
   const query = useLiveBracket({ eventId, groupId });
+  const nextMatch = useGetNextMatchesQuery().data?.items.find(
+    ({ match }) => match.eventId === eventId,
+  )?.match;
+  const ownGroupId = nextMatch?.groupId;
   const bracket = useProvisionalBracket(query.currentData);
 
   useEffect(() => selectGroup(initialGroupId), [initialGroupId]);
+  useEffect(() => selectGroup((selectedId) => selectedId ?? ownGroupId), [ownGroupId]);
 
   // Generating again can remove the selected group.
   const isGroupMissing = Boolean(groupId) && query.error?.status === 404;
@@ -26,6 +35,7 @@ const useSelectedBracket = (eventId, initialGroupId) => {
     groups: query.data?.groups ?? [],
     groupId: groupId ?? bracket?.groupId,
     selectGroup,
+    nextMatch,
   };
 };
 

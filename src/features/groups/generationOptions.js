@@ -1,6 +1,9 @@
+import { constraints } from '../../api/generated/constraints';
 import { isTableFormat } from '../bracket/rounds';
 import { listUnits } from './groupRows';
 
+const LIMITS = constraints.GenerationOptions;
+const DEFAULT_ADVANCE_PER_GROUP = 2;
 const DEFAULT_PLAYOFF_SIZE = 4;
 const MIN_THIRD_PLACE_SIZE = 4;
 
@@ -25,19 +28,23 @@ export const getGenerationOptions = (format, groups, choices) => {
   const hasGroups = groups.items.length > 0;
   const competitorCount = countEntrants(listUnits(groups));
   const groupSizes = hasGroups
-    ? groups.items.map(({ members }) => countEntrants(members))
+    ? groups.items.map(({ members }) => countEntrants(members)).filter((size) => size > 0)
     : [competitorCount];
   const smallestSize = Math.min(...groupSizes);
 
   const hasPlayoff = isTableFormat(format) && choices.hasPlayoff;
   const minAdvanceCount = groupSizes.length > 1 ? 1 : 2;
-  const maxAdvanceCount = Math.max(smallestSize, minAdvanceCount);
-  const defaultAdvanceCount = groupSizes.length > 1 ? 2 : DEFAULT_PLAYOFF_SIZE;
+  const maxAdvanceCount = Math.max(
+    Math.min(smallestSize, LIMITS.advanceCount.maximum),
+    minAdvanceCount,
+  );
+  const defaultAdvanceCount =
+    groupSizes.length > 1 ? DEFAULT_ADVANCE_PER_GROUP : DEFAULT_PLAYOFF_SIZE;
   const advanceCount = hasPlayoff
     ? Math.min(choices.advanceCount ?? defaultAdvanceCount, maxAdvanceCount)
     : 0;
 
-  const maxRoundCount = Math.max(smallestSize - 1, 1);
+  const maxRoundCount = Math.max(Math.min(smallestSize - 1, LIMITS.roundCount.maximum), 1);
   const defaultRoundCount = Math.ceil(Math.log2(Math.max(...groupSizes, 2)));
   const roundCount = Math.min(choices.roundCount ?? defaultRoundCount, maxRoundCount);
 

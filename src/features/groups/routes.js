@@ -1,1 +1,3 @@
-export default [];
+import GroupsScreen from './screens/GroupsScreen';
+
+export default [{ name: 'Groups', component: GroupsScreen, path: 'e/:eventId/groups' }];

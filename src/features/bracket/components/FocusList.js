@@ -9,7 +9,7 @@ const FocusList = ({
   ref,
   focusIndex,
   focusPosition = 0.3,
-  isPadded = true,
+  gutter = spacing.gutter,
   onRefresh,
   ...listProps
 }) => {
@@ -31,7 +31,7 @@ const FocusList = ({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
-        paddingHorizontal: isPadded ? spacing.gutter : 0,
+        paddingHorizontal: gutter,
         paddingBottom: bottomClearance + spacing.lg,
       }}
       {...listProps}

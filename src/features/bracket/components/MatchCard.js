@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Row, StatusBadge, Text } from '../../../components';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../scoring/descriptions';
 import { getOppositeSide } from '../../scoring/results';
 import {
-  getMatchBadge,
+  getStateBadge,
   getMatchCaption,
   getOwnAwareName,
   getScoreText,
@@ -34,7 +35,7 @@ const MatchCard = ({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { captionHeight, sideHeight } = useMatchMetrics();
-  const badge = getMatchBadge(match, t);
+  const badge = getStateBadge(match, t);
   const caption = getMatchCaption(match, t);
 
   const getSideProps = (side, competitor, placeholder) => ({
@@ -61,7 +62,10 @@ const MatchCard = ({
       <Row gap="xs" style={{ height: captionHeight }}>
         {badge && <StatusBadge {...badge} style={styles.badge} />}
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
-          {[showsRound && getMatchLabel(match, t), caption].filter(Boolean).join(' · ')}
+          {joinDetails([
+            showsRound && match.section !== 'third_place' && getMatchLabel(match, t),
+            caption,
+          ])}
         </Text>
         <Text variant="micro" color="textSecondary">
           {t('bracket.matchNumber', { number: match.number })}

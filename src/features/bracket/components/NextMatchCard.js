@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, Fill, Icon, Row, Text } from '../../../components';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../scoring/descriptions';
 import { getOppositeSide } from '../../scoring/results';
 import { useGetNextMatchesQuery } from '../api';
 import { formatMatchTime } from '../matchText';
@@ -12,9 +13,9 @@ import { getCompetitorName, getMatchLabel } from '../names';
 const getHeadline = ({ status, station, scheduledAt }, t) => {
   const parts =
     status === 'live'
-      ? [t('bracket.nextMatch.live'), station && t('bracket.station', { station })]
+      ? [t('bracket.nextMatch.live'), station && t('scoring.start.stationName', { station })]
       : [t('bracket.nextMatch.next'), scheduledAt && formatMatchTime(scheduledAt)];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 };
 
 const Contender = ({ competitor, name, align }) => {
@@ -59,7 +60,7 @@ const NextMatchCard = ({ style }) => {
 
   const { match, mySide, eventTitle } = detail;
   const opponent = detail[`competitor${getOppositeSide(mySide)}`];
-  const opponentName = opponent ? getCompetitorName(opponent, t) : t('bracket.notDecided');
+  const opponentName = opponent ? getCompetitorName(opponent, t) : t('scoring.undecided');
   const headline = getHeadline(match, t);
   const roundName = getMatchLabel(match, t);
   const description = t('bracket.matchDescription', {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FloatingButton, IconButton, QueryState, Screen } from '../../../components';
 import useLiveEvent from '../../events/useLiveEvent';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
-import { useGetNextMatchesQuery, useListPlacingsQuery } from '../api';
+import { useListPlacingsQuery } from '../api';
 import BracketBody from '../components/BracketBody';
 import BracketMenu from '../components/BracketMenu';
 import BracketSkeleton from '../components/BracketSkeleton';
@@ -20,10 +20,7 @@ import useSelectedBracket from '../useSelectedBracket';
 import useShareResults from '../useShareResults';
 
 /** Returns the user's match to go to: in the displayed group, or else their next one in another. */
-const useOwnMatch = (eventId, bracket, userId) => {
-  const nextMatch = useGetNextMatchesQuery().data?.items.find(
-    ({ match }) => match.eventId === eventId,
-  )?.match;
+const findOwnMatch = (bracket, nextMatch, userId) => {
   const ownCompetitor = bracket?.competitors.find(({ userIds }) => userIds.includes(userId));
   const groupMatch = ownCompetitor && findCurrentMatch(bracket.matches, ownCompetitor.entryId);
 
@@ -36,13 +33,13 @@ const BracketScreen = ({ navigation, route }) => {
   const eventQuery = useLiveEvent(eventId);
   const event = eventQuery.currentData;
   const { userId, isOrganizer, canManage } = useEventRole(event);
-  const { query, bracket, groups, groupId, selectGroup } = useSelectedBracket(
+  const { query, bracket, groups, groupId, selectGroup, nextMatch } = useSelectedBracket(
     eventId,
     route.params.groupId,
   );
   const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
   const shareResults = useShareResults(event, placings);
-  const ownMatch = useOwnMatch(eventId, bracket, userId);
+  const ownMatch = findOwnMatch(bracket, nextMatch, userId);
   const [focus, setFocus] = useState({ matchId, requestCount: 0 });
   const isTable = isTableFormat(bracket?.format ?? event?.format);
   const isGenerated = Boolean(event && bracket?.groupId);

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner, ProgressBar, Row, Stack, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { countUnits } from '../groupRows';
 
 /** The organizer's grouping progress, or the reason that the groups are locked. */
@@ -14,7 +16,7 @@ const GroupsStatus = ({ groups }) => {
     return <Banner tone="neutral" icon="lock-outline" message={t('groups.locked')} />;
   }
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.progress}>
       <Row justify="space-between" wrap>
         <Text variant="label">{progressText}</Text>
         <Text variant="caption" color="textSecondary">
@@ -25,5 +27,7 @@ const GroupsStatus = ({ groups }) => {
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ progress: { paddingTop: spacing.xs } });
 
 export default GroupsStatus;

@@ -5,7 +5,7 @@ import { Button, Fill, StatusBadge, Text, Touchable } from '../../../../componen
 import { useStyles } from '../../../../theme';
 import { getOppositeSide } from '../../../scoring/results';
 import { useBracket } from '../../BracketContext';
-import { getMatchBadge, getMatchCaption, getScoreText } from '../../matchText';
+import { getStateBadge, getMatchCaption, getScoreText } from '../../matchText';
 import { getCompetitorName, getMatchLabel } from '../../names';
 import { hasCompetitor, sortByNumber } from '../../rounds';
 
@@ -25,10 +25,10 @@ const MatchLine = ({ match, entryId }) => {
   const side = match.sideA === entryId ? 'A' : 'B';
   const getCompetitor = (matchSide) => competitorsById.get(match[`side${matchSide}`]);
   const opponent = getCompetitor(getOppositeSide(side));
-  const opponentName = opponent ? getCompetitorName(opponent, t) : t('bracket.bye');
+  const opponentName = opponent ? getCompetitorName(opponent, t) : t('scoring.bye');
   const outcome = match.status === 'done' && getOutcome(match, side);
   const badge =
-    getMatchBadge(match, t) ??
+    getStateBadge(match, t) ??
     (outcome && { tone: OUTCOME_TONES[outcome], label: t(`bracket.outcomes.${outcome}`) });
   const scoreText =
     outcome && opponent

@@ -23,9 +23,9 @@ const DropDialog = ({ eventId, competitor, onClose }) => {
       isVisible={Boolean(competitor)}
       isDestructive
       icon="exit-run"
-      title={t('bracket.drop.title', { name })}
-      message={t('bracket.drop.message')}
-      confirmLabel={t('bracket.drop.confirm')}
+      title={t('scoring.competitor.withdrawn.title', { name })}
+      message={t('scoring.competitor.withdrawn.message', { name })}
+      confirmLabel={t('scoring.competitor.withdrawn.confirm')}
       isLoading={isLoading}
       onConfirm={dropCompetitor}
       onClose={onClose}

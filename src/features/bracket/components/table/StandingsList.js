@@ -31,7 +31,10 @@ const StandingsList = ({ focusedEntryId, canManage, onRefresh }) => {
     const { entryId } = standing;
     const isExpanded = entryId === expandedEntryId;
     const canDrop =
-      canManage && !bracket.progress.isFinished && competitorsById.get(entryId).status === 'active';
+      canManage &&
+      bracket.format === 'swiss' &&
+      !bracket.progress.isFinished &&
+      competitorsById.get(entryId).status === 'active';
 
     return (
       <StandingRow

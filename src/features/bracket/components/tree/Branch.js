@@ -10,9 +10,10 @@ import { Connector, CONNECTOR_WIDTH, EdgeConnector } from './Connector';
 import WinnerCell from './WinnerCell';
 
 /** One row of the tree: one or two matches, connected to the match that their winners play. */
-const Branch = ({ branch: { matches, nextMatch }, focusedMatchId }) => {
+const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
   const { ownEntryId } = useBracket();
-  const { slotHeight, cardCenter } = useMatchMetrics();
+  const { matchHeight, cardCenter } = useMatchMetrics();
+  const slotHeight = matchHeight + gap;
   const nextTop = ((matches.length - 1) * slotHeight) / 2;
   const getCenter = (index) => index * slotHeight + cardCenter;
   const isOwnWin = (match) => getWinnerEntryId(match) === ownEntryId;

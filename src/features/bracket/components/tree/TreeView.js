@@ -18,6 +18,7 @@ import RoundTabs from '../RoundTabs';
 import Branch from './Branch';
 
 const SWIPE_DISTANCE = 48;
+const MAX_SPACIOUS_MATCH_COUNT = 4;
 
 /** The current round, except that the final is displayed beside the semi-finals. */
 const findOpeningRound = (rounds) => {
@@ -43,6 +44,7 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
   }));
   const round = rounds.find(({ key }) => key === selection.roundKey) ?? rounds[0];
   const branches = useMemo(() => listBranches(round, bracket.matches), [round, bracket.matches]);
+  const gap = round.matches.length <= MAX_SPACIOUS_MATCH_COUNT ? spacing.xxxl : spacing.sm;
   const sections = [...new Set(rounds.map(({ section }) => section))];
   const listSectionRounds = (section) =>
     rounds.filter((candidate) => candidate.section === section);
@@ -91,10 +93,12 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
           <FocusList
             key={round.key}
             ref={listRef}
-            isPadded={false}
+            gutter={0}
             data={branches}
             keyExtractor={({ key }) => key}
-            renderItem={({ item }) => <Branch branch={item} focusedMatchId={focusedMatchId} />}
+            renderItem={({ item }) => (
+              <Branch branch={item} focusedMatchId={focusedMatchId} gap={gap} />
+            )}
             focusIndex={branches.findIndex(({ matches }) =>
               matches.some(({ id }) => id === selection.matchId),
             )}

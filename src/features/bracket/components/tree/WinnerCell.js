@@ -31,7 +31,7 @@ const WinnerCell = ({ match }) => {
           {t(isThirdPlace ? 'bracket.matchLabels.third_place' : titleKey)}
         </Text>
         <Text variant="label" color={winner ? 'text' : 'textSecondary'} numberOfLines={2}>
-          {winner ? getCompetitorName(winner, t) : t('bracket.notDecided')}
+          {winner ? getCompetitorName(winner, t) : t('scoring.undecided')}
         </Text>
       </Fill>
     </Card>
