@@ -7,15 +7,16 @@ import { createUuid } from '../../src/utils/uuid';
 export const buildCalendarEvent = ({
   start = moment().add(3, 'days'),
   hours = 2,
+  entryStatus = 'approved',
   ...fields
 } = {}) =>
-  buildFromSchema('CalendarEvent', {
+  buildFromSchema('EventSummary', {
     id: createUuid(),
     title: 'Winter Cup',
     startAt: moment(start).toISOString(),
     endAt: moment(start).add(hours, 'hours').toISOString(),
-    entryStatus: 'approved',
-    isCompleted: false,
+    status: 'published',
+    myEntry: { id: createUuid(), status: entryStatus, checkedIn: false, teamId: null },
     ...fields,
   });
 

@@ -2,7 +2,6 @@ from typing import Any
 from uuid import UUID
 
 import icalendar
-from sqlalchemy import select
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
@@ -12,6 +11,7 @@ from roundcall.core.signed_links import create_signed_link, read_link_claims
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry
 from roundcall.events.models import Event, EventStatus
 from roundcall.events.permissions import EventAccess, get_event_access
+from roundcall.events.views import build_event_views, select_events
 from roundcall.notifications.links import build_event_url
 
 CALENDAR_FILE_PATH = "/calendar-files"
@@ -19,17 +19,7 @@ CALENDAR_FILE_PATH = "/calendar-files"
 
 def list_joined_events(user_id: UUID, query: dict[str, Any]) -> Page:
     statement = (
-        select(
-            Event.id,
-            Event.title,
-            Event.game_title,
-            Event.start_at,
-            Event.end_at,
-            Event.is_onsite,
-            Event.venue,
-            (Event.status == EventStatus.COMPLETED).label("is_completed"),
-            Entry.status.label("entry_status"),
-        )
+        select_events()
         .join(Entry, Entry.event_id == Event.id)
         .where(
             Entry.user_id == user_id,
@@ -42,7 +32,8 @@ def list_joined_events(user_id: UUID, query: dict[str, Any]) -> Page:
         statement = statement.where(Event.end_at >= query["min_end_at"])
     if "max_start_at" in query:
         statement = statement.where(Event.start_at <= query["max_start_at"])
-    return fetch_page(statement, [Event.start_at, Event.id], query)
+    page = fetch_page(statement, [Event.start_at, Event.id], query)
+    return Page(build_event_views(page.items, user_id), page.next_cursor)
 
 
 def get_scheduled_event(event_id: UUID) -> Event:

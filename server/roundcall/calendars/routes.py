@@ -10,6 +10,7 @@ from roundcall.core.downloads import send_download
 from roundcall.core.pagination import Page
 from roundcall.core.signed_links import SignedLinkSchema
 from roundcall.events.permissions import require_event_viewer
+from roundcall.events.schemas.responses import EventSummaryPageSchema
 
 blueprint = Blueprint("calendars", __name__)
 
@@ -17,7 +18,7 @@ blueprint = Blueprint("calendars", __name__)
 @blueprint.get("/account/calendar")
 @authorize(require_user)
 @blueprint.arguments(schemas.CalendarQuerySchema, location="query")
-@blueprint.response(200, schemas.CalendarEventPageSchema)
+@blueprint.response(200, EventSummaryPageSchema)
 def list_calendar_events(query: dict[str, Any]) -> Page:
     """List the events in which the user is approved, pending or waitlisted, by start time."""
     return operations.list_joined_events(get_current_user_id(), query)

@@ -27,7 +27,7 @@ def test_lists_open_entries_with_their_status(organizer, player):
     for status in EntryStatus:
         create_entry(create_event(organizer), player, status=status)
 
-    statuses = [item["entryStatus"] for item in get_calendar(player)["items"]]
+    statuses = [item["myEntry"]["status"] for item in get_calendar(player)["items"]]
 
     assert sorted(statuses) == ["approved", "pending", "waitlisted"]
 

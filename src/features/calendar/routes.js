@@ -1,1 +1,3 @@
-export default [];
+import CalendarScreen from './screens/CalendarScreen';
+
+export default [{ name: 'Calendar', component: CalendarScreen, path: 'calendar' }];

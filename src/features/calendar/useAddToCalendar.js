@@ -1,16 +1,16 @@
 import useAction from '../../api/useAction';
-import { useServices } from '../../services/ServicesContext';
+import useOpenUrl from '../events/useOpenUrl';
 import { useCreateCalendarLinkMutation } from './api';
 
 /** Opens the event's iCalendar file in the browser, which passes it to a calendar app. */
 const useAddToCalendar = (event) => {
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const [createCalendarLink, { isLoading }] = useAction(useCreateCalendarLinkMutation);
 
   const addToCalendar = async () => {
     const { data, error } = await createCalendarLink({ eventId: event.id });
     if (!error) {
-      await links.openUrl(data.url);
+      await openUrl(data.url);
     }
   };
 

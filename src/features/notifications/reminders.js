@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { isEventActive } from '../events/eventRules';
 import { buildDeviceNotification } from './describeNotification';
 
 /** The server puts a reminder in the inbox at the same offsets. */
@@ -22,7 +23,7 @@ const buildReminder = ({ id, title, startAt }, minutesBefore, t) => ({
 /** Returns the future reminders for `calendarEvents`, nearest first. */
 export const planReminders = (calendarEvents, t) =>
   calendarEvents
-    .filter((event) => event.entryStatus === 'approved' && !event.isCompleted)
+    .filter((event) => event.myEntry?.status === 'approved' && isEventActive(event))
     .flatMap((event) =>
       REMINDER_OFFSETS_IN_MINUTES.map((minutesBefore) => buildReminder(event, minutesBefore, t)),
     )

@@ -22,7 +22,7 @@ test('plans no reminder for a time that has passed', () => {
   ]);
 });
 
-test.each([{ entryStatus: 'pending' }, { entryStatus: 'waitlisted' }, { isCompleted: true }])(
+test.each([{ entryStatus: 'pending' }, { entryStatus: 'waitlisted' }, { status: 'completed' }])(
   'plans no reminder for %p',
   (fields) => {
     expect(listFireTimes([buildCalendarEvent(fields)])).toEqual([]);

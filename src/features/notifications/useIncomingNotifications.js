@@ -11,8 +11,6 @@ import usePushGateway from './usePushGateway';
 
 const CHAT_ROUTE_NAMES = ['Thread', 'Room'];
 
-const changesCalendar = ({ kind }) => /^(entry|event)_/.test(kind);
-
 const needsAlert = ({ kind }) => {
   const isChatOpen = CHAT_ROUTE_NAMES.includes(navigationRef.current?.getCurrentRoute()?.name);
   // The phone has its own scheduled alert for each reminder.
@@ -25,22 +23,24 @@ const useIncomingNotifications = () => {
   const dispatch = useDispatch();
   const { notifications } = useServices();
 
+  const refetchInbox = useCallback(
+    () => dispatch(baseApi.util.invalidateTags(['Notification'])),
+    [dispatch],
+  );
+
   const handleNotification = useCallback(
     async (notification) => {
-      const tags = changesCalendar(notification) ? ['Notification', 'Calendar'] : ['Notification'];
-      dispatch(baseApi.util.invalidateTags(tags));
+      refetchInbox();
       if (needsAlert(notification) && (await notifications.getPermission()) === 'granted') {
         await notifications.display(buildDeviceNotification(notification, t));
       }
     },
-    [dispatch, notifications, t],
+    [refetchInbox, notifications, t],
   );
 
   useSocketEvent('notification:new', handleNotification);
   useSocketEvent('reminder', handleNotification);
-  useSocketEvent('notification:read', () =>
-    dispatch(baseApi.util.invalidateTags(['Notification'])),
-  );
+  useSocketEvent('notification:read', refetchInbox);
   usePushGateway(handleNotification);
 };
 

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components';
 import { formatDateRange } from '../../../utils/dates';
+import { isEventActive } from '../../events/eventRules';
 import { describeOverlaps } from '../describeOverlaps';
 import { listOverlappingEvents } from '../schedule';
 import useCalendarEvents from '../useCalendarEvents';
 
-const ACTIVE_STATUSES = ['published', 'ongoing'];
-
 const OverlapWarning = ({ event, style }) => {
   const { t } = useTranslation();
   const { events } = useCalendarEvents();
-  const isActive = ACTIVE_STATUSES.includes(event.status) && moment().isBefore(event.endAt);
+  const isActive = isEventActive(event) && moment().isBefore(event.endAt);
   const overlappingEvents = isActive ? listOverlappingEvents(event, events) : [];
 
   return (

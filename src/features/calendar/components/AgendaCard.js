@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Fill, Icon, Row, Stack, Text } from '../../../components';
+import { useStyles } from '../../../theme';
+import { formatDate, formatDateTime, formatTime } from '../../../utils/dates';
+import EventCover from '../../events/components/EventCover';
+import EventStatusBadge from '../../events/components/EventStatusBadge';
+import { joinDetails } from '../../events/labels';
+import { describeOverlaps } from '../describeOverlaps';
+
+const COVER_SIZE = 64;
+
+/** Omits the date of a time on `day`. */
+const formatTimeRange = ({ start, end }, day) => {
+  if (!start.isSame(end, 'day')) {
+    return `${formatDateTime(start)} – ${formatDateTime(end)}`;
+  }
+  const times = `${formatTime(start)} – ${formatTime(end)}`;
+  return start.isSame(day, 'day') ? times : `${formatDate(start)} · ${times}`;
+};
+
+const AgendaCard = ({ event, day, overlappingEvents }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const hasOverlap = overlappingEvents.length > 0;
+  const location = event.isOnsite ? event.venue : t('calendar.online');
+
+  return (
+    <Card
+      isPadded={false}
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      style={hasOverlap && styles.overlappingCard}
+    >
+      <Row gap="md" style={styles.body}>
+        <EventCover event={event} size={COVER_SIZE} />
+        <Fill>
+          <Stack gap="xxs">
+            <Row justify="space-between" wrap gap="xs">
+              <Text
+                variant="captionStrong"
+                color={hasOverlap ? 'error' : 'brandText'}
+                style={styles.shrinking}
+              >
+                {formatTimeRange(event.range, day)}
+              </Text>
+              {/* Without pendingCount, an organizer's badge also shows their own entry. */}
+              <EventStatusBadge event={{ ...event, pendingCount: null }} />
+            </Row>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {event.title}
+            </Text>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {joinDetails([event.gameTitle, location])}
+            </Text>
+          </Stack>
+        </Fill>
+      </Row>
+      {hasOverlap && (
+        <Row style={styles.overlap}>
+          <Icon name="alert-circle" size={16} color="error" />
+          <Text variant="captionStrong" color="error" style={styles.shrinking}>
+            {describeOverlaps(overlappingEvents, t)}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+};
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    overlappingCard: { borderColor: colors.error },
+    body: { padding: spacing.md },
+    shrinking: { flexShrink: 1 },
+    overlap: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.errorTint,
+    },
+  });
+
+export default AgendaCard;
