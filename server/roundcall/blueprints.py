@@ -5,7 +5,7 @@ from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
 from roundcall.entries.routes import blocks, check_in, dashboard, entries, export, teams
 from roundcall.events.routes import events, organizers, share_page, templates
-from roundcall.matches.routes import brackets, exports, groups, matches
+from roundcall.matches.routes import brackets, exports, groups, matches, page_assets
 from roundcall.messages import routes as message_routes
 from roundcall.notifications import routes as notification_routes
 from roundcall.reports import routes as report_routes
@@ -33,6 +33,7 @@ BLUEPRINTS = [
     brackets.blueprint,
     matches.blueprint,
     exports.blueprint,
+    page_assets.blueprint,
     # Messages and reports
     message_routes.blueprint,
     report_routes.blueprint,

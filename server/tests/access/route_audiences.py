@@ -8,6 +8,7 @@ ANYONE = {
     "get_avatar",
     "get_cover_image",
     "get_health",
+    "get_page_asset",
     "get_share_page",
     "get_sign_in_options",
     "handle_provider_callback",

@@ -7,8 +7,10 @@ from roundcall.core.api import Blueprint, allow_anonymous, authorize
 from roundcall.core.errors import NotFoundError
 from roundcall.core.translations import translate_text
 from roundcall.events.catalog import Genre
+from roundcall.events.models import EventFormat
 from roundcall.events.sharing import describe_shared_event, find_shared_event, get_page_language
 from roundcall.events.social_image import render_social_image
+from roundcall.matches.public_page import render_results_page
 
 blueprint = Blueprint("share_page", __name__)
 
@@ -27,6 +29,8 @@ IMAGE_HEADERS = {"Cache-Control": "public, max-age=86400"}
 @blueprint.alt_response(404, **HTML_RESPONSE)
 def get_share_page(event_id: UUID) -> Response:
     event = find_shared_event(event_id)
+    if event and event.has_public_results and event.format != EventFormat.MEETUP:
+        return render_results_page(event)
     language = get_page_language()
     page = render_template(
         "events/share_page.html",

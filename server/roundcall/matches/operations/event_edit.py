@@ -89,7 +89,7 @@ class EventEdit:
     def save_changes(self) -> dict[UUID, Payload | None]:
         """Write the derived changes, then complete or reopen the event to match them."""
         updates = self.save_brackets()
-        if all(bracket.is_finished for bracket in self.brackets):
+        if self.brackets and all(bracket.is_finished for bracket in self.brackets):
             self._set_outcome(EventStatus.COMPLETED, self._compute_placings())
         elif self.event.status == EventStatus.COMPLETED:
             has_started = self.event.start_at and self.event.start_at <= get_current_time()

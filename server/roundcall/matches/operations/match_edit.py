@@ -85,9 +85,8 @@ class MatchEdit:
     def save_derived_changes(self) -> Payload:
         """Save after `event_edit.derive_changes`, and return the JSON of SavedMatchSchema."""
         update = self.event_edit.save_changes()[self.row.bracket_id]
-        if update is None:
-            return self.build_unchanged_response()
-        payload = next(item for item in update["matches"] if item["number"] == self.match.number)
+        matches = {item["number"]: item for item in update["matches"]} if update else {}
+        payload = matches.get(self.match.number) or self.fetch_payload()
         return {**payload, "update": update}
 
     def save_changes(self) -> Payload:
