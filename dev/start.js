@@ -31,6 +31,13 @@ function stopDevelopment(exitCode) {
   shutdown ??= cleanups.run().then(() => process.exit(exitCode));
 }
 
+// An interrupted gunicorn worker prints a traceback that does not indicate a failure.
+function logServerOutput(line) {
+  if (!shutdown) {
+    console.log(line);
+  }
+}
+
 async function hasUsers() {
   return (await runQuery(DATABASE_URL, 'SELECT 1 FROM users LIMIT 1')).length > 0;
 }
@@ -68,7 +75,7 @@ async function startDevelopment() {
     dataDirectory: DATA_DIRECTORY,
     previewRouter,
     port: await getPort({ host: HOST, port: PREFERRED_PORT }),
-    log: console.log,
+    log: logServerOutput,
   });
   const metro = await startMetroRouter();
   cleanups.add(metro.stop);

@@ -11,6 +11,8 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(phoneConfig, {
   reporter: { update: () => {} },
+  // Metro's command line adds the project root by itself, but its API does not.
+  watchFolders: [phoneConfig.projectRoot],
   resolver: {
     platforms: ['web'],
     resolveRequest,

@@ -8,6 +8,7 @@ const BUNDLE_URL = '/dev/index.bundle?platform=web&dev=true&minify=false';
 async function startMetroRouter() {
   const { middleware, metroServer, end } = await Metro.createConnectMiddleware(config, {
     waitForBundler: true,
+    watch: true,
   });
   const watcher = metroServer.getBundler().getBundler().getWatcher();
 
