@@ -9,6 +9,8 @@ from roundcall.core.pagination import PageQuerySchema, create_page_schema
 from roundcall.core.schemas import RequestSchema, ResponseSchema
 from roundcall.core.validators import Length, create_validation_error
 from roundcall.entries.models import Entry, EntryStatus
+from roundcall.events.catalog import get_game
+from roundcall.events.models import Event
 
 MAX_TEAM_NAME_LENGTH = 30
 MAX_JOIN_CODE_LENGTH = 20
@@ -158,11 +160,15 @@ class ParticipationSchema(ResponseSchema):
     is_reserve = fields.Boolean(metadata={"description": "Approved, but in no generated match."})
 
 
+def get_event_genre(event: Event) -> str:
+    return get_game(event.game_title).genre.value
+
+
 class TicketEventSchema(ResponseSchema):
     id = fields.UUID()
     title = fields.String()
     game_title = fields.String()
-    genre = fields.String()
+    genre = fields.Function(get_event_genre, metadata={"type": "string"})
     start_at = fields.AwareDateTime()
     end_at = fields.AwareDateTime()
     time_zone = fields.String()

@@ -218,3 +218,12 @@ def test_concurrent_joins_do_not_exceed_the_team_size(event, player, create_user
 
     assert sorted(response.status_code for response in responses) == [201] + [409] * 5
     assert len(get_team(player, event)["members"]) == 2
+
+
+def test_bulk_rejection_of_one_member_rejects_the_team(event, organizer, player, outsider):
+    captain_entry_id, _ = apply_as_team(event, "Owls", [player, outsider])
+
+    body = {"status": "rejected", "entryIds": [captain_entry_id]}
+    organizer.patch(f"/events/{event.id}/entries", body)
+
+    assert get_status(outsider, event) == "rejected"

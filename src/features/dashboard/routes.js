@@ -1,1 +1,3 @@
-export default [];
+import DashboardScreen from './screens/DashboardScreen';
+
+export default [{ name: 'Dashboard', component: DashboardScreen, path: 'e/:eventId/dashboard' }];

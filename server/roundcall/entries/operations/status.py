@@ -68,7 +68,7 @@ def change_entry_status(entry_id: UUID, status: EntryStatus) -> Entry:
 def decide_entries(
     event_id: UUID, status: EntryStatus, entry_ids: Sequence[UUID] | None
 ) -> list[Entry]:
-    """Approve or reject the pending entries among `entry_ids`. Return those that changed."""
+    """Decide the pending entries among `entry_ids` and their teams. Return those that changed."""
     event = lock_event(event_id)
     require_active_event(event)
     if entry_ids is None:
@@ -77,7 +77,12 @@ def decide_entries(
         entries = units.find_entries(event, Entry.id.in_(entry_ids))
         if len(entries) != len(set(entry_ids)):
             raise NotFoundError("Entry")
-    pending_entries = [entry for entry in entries if entry.status == EntryStatus.PENDING]
+    pending_entries = [
+        entry
+        for unit in units.find_units(event, entries)
+        for entry in unit
+        if entry.status == EntryStatus.PENDING
+    ]
     if status == EntryStatus.REJECTED:
         dismiss_entries(event, pending_entries, status)
         return pending_entries

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, IconTile, Row, StatusBadge, Text } from '../../../components';
+import { spacing } from '../../../theme';
+
+const ShortcutRow = ({ event, dashboard }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shortcuts = [
+    { name: 'checkIn', icon: 'qrcode-scan', routeName: 'CheckIn' },
+    { name: 'players', icon: 'account-group', routeName: 'Participants' },
+    event.format === 'meetup'
+      ? { name: 'tables', icon: 'table-furniture', routeName: 'Groups' }
+      : { name: 'bracket', icon: 'tournament', routeName: 'Bracket' },
+    {
+      name: 'reports',
+      icon: 'flag-outline',
+      routeName: 'Reports',
+      badgeCount: dashboard.openReportCount,
+    },
+  ];
+
+  const renderShortcut = ({ name, icon, routeName, badgeCount }) => {
+    const title = t(`dashboard.shortcuts.${name}`);
+    return (
+      <Card
+        key={name}
+        label={badgeCount ? t('dashboard.openReports', { total: badgeCount }) : title}
+        isPadded={false}
+        onPress={() => navigation.navigate(routeName, { eventId: event.id })}
+        style={styles.shortcut}
+      >
+        <IconTile icon={icon} />
+        <Text variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
+        {badgeCount > 0 && <StatusBadge tone="error" label={badgeCount} style={styles.badge} />}
+      </Card>
+    );
+  };
+
+  return <Row align="stretch">{shortcuts.map(renderShortcut)}</Row>;
+};
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.md,
+  },
+  badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});
+
+export default ShortcutRow;

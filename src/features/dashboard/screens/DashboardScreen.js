@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, QueryState, Screen, ScrollBody } from '../../../components';
+import { spacing } from '../../../theme';
+import OrganizerOnlyScreen from '../../entries/components/OrganizerOnlyScreen';
+import EventActionsModal from '../../events/components/EventActionsModal';
+import { getEventTitle } from '../../events/labels';
+import { useGetDashboardQuery } from '../api';
+import CounterRow from '../components/CounterRow';
+import DashboardSkeleton from '../components/DashboardSkeleton';
+import EntryTrendCard from '../components/EntryTrendCard';
+import ManagementLinks from '../components/ManagementLinks';
+import NextStepCard from '../components/NextStepCard';
+import PendingQueue from '../components/PendingQueue';
+import ShortcutRow from '../components/ShortcutRow';
+
+const Dashboard = ({ event }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useGetDashboardQuery({ eventId: event.id });
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  const renderDashboard = (dashboard) => (
+    <ScrollBody onRefresh={query.refetch} contentStyle={styles.content}>
+      <CounterRow eventId={event.id} counters={dashboard.counters} />
+      <EntryTrendCard trend={dashboard.trend} today={dashboard.today} />
+      <NextStepCard event={event} dashboard={dashboard} />
+      <ShortcutRow event={event} dashboard={dashboard} />
+      <PendingQueue event={event} dashboard={dashboard} />
+      <ManagementLinks event={event} dashboard={dashboard} />
+    </ScrollBody>
+  );
+
+  return (
+    <Screen
+      title={t('dashboard.title')}
+      subtitle={getEventTitle(event)}
+      actions={
+        <IconButton
+          icon="dots-horizontal"
+          label={t('dashboard.eventActions')}
+          onPress={() => setIsMenuVisible(true)}
+        />
+      }
+    >
+      <QueryState query={query} skeleton={<DashboardSkeleton />}>
+        {renderDashboard}
+      </QueryState>
+      <EventActionsModal
+        event={event}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        onDeleted={() => navigation.popTo('Tabs', { screen: 'MyEvents' })}
+      />
+    </Screen>
+  );
+};
+
+const DashboardScreen = ({ route }) => {
+  const { t } = useTranslation();
+
+  return (
+    <OrganizerOnlyScreen
+      eventId={route.params.eventId}
+      title={t('dashboard.title')}
+      skeleton={<DashboardSkeleton />}
+    >
+      {(event) => <Dashboard event={event} />}
+    </OrganizerOnlyScreen>
+  );
+};
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });
+
+export default DashboardScreen;

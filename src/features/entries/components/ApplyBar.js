@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Fill, Row } from '../../../components';
+import { isEventOrganizer } from '../../events/eventRules';
+import { acceptsApplications } from '../entryRules';
+import useApplication from '../useApplication';
+import ApplicationPrompts from './apply/ApplicationPrompts';
+import ApplyButton from './apply/ApplyButton';
+import OwnEntryPanel from './apply/OwnEntryPanel';
+
+/** The main action of Event detail, for a Screen's `footer`. `event` may be a preview. */
+const ApplyBar = ({ event }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const application = useApplication(event);
+  const isOrganizer = isEventOrganizer(event);
+
+  return (
+    <>
+      {event.myEntry && <OwnEntryPanel event={event} />}
+      {!event.myEntry && !isOrganizer && <ApplyButton event={event} application={application} />}
+      {isOrganizer && (
+        <Row>
+          {!event.myEntry && acceptsApplications(event) && (
+            <Button
+              variant="secondary"
+              label={t('entries.apply.asOrganizer')}
+              isLoading={application.isLoading}
+              onPress={application.startApplication}
+            />
+          )}
+          <Fill>
+            <Button
+              icon="view-dashboard-outline"
+              label={t('dashboard.title')}
+              onPress={() => navigation.navigate('Dashboard', { eventId: event.id })}
+            />
+          </Fill>
+        </Row>
+      )}
+      <ApplicationPrompts application={application} />
+    </>
+  );
+};
+
+export default ApplyBar;

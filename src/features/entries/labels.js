@@ -1,0 +1,25 @@
+import i18n from '../../i18n';
+
+const STATUS_STYLES = {
+  pending: { tone: 'brand', icon: 'clock-outline' },
+  approved: { tone: 'success', icon: 'check-circle-outline' },
+  waitlisted: { tone: 'warning', icon: 'timer-sand' },
+  rejected: { tone: 'error', icon: 'close-circle-outline' },
+  removed: { tone: 'error', icon: 'account-remove-outline' },
+  withdrawn: { tone: 'neutral', icon: 'exit-to-app' },
+  checkedIn: { tone: 'success', icon: 'check-decagram' },
+};
+
+/** Returns the `{label, tone, icon}` of an entry or a team. */
+export const describeStatus = ({ status, checkedIn }) => {
+  const statusName = checkedIn ? 'checkedIn' : status;
+  return { label: i18n.t(`entries.statuses.${statusName}`), ...STATUS_STYLES[statusName] };
+};
+
+export const getEntrantName = (entry) =>
+  entry.isDeleted ? i18n.t('common.deletedUser') : entry.displayName;
+
+export const listEntrantRoles = (entry) => [
+  entry.isCaptain && i18n.t('entries.captain'),
+  !entry.userId && i18n.t('entries.guest'),
+];
