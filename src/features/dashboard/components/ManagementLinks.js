@@ -37,13 +37,13 @@ const ManagementLinks = ({ event, dashboard: { counters, progress, nextStep } })
     { name: 'eventPage', icon: 'card-text-outline', route: ['EventDetail', eventParams] },
   ];
 
-  const renderLink = ({ name, icon, route, value }) => (
+  const renderLink = ({ name, icon, route: [routeName, params], value }) => (
     <ListRow
       key={name}
       icon={icon}
       title={t(`dashboard.links.${name}`)}
       value={value}
-      onPress={() => navigation.navigate(...route)}
+      onPress={() => navigation.navigate(routeName, params, { pop: true })}
     />
   );
 

@@ -34,7 +34,7 @@ const ApplyBar = ({ event }) => {
             <Button
               icon="view-dashboard-outline"
               label={t('dashboard.title')}
-              onPress={() => navigation.navigate('Dashboard', { eventId: event.id })}
+              onPress={() => navigation.navigate('Dashboard', { eventId: event.id }, { pop: true })}
             />
           </Fill>
         </Row>

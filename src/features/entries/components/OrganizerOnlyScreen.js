@@ -1,4 +1,5 @@
 import { ErrorState, QueryState, Screen } from '../../../components';
+import { getVisibleData } from '../../../components/states/getVisibleData';
 import { isEventOrganizer } from '../../events/eventRules';
 import useLiveEvent from '../../events/useLiveEvent';
 
@@ -7,9 +8,9 @@ const ORGANIZERS_ONLY_ERROR = { status: 403, code: 'organizers_only' };
 /** Renders `children(event)`, a whole screen, once the event has loaded for an organizer. */
 const OrganizerOnlyScreen = ({ eventId, title, skeleton, children }) => {
   const query = useLiveEvent(eventId);
-  const { currentData: event, error } = query;
+  const event = getVisibleData(query);
 
-  if (event && isEventOrganizer(event) && error?.status !== 404) {
+  if (event && isEventOrganizer(event)) {
     return children(event);
   }
   return (

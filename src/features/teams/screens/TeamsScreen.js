@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryState, Screen, SkeletonList } from '../../../components';
+import { getVisibleData } from '../../../components/states/getVisibleData';
 import useLiveEvent from '../../events/useLiveEvent';
 import TeamList from '../components/TeamList';
 
 const TeamsScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useLiveEvent(route.params.eventId);
+  const event = getVisibleData(query);
 
-  if (query.currentData) {
-    return <TeamList event={query.currentData} />;
+  if (event) {
+    return <TeamList event={event} />;
   }
   return (
     <Screen title={t('teams.title')}>

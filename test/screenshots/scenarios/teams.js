@@ -1,0 +1,43 @@
+import { defineScenarios } from '../support';
+import { createEntrants, pressButtons } from '../support/entrants';
+
+async function seedTeams(factories) {
+  const users = await createEntrants(factories);
+  const { mika, renji, ada, jun, maximiliana } = users;
+  const event = await factories.createEvent(mika, {
+    title: 'Winter 3v3 Cup',
+    gameTitle: 'Rocket League',
+    teamSize: 3,
+    maxParticipants: 24,
+  });
+  await factories.applyToEvent(renji, event, { teamName: 'Night Owls' });
+  const { team } = await renji.api.get(`/events/${event.id}/participation`);
+  await factories.applyToEvent(ada, event, { joinCode: team.joinCode });
+  await factories.applyToEvent(jun, event);
+  await factories.applyToEvent(maximiliana, event);
+  const guestTeam = { name: 'Redline', guestNames: ['Noor', 'Lu', 'Kai'] };
+  await mika.api.post(`/events/${event.id}/teams`, guestTeam);
+  return { users, event };
+}
+
+const createScenario = (name, userName, options) => ({
+  name,
+  user: (data) => data.users[userName],
+  path: (data) => `/e/${data.event.id}/teams`,
+  ...options,
+});
+
+defineScenarios('teams', {
+  seed: seedTeams,
+  scenarios: [
+    createScenario('organizer', 'mika'),
+    createScenario('captain', 'renji', { states: ['content'] }),
+    createScenario('create', 'mika', { prepare: pressButtons('teams.create.title') }),
+    createScenario('choice', 'jun', { prepare: pressButtons('teams.choice.open') }),
+    createScenario('assign', 'mika', {
+      prepare: ({ page, t }) =>
+        page.getByRole('button', { name: t('teams.assign.actionName', { name: 'Jun' }) }).click(),
+    }),
+    createScenario('apply', 'jun', { path: (data) => `/e/${data.event.id}`, states: ['content'] }),
+  ],
+});
