@@ -69,6 +69,19 @@ def test_promoted_entry_is_a_reserve_when_the_competitor_has_played(event, organ
     assert list_notification_kinds(player) == ["entry_reserve"]
 
 
+def test_reopened_entry_does_not_become_a_second_competitor(event, organizer):
+    loser_entry_id = play_first_match(organizer, event)["sideB"]
+    set_status(organizer, loser_entry_id, "removed")
+    set_status(organizer, loser_entry_id, "approved")
+
+    response = set_status(
+        organizer, get_bracket(organizer, event)["matches"][1]["sideA"], "removed"
+    )
+
+    assert response.status_code == 200
+    assert get_bracket(organizer, event)["matches"][1]["forfeitSide"] == "A"
+
+
 def test_withdrawal_without_a_waitlist_forfeits_the_match(organizer, player):
     event = create_event(organizer)
     entry = create_entry(event, player)

@@ -8,11 +8,13 @@ const createScannerScenario = (name, options) => ({
   ...options,
 });
 
-const scanValue = (getValue) => async ({ page, data }) => {
-  await page.getByTestId('code-scanner').waitFor();
-  await page.evaluate((value) => window.standIns.camera.scanValue(value), await getValue(data));
-  await page.getByRole('alert').waitFor();
-};
+const scanValue =
+  (getValue) =>
+  async ({ page, data }) => {
+    await page.getByTestId('code-scanner').waitFor();
+    await page.evaluate((value) => window.standIns.camera.scanValue(value), await getValue(data));
+    await page.getByRole('alert').waitFor();
+  };
 
 /** Each variant needs a ticket that the previous variant has not used up. */
 async function resetTicket({ users, entries }) {

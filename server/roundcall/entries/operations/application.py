@@ -44,7 +44,6 @@ def apply_to_event(event_id: UUID, user_id: UUID, application: dict[str, Any]) -
 
     entry = Entry(event_id=event_id, user=user, status=EntryStatus.PENDING)
     db.session.add(entry)
-    db.session.flush()
     changed_entries = [entry]
     if "team_name" in application or "join_code" in application:
         changed_entries += teams.add_team_member(

@@ -116,7 +116,8 @@ def get_waitlist_position(entry: Entry) -> int | None:
 def is_reserve_entry(entry: Entry) -> bool:
     if entry.status != EntryStatus.APPROVED or not entry.event.generated_at:
         return False
-    return not db.session.scalar(select(exists().where(CompetitorMember.entry_id == entry.id)))
+    is_competing = exists().where(CompetitorMember.entry_id == entry.id, ~CompetitorMember.has_left)
+    return not db.session.scalar(select(is_competing))
 
 
 def get_participation(event_id: UUID, user_id: UUID) -> dict[str, Any]:

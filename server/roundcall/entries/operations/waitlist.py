@@ -1,10 +1,14 @@
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
+from sqlalchemy import exists, select
+
+from roundcall.core.database import db
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.entries.operations import units
 from roundcall.entries.operations.units import Unit
 from roundcall.entries.operations.updates import notify_entrants, publish_entry_updates
 from roundcall.events.models import Event
+from roundcall.matches.models import Competitor, CompetitorMember
 from roundcall.matches.operations import roster
 from roundcall.notifications.models import NotificationKind
 
@@ -13,6 +17,21 @@ def find_waitlisted_units(event: Event) -> list[Unit]:
     """Return the queue, oldest first. A team with a vacancy is skipped until it is complete."""
     entries = units.find_entries(event, Entry.status == EntryStatus.WAITLISTED)
     return [unit for unit in units.group_into_units(entries) if units.is_complete(event, unit)]
+
+
+def has_competed(unit: Unit) -> bool:
+    """A removed entry that an organizer reopened cannot become a second competitor."""
+    entry_ids = [entry.id for entry in unit]
+    is_named = exists().where(Competitor.entry_id.in_(entry_ids))
+    is_member = exists().where(CompetitorMember.entry_id.in_(entry_ids))
+    return bool(db.session.scalar(select(is_named | is_member)))
+
+
+def replace_next_unit(event: Event, vacated_units: Iterator[Unit], unit: Unit) -> bool:
+    """Consume `vacated_units` until one passes its group and matches to `unit`."""
+    if event.generated_at and has_competed(unit):
+        return False
+    return any(roster.replace_entries(event, vacated_unit, unit) for vacated_unit in vacated_units)
 
 
 def promote_waitlisted_entries(event: Event, leaving_units: Sequence[Unit] = ()) -> None:
@@ -29,9 +48,7 @@ def promote_waitlisted_entries(event: Event, leaving_units: Sequence[Unit] = ())
     vacated_units = iter(leaving_units)
     for unit in find_waitlisted_units(event)[:free_slot_count]:
         units.set_entry_status(event, unit, EntryStatus.APPROVED)
-        is_replacement = any(
-            roster.replace_entries(event, vacated_unit, unit) for vacated_unit in vacated_units
-        )
+        is_replacement = replace_next_unit(event, vacated_units, unit)
         is_reserve = event.generated_at is not None and not is_replacement
         (reserve_entries if is_reserve else promoted_entries).extend(unit)
     notify_entrants(event, promoted_entries, NotificationKind.ENTRY_PROMOTED)

@@ -51,7 +51,14 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
           </Row>
         )}
         <Svg aria-hidden width="100%" height={2}>
-          <Line x2="100%" y1={1} y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="6" />
+          <Line
+            x2="100%"
+            y1={1}
+            y2={1}
+            stroke={colors.border}
+            strokeWidth={2}
+            strokeDasharray="6"
+          />
         </Svg>
         <View
           accessible

@@ -23,7 +23,9 @@ const RenameTeamModal = ({ team, isVisible, onClose }) => {
       isVisible={isVisible}
       onClose={onClose}
       title={t('teams.rename')}
-      footer={<Button label={t('common.actions.save')} isLoading={isLoading} onPress={submitName} />}
+      footer={
+        <Button label={t('common.actions.save')} isLoading={isLoading} onPress={submitName} />
+      }
     >
       <TeamNameField control={form.control} name="name" autoFocus onSubmitEditing={submitName} />
     </BottomSheet>

@@ -17,7 +17,9 @@ const ApplyButton = ({ event, application }) => {
 
   if (!acceptsApplications(event)) {
     const reason = isEventActive(event) ? 'generated' : event.status;
-    return <Banner tone="neutral" icon="lock-outline" message={t(`entries.apply.closed.${reason}`)} />;
+    return (
+      <Banner tone="neutral" icon="lock-outline" message={t(`entries.apply.closed.${reason}`)} />
+    );
   }
   return (
     <>

@@ -83,7 +83,11 @@ const OwnEntryPanel = ({ event }) => {
         />
       )}
       {needsTeammates && (
-        <Button icon="account-plus-outline" label={t('teams.inviteTeammates')} onPress={openTeams} />
+        <Button
+          icon="account-plus-outline"
+          label={t('teams.inviteTeammates')}
+          onPress={openTeams}
+        />
       )}
       {hasTicket && (
         <Row>

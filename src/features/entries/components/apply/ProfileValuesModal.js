@@ -12,7 +12,9 @@ const REQUIRED_RULES = createFieldRules({}, { required: true });
 
 /** An organizer may require a `value` that is not in the catalog. */
 const includeOption = (options, value) =>
-  options.some((option) => option.value === value) ? options : [{ value, label: value }, ...options];
+  options.some((option) => option.value === value)
+    ? options
+    : [{ value, label: value }, ...options];
 
 const MissingValueFields = ({ control, missingFields: { rank, region, platform } }) => {
   const { t } = useTranslation();

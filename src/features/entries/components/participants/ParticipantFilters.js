@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, SearchField } from '../../../../components';
 import { ENTRY_FILTERS } from '../../entryRules';
 
-const ParticipantFilters = ({ entries, filter, searchText, onChangeFilter, onChangeSearchText }) => {
+const ParticipantFilters = ({
+  entries,
+  filter,
+  searchText,
+  onChangeFilter,
+  onChangeSearchText,
+}) => {
   const { t } = useTranslation();
   const options = Object.entries(ENTRY_FILTERS).map(([value, matchesFilter]) => ({
     value,
