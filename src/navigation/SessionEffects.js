@@ -1,5 +1,7 @@
 import { useGetAccountQuery } from '../features/auth/api';
 import useEventUpdates from '../features/events/useEventUpdates';
+import useTicketSync from '../features/checkIn/useTicketSync';
+import useEntryUpdates from '../features/entries/useEntryUpdates';
 import useNotificationEffects from '../features/notifications/useNotificationEffects';
 import useBracketUpdates from '../features/bracket/useBracketUpdates';
 import useMessageEffects from '../features/messages/useMessageEffects';
@@ -17,6 +19,8 @@ const SessionEffects = () => {
   useNotificationEffects();
   useBracketUpdates();
   useScoreSender();
+  useEntryUpdates();
+  useTicketSync();
   return null;
 };
 

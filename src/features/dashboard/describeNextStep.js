@@ -1,5 +1,5 @@
 /**
- * Returns where `dashboard.nextStep` leads, with its `progress` or `count`.
+ * Returns where the dashboard's `nextStep` leads, with its `progress` or `count`.
  * The step without a `routeName` shares the event.
  */
 const describeNextStep = (event, { nextStep, counters, progress, decidableCount }) => {

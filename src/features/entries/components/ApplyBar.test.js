@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../../dev/fakeApi/schemas';
@@ -65,7 +65,7 @@ test('a declared rank keeps the ranks of other games', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Fujin' }));
   await pressButton('Save and apply');
 
-  expect(await screen.findByText('Application sent')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Application sent')).toBeOnTheScreen());
   expect(fakeApi.listRequests('updateAccount')[0].body).toEqual({
     ranks: { Valorant: 'Gold', 'Tekken 8': 'Fujin' },
   });

@@ -14,6 +14,7 @@ import {
 import { getVisibleData } from '../../../components/states/getVisibleData';
 import { spacing } from '../../../theme';
 import BracketSummary from '../../bracket/components/BracketSummary';
+import EntrantList from '../../entries/components/EntrantList';
 import DetailCover, { COVER_HEIGHT } from '../components/detail/DetailCover';
 import DetailFooter from '../components/detail/DetailFooter';
 import DetailTopBar from '../components/detail/DetailTopBar';
@@ -21,7 +22,12 @@ import OverviewTab from '../components/detail/OverviewTab';
 import RulesTab from '../components/detail/RulesTab';
 import useLiveEvent from '../useLiveEvent';
 
-const TAB_COMPONENTS = { overview: OverviewTab, rules: RulesTab, bracket: BracketSummary };
+const TAB_COMPONENTS = {
+  overview: OverviewTab,
+  rules: RulesTab,
+  players: EntrantList,
+  bracket: BracketSummary,
+};
 /** The scroll offset at which the cover's text reaches the top bar. */
 const COLLAPSE_OFFSET = 56;
 

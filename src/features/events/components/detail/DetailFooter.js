@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components';
-import { isEventOrganizer } from '../../eventRules';
+import ApplyBar from '../../../entries/components/ApplyBar';
 
 const DetailFooter = ({ event }) => {
   const { t } = useTranslation();
@@ -18,17 +18,7 @@ const DetailFooter = ({ event }) => {
       />
     );
   }
-  return (
-    <>
-      {isEventOrganizer(event) && (
-        <Button
-          icon="view-dashboard-outline"
-          label={t('events.detail.manage')}
-          onPress={() => navigation.navigate('Dashboard', { eventId }, { pop: true })}
-        />
-      )}
-    </>
-  );
+  return <ApplyBar event={event} />;
 };
 
 export default DetailFooter;
