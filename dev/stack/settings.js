@@ -4,7 +4,13 @@ const which = require('which');
 const HOST = '127.0.0.1';
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page in about half the time of a full browser.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const { env } = process;
 
