@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
+import HostedEventsSync from '../features/scoring/components/HostedEventsSync';
 import { linking, navigateToPath } from './linking';
 import { navigationRef } from './navigationRef';
 import { attachPathHandler } from './openPath';
@@ -26,6 +27,7 @@ const MainNavigator = () => {
       onReady={() => setIsReady(true)}
     >
       <SessionEffects />
+      <HostedEventsSync />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {stackRoutes.map(({ name, component, options }) => (

@@ -11,10 +11,6 @@ const renderTabBar = (props) => <TabBar {...props} />;
 const TabNavigator = () => {
   const { t } = useTranslation();
 
-  if (tabRoutes.length === 0) {
-    return null;
-  }
-
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       {tabRoutes.map(({ name, component, iconName, titleKey }) => (

@@ -40,6 +40,21 @@ test('invalidation keeps a list that has no subscriber', async () => {
   expect(getCachedList(runtime)).toEqual(EMPTY_LIST);
 });
 
+test('a query that is invalidated while pending is fetched again', async () => {
+  const runtime = await createTestRuntime();
+  const subscription = runtime.dispatch(endpoints.listEvents.initiate({}));
+  await subscription;
+  runtime.fakeApi.handlers.listEvents = jest
+    .fn(() => EMPTY_LIST)
+    .mockImplementationOnce(() => {
+      runtime.dispatch(util.invalidateTags(['EventList']));
+      return EMPTY_LIST;
+    });
+  await subscription.refetch();
+
+  await waitFor(() => expect(runtime.fakeApi.handlers.listEvents).toHaveBeenCalledTimes(2));
+});
+
 test('sign-out clears the stored cache and the user', async () => {
   const runtime = await createTestRuntime();
   await visitList(runtime);

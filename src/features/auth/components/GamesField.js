@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
 import { Chip, IconButton, Row, Stack, TextField } from '../../../components';
-import { appendGame } from '../games';
+import { includesSearchText } from '../../../utils/searchText';
+import useCatalog from '../../events/useCatalog';
+import { appendGame, includesGame } from '../games';
 
 const GAMES_CONSTRAINT = constraints.AccountChanges.games;
+const MAX_SUGGESTION_COUNT = 6;
 
 const GamesField = ({ control }) => {
   const { t } = useTranslation();
@@ -16,6 +19,10 @@ const GamesField = ({ control }) => {
     rules: createFieldRules(GAMES_CONSTRAINT),
   });
   const { field: draft } = useController({ control, name: 'gameDraft' });
+  const suggestions = useCatalog()
+    .games.map(({ title }) => title)
+    .filter((title) => !includesGame(games.value, title) && includesSearchText(title, draft.value))
+    .slice(0, MAX_SUGGESTION_COUNT);
 
   const addGame = (title) => {
     games.onChange(appendGame(games.value, title));
@@ -52,6 +59,9 @@ const GamesField = ({ control }) => {
             isSelected
             onRemove={() => games.onChange(games.value.filter((game) => game !== title))}
           />
+        ))}
+        {suggestions.map((title) => (
+          <Chip key={title} label={title} icon="plus" onPress={() => addGame(title)} />
         ))}
       </Row>
     </Stack>

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { BottomSheet } from '../../../components';
 import useCurrentUser from '../../auth/useCurrentUser';
 import { findCachedBrackets } from '../../bracket/api';
+import { isEventOrganizer } from '../../events/eventRules';
 import { describeStage, getCompetitorsBySide } from '../descriptions';
 import { selectQueuedScores } from '../queue/scoreQueueSlice';
 import { hasBothSides, hasResult, isPlayable, SIDES } from '../results';
@@ -40,7 +41,7 @@ const MatchSheet = ({ event, match, competitors, isVisible, onClose }) => {
     group,
     competitorsBySide,
     refusedScore,
-    isOrganizer: event.organizerIds.includes(user.id),
+    isOrganizer: isEventOrganizer(event),
     userSide: SIDES.find((side) => competitorsBySide[side]?.userIds.includes(user.id)),
     onClose,
     onSelectPanel: setSelectedPanelName,
