@@ -9,7 +9,12 @@ const MAX_RETRY_DELAY_MS = 30000;
  * The service reconnects by itself, because socket.io-client does not retry after the server
  * refuses or closes a connection, and each attempt needs a token refresh that can fail.
  */
-export const createSocketService = ({ apiUrl, getAccessToken, createSocket = io }) => {
+export const createSocketService = ({
+  apiUrl,
+  getAccessToken,
+  onTokenRefused,
+  createSocket = io,
+}) => {
   const socket = createSocket(apiUrl, {
     transports: ['websocket'],
     autoConnect: false,
@@ -53,6 +58,13 @@ export const createSocketService = ({ apiUrl, getAccessToken, createSocket = io 
     scheduleRetry();
   };
 
+  const handleConnectError = (error) => {
+    if (error.message === 'unauthorized') {
+      onTokenRefused();
+    }
+    handleConnectionLoss();
+  };
+
   const handleConnect = async () => {
     failureCount = 0;
     const shouldNotify = hasMissedMessages;
@@ -67,7 +79,7 @@ export const createSocketService = ({ apiUrl, getAccessToken, createSocket = io 
   };
 
   socket.on('connect', handleConnect);
-  socket.on('connect_error', handleConnectionLoss);
+  socket.on('connect_error', handleConnectError);
   socket.on('disconnect', handleConnectionLoss);
 
   const start = () => {

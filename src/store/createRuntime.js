@@ -37,6 +37,8 @@ export const createRuntime = (services) => {
     apiUrl: services.apiUrl,
     createSocket: services.createSocket,
     getAccessToken: session.getAccessToken,
+    // The next attempt then refreshes, which signs the user out if the session was revoked.
+    onTokenRefused: session.expireAccessToken,
   });
   const store = createStore({
     storage: services.storage,

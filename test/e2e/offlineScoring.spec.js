@@ -116,7 +116,7 @@ test.describe('when a co-organizer scored a semi-final differently', () => {
 
     await expect(page.getByText(/^Your result/)).toBeVisible();
     await expect(page.getByText(/^Saved by Jun/)).toBeVisible();
-    await expect(page.getByText('On hold')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'On hold' })).toBeVisible();
     await expect.poll(() => listScores(tournament)).toEqual(['0-2', '2-1', null]);
   });
 
