@@ -32,6 +32,7 @@ export { default as ChipGroup } from './inputs/ChipGroup';
 export { default as ChoiceCards } from './inputs/ChoiceCards';
 export { default as DateTimeField } from './inputs/DateTimeField';
 export { default as FieldFrame } from './inputs/FieldFrame';
+export { default as OptionRow } from './inputs/OptionRow';
 export { default as SearchField } from './inputs/SearchField';
 export { default as SegmentedControl } from './inputs/SegmentedControl';
 export { default as SelectField } from './inputs/SelectField';

@@ -7,6 +7,7 @@ import useBracketUpdates from '../features/bracket/useBracketUpdates';
 import useMessageEffects from '../features/messages/useMessageEffects';
 import useReportEffects from '../features/reports/useReportEffects';
 import useScoreSender from '../features/scoring/queue/useScoreSender';
+import useStatsUpdates from '../features/stats/useStatsUpdates';
 import { useSocketConnection } from '../services/socketHooks';
 
 /** Runs the app-wide effects of a signed-in user. It unmounts at sign-out. */
@@ -21,6 +22,7 @@ const SessionEffects = () => {
   useScoreSender();
   useEntryUpdates();
   useTicketSync();
+  useStatsUpdates();
   return null;
 };
 

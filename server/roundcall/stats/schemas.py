@@ -39,7 +39,7 @@ class PlayedMatchSchema(ResponseSchema):
     is_event_deleted = fields.Boolean()
     label = fields.String()
     round = fields.Integer()
-    opponent = fields.Nested(OpponentSchema, allow_none=True)
+    opponent = fields.Nested(OpponentSchema)
     outcome = fields.String(validate=validate.OneOf(["win", "draw", "loss"]))
     is_forfeit = fields.Boolean()
     score = fields.Integer(allow_none=True)

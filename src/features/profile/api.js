@@ -1,0 +1,5 @@
+import { generatedApi } from '../../api/generated/endpoints';
+
+export const { useGetUserProfileQuery } = generatedApi.enhanceEndpoints({
+  endpoints: { getUserProfile: { providesTags: ['User'] } },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ListRow, OptionRow } from '../../../components';
+import { LANGUAGES } from '../../../i18n';
+import { selectThemePreference, themeSelected } from '../../../store/preferencesSlice';
+import useAccountSettings from '../useAccountSettings';
+import SettingsSection from './SettingsSection';
+
+const THEMES = ['system', 'light', 'dark'];
+
+const AppSection = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const themePreference = useSelector(selectThemePreference);
+  const { account, saveChanges } = useAccountSettings();
+
+  return (
+    <SettingsSection title={t('settings.sections.app')}>
+      <OptionRow
+        icon="translate"
+        title={t('settings.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
+        value={account.language}
+        onChange={(language) => saveChanges({ language })}
+      />
+      <OptionRow
+        icon="theme-light-dark"
+        title={t('settings.theme')}
+        options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        value={themePreference}
+        onChange={(theme) => dispatch(themeSelected(theme))}
+      />
+      <ListRow
+        icon="bell-outline"
+        title={t('settings.notifications.title')}
+        subtitle={t('settings.notifications.subtitle')}
+        onPress={() => navigation.navigate('NotificationSettings')}
+      />
+    </SettingsSection>
+  );
+};
+
+export default AppSection;
