@@ -6,6 +6,7 @@ import { Avatar, Fill, Row, Text, Touchable } from '../../../components';
 import { sizes, spacing } from '../../../theme';
 import useCurrentUser from '../../auth/useCurrentUser';
 import MessagesButton from '../../messages/components/MessagesButton';
+import useUnreadMessageCount from '../../messages/useUnreadMessageCount';
 import NotificationBell from '../../notifications/components/NotificationBell';
 
 const getDayPeriod = (hour) => {
@@ -19,6 +20,7 @@ const HomeHeader = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const unreadMessageCount = useUnreadMessageCount();
 
   return (
     <Row style={styles.header}>
@@ -30,7 +32,7 @@ const HomeHeader = () => {
           {user.displayName}
         </Text>
       </Fill>
-      <MessagesButton />
+      {unreadMessageCount > 0 && <MessagesButton />}
       <NotificationBell />
       <Touchable
         role="button"

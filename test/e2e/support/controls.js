@@ -1,0 +1,2 @@
+export const pressButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
