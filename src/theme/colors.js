@@ -34,6 +34,7 @@ export const darkColors = {
   skeleton: '#1A1A1A',
   skeletonHighlight: '#2B2B2B',
   chartBar: '#8A7110',
+  connector: '#3D3D3D',
   gold: '#FFCC00',
   silver: '#B8C2CC',
 };
@@ -59,6 +60,7 @@ export const lightColors = {
   skeleton: '#ECEFF3',
   skeletonHighlight: '#F9FAFB',
   chartBar: '#FFE680',
+  connector: '#CDD2DA',
   gold: '#E6B400',
   silver: '#9AA5B1',
 };

@@ -95,7 +95,7 @@ const createStyles = ({ colors, radii }) =>
       backgroundColor: colors.card,
     },
     tall: { flexGrow: 1 },
-    header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+    header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
     handle: {
       alignSelf: 'center',
       width: 40,

@@ -78,7 +78,7 @@ const createScenario = (name, userName, eventName, steps, screen = 'bracket') =>
     (async ({ page, t }) => {
       for (const [role, key] of steps) {
         await page
-          .getByRole(role, { name: t(key) })
+          .getByRole(role, { name: t(key), exact: role === 'radio' })
           .first()
           .click();
       }
@@ -95,7 +95,7 @@ defineScenarios('bracket', {
     createScenario('my-match', 'player', 'knockout', [['button', 'bracket.myMatch']]),
     createScenario('search', 'player', 'knockout', [['button', 'bracket.findPlayer']]),
     createScenario('menu', 'organizer', 'knockout', [['button', 'common.actions.more']]),
-    createScenario('final', 'player', 'finished', [['radio', 'bracket.matchLabels.final']]),
+    createScenario('final', 'player', 'finished', [['radio', 'bracket.roundNames.final']]),
     createScenario('results', 'organizer', 'finished', undefined, 'results'),
     createScenario('losers', 'player', 'double', [['tab', 'bracket.sections.losers']]),
     createScenario('grand-final', 'player', 'double', [['tab', 'bracket.sections.grand_final']]),

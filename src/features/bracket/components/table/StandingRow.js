@@ -25,13 +25,13 @@ const getCell = (standing, key) => {
     : { text: standing[key], color: 'textSecondary', variant: 'bodySmall' };
 };
 
-const getNote = (standing, competitor, t) => {
+const getNote = ({ tieBreak, played }, competitor, isFinished, t) => {
   if (competitor.status !== 'active') {
     return t(`bracket.competitorStatuses.${competitor.status}`);
   }
-  return standing.tieBreak && standing.played > 0
-    ? t(`bracket.tieBreaks.${standing.tieBreak}`)
-    : null;
+  // Shared ranks are common in early rounds, so they are explained only at the end.
+  const isExplained = tieBreak && played > 0 && (tieBreak !== 'shared' || isFinished);
+  return isExplained ? t(`bracket.tieBreaks.${tieBreak}`) : null;
 };
 
 /** `children` is the row's expanded content. */
@@ -43,7 +43,7 @@ const StandingRow = ({ standing, isLast, onPress, children }) => {
   const competitor = competitorsById.get(standing.entryId);
   const isOwn = standing.entryId === ownEntryId;
   const name = getOwnAwareName(competitor, isOwn, t);
-  const note = getNote(standing, competitor, t);
+  const note = getNote(standing, competitor, bracket.progress.isFinished, t);
   const isAdvancing = bracket.progress.isFinished
     ? standing.isQualified
     : standing.played > 0 &&

@@ -14,6 +14,9 @@ const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
   const { ownEntryId } = useBracket();
   const { matchHeight, cardCenter } = useMatchMetrics();
   const slotHeight = matchHeight + gap;
+  // When the grand final's reset is not needed, the tree ends at the grand final.
+  const isLast =
+    !nextMatch || (nextMatch.label === 'grand_final_reset' && nextMatch.status === 'void');
   const nextTop = ((matches.length - 1) * slotHeight) / 2;
   const getCenter = (index) => index * slotHeight + cardCenter;
   const isOwnWin = (match) => getWinnerEntryId(match) === ownEntryId;
@@ -54,9 +57,9 @@ const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
         ))}
       </View>
       <Fill style={{ paddingTop: nextTop }}>
-        {nextMatch ? renderMatch(nextMatch) : <WinnerCell match={matches[0]} />}
+        {isLast ? <WinnerCell match={matches[0]} /> : renderMatch(nextMatch)}
       </Fill>
-      {nextMatch && (
+      {!isLast && (
         <EdgeConnector
           edge="right"
           top={nextTop + cardCenter}

@@ -36,7 +36,7 @@ const createStyles = ({ colors }) =>
       width: CONNECTOR_WIDTH / 2,
       height: LINE_WIDTH,
       marginTop: -LINE_WIDTH / 2,
-      backgroundColor: colors.border,
+      backgroundColor: colors.connector,
     },
     highlighted: { zIndex: 1, backgroundColor: colors.brand },
     start: { left: 0 },

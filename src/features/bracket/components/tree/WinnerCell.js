@@ -11,9 +11,14 @@ import useMatchMetrics from '../../useMatchMetrics';
 /** The end of the tree: the winner of `match`, which is a final or the third-place match. */
 const WinnerCell = ({ match }) => {
   const { t } = useTranslation();
-  const { bracket, competitorsById } = useBracket();
+  const { bracket, competitorsById, matchesById } = useBracket();
   const { captionHeight, cardHeight } = useMatchMetrics();
-  const winner = competitorsById.get(getWinnerEntryId(match));
+  // A reset that was not needed leaves the title with the grand final's winner.
+  const decidingMatch =
+    match.label === 'grand_final_reset' && match.status === 'void'
+      ? matchesById.get(match.sourceB.matchId)
+      : match;
+  const winner = competitorsById.get(getWinnerEntryId(decidingMatch));
   const isThirdPlace = match.section === 'third_place';
   const isGroup = bracket.groups.find(({ id }) => id === bracket.groupId).kind === 'group';
   const titleKey = isGroup ? 'bracket.groupWinner' : 'bracket.champion';
