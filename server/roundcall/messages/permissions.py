@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, union_all
+from sqlalchemy import ColumnElement, bindparam, exists, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
 from roundcall.accounts.permissions import get_current_user_id
@@ -39,6 +39,13 @@ MEMBERSHIPS = union_all(
     .join(Entry, IS_GROUPED_ENTRY),
 ).subquery("memberships")
 
+IS_MEMBER_QUERY = select(
+    exists().where(
+        MEMBERSHIPS.c.thread_id == bindparam("thread_id"),
+        MEMBERSHIPS.c.user_id == bindparam("user_id"),
+    )
+)
+
 
 def build_member_condition(
     thread_id: InstrumentedAttribute[UUID], user_id: UUID
@@ -52,10 +59,7 @@ def list_member_ids(thread_id: UUID) -> set[UUID]:
 
 
 def can_join_thread_room(thread_id: UUID, user_id: UUID) -> bool:
-    is_member = exists().where(
-        MEMBERSHIPS.c.thread_id == thread_id, MEMBERSHIPS.c.user_id == user_id
-    )
-    return bool(db.session.scalar(select(is_member)))
+    return bool(db.session.scalar(IS_MEMBER_QUERY, {"thread_id": thread_id, "user_id": user_id}))
 
 
 def can_join_team_room(team_id: UUID, user_id: UUID) -> bool:

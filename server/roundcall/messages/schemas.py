@@ -56,9 +56,6 @@ class RoomSchema(ResponseSchema):
     thread = fields.Nested(ThreadSchema)
     members = fields.List(fields.Nested(RoomMemberSchema))
     group_id = fields.UUID(allow_none=True)
-    competitor_entry_id = fields.UUID(
-        allow_none=True, metadata={"description": "The team's `entryId` in generated matches."}
-    )
 
 
 class ReadMarkSchema(RequestSchema):

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../api/useAction';
 import useIdempotencyKey from '../../api/useIdempotencyKey';
+import useExitGuard from '../editor/useExitGuard';
 import { useCreateReportMutation } from './api';
 
 /** The report form's state. It leaves the screen after a success and asks before any other exit. */
@@ -20,11 +21,12 @@ const useReportForm = ({ eventId, targetUserId = null, messageId }) => {
     },
   });
   const { idempotencyKey, renewIdempotencyKey } = useIdempotencyKey();
-  const [createReport, { isLoading, isSuccess }] = useAction(useCreateReportMutation, {
+  const [createReport, { isLoading }] = useAction(useCreateReportMutation, {
     form,
     successMessage: t('reports.form.sent'),
   });
-  const [blockedAction, setBlockedAction] = useState(null);
+  const guard = useExitGuard({ hasUnsavedChanges: form.formState.isDirty });
+  const scrollRef = useRef(null);
 
   // With the old key, the server would answer an edited report with the version that it stored.
   useEffect(
@@ -32,26 +34,25 @@ const useReportForm = ({ eventId, targetUserId = null, messageId }) => {
     [form, renewIdempotencyKey],
   );
 
-  usePreventRemove(form.formState.isDirty && !isSuccess, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
+  const sendReport = async (values) => {
+    const { error } = await createReport({ ...values, eventId, messageId, idempotencyKey });
+    if (!error) {
+      guard.exitWithoutAsking(navigation.goBack);
     }
-  }, [isSuccess, navigation]);
+  };
+
+  // The category cannot take focus, and on a small phone it has scrolled out of view.
+  const revealErrors = (errors) => errors.category && scrollRef.current.scrollTo({ y: 0 });
 
   return {
     control: form.control,
+    scrollRef,
     isSending: isLoading,
-    submitReport: form.handleSubmit((values) =>
-      createReport({ ...values, eventId, messageId, idempotencyKey }),
-    ),
+    submitReport: form.handleSubmit(sendReport, revealErrors),
     discardDialogProps: {
-      isVisible: Boolean(blockedAction),
-      onConfirm: () => navigation.dispatch(blockedAction),
-      onClose: () => setBlockedAction(null),
+      isVisible: guard.isAsking,
+      onConfirm: guard.confirmExit,
+      onClose: guard.cancelExit,
     },
   };
 };

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 
 from roundcall.core.database import db
 from roundcall.entries.models import Entry
-from roundcall.matches.models import Competitor, GroupMember
+from roundcall.matches.models import GroupMember
 from roundcall.messages.operations.threads import (
     ThreadSummary,
     get_or_create_thread,
@@ -23,7 +23,6 @@ class Room:
     thread: ThreadSummary
     members: Sequence[Entry]
     group_id: UUID | None = None
-    competitor_entry_id: UUID | None = None
 
 
 def fetch_members(statement: Select[Entry]) -> Sequence[Entry]:
@@ -39,9 +38,6 @@ def build_team_room(event_id: UUID, team_id: UUID, user_id: UUID) -> Room:
     return Room(
         thread=summarize_threads([thread], user_id)[0],
         members=fetch_members(select(Entry).where(Entry.team_id == team_id, IS_OPEN_ENTRY)),
-        competitor_entry_id=db.session.scalar(
-            select(Competitor.entry_id).filter_by(event_id=event_id, team_id=team_id).limit(1)
-        ),
     )
 
 

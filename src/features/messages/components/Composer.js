@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -60,7 +60,7 @@ const Composer = ({ thread }) => {
         onChangeText={setDraft}
         error={error}
         style={styles.field}
-        inputStyle={styles.input}
+        inputStyle={[styles.input, !draft && styles.emptyInput]}
       />
       <IconButton
         variant="primary"
@@ -77,6 +77,7 @@ const Composer = ({ thread }) => {
 const styles = StyleSheet.create({
   field: { flex: 1 },
   input: { minHeight: MIN_INPUT_HEIGHT, maxHeight: MAX_INPUT_HEIGHT },
+  emptyInput: { height: MIN_INPUT_HEIGHT * PixelRatio.getFontScale() },
   send: { width: sizes.input, height: sizes.input },
 });
 

@@ -41,7 +41,7 @@ const MessageBubble = ({ message, senderName, isOwn, isMuted, startsRun, onPress
       >
         {text}
       </Text>
-      <Row gap="xxs">
+      <Row gap="xxs" style={styles.details}>
         <Text variant="micro" color={detailColor}>
           {time}
         </Text>
@@ -58,7 +58,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     bubble: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'baseline',
+      alignItems: 'flex-end',
       alignContent: 'center',
       justifyContent: 'flex-end',
       columnGap: spacing.sm,
@@ -76,6 +76,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     muted: { borderStyle: 'dashed', backgroundColor: colors.background },
     ownCorner: { borderTopRightRadius: radii.xs },
     otherCorner: { borderTopLeftRadius: radii.xs },
+    details: { paddingBottom: spacing.xxs },
     text: { flexGrow: 1, flexShrink: 1 },
   });
 

@@ -8,22 +8,13 @@ import { roomMatchList } from '../api';
 
 const getMatchKey = ({ match }) => match.id;
 
-const NoMatches = () => {
+/** The matches of the room's group, or of its team, which any member's entry selects. */
+const RoomMatches = ({ room: { thread, groupId, members } }) => {
   const { t } = useTranslation();
-
-  return (
-    <EmptyState
-      isCompact
-      icon="tournament"
-      title={t('messages.room.noMatchesTitle')}
-      message={t('messages.room.noMatchesMessage')}
-    />
-  );
-};
-
-const MatchSchedule = ({ eventId, groupId, entryId }) => {
   const navigation = useNavigation();
-  const query = roomMatchList.useList({ eventId, groupId, entryId });
+  const eventId = thread.event.id;
+  const entryId = members[0]?.entryId;
+  const query = roomMatchList.useList(groupId ? { eventId, groupId } : { eventId, entryId });
 
   const refetchOnChange = (update) => update.eventId === eventId && query.refetch();
   useSocketEvent('match:updated', refetchOnChange);
@@ -47,21 +38,16 @@ const MatchSchedule = ({ eventId, groupId, entryId }) => {
       keyExtractor={getMatchKey}
       renderItem={renderMatch}
       skeleton={<SkeletonList variant="card" />}
-      empty={<NoMatches />}
+      empty={
+        <EmptyState
+          isCompact
+          icon="tournament"
+          title={t('messages.room.noMatchesTitle')}
+          message={t('messages.room.noMatchesMessage')}
+        />
+      }
     />
   );
 };
-
-/** The matches of the room's group or team. A team has no `competitorEntryId` before generation. */
-const RoomMatches = ({ room: { thread, groupId, competitorEntryId } }) =>
-  groupId || competitorEntryId ? (
-    <MatchSchedule
-      eventId={thread.event.id}
-      groupId={groupId ?? undefined}
-      entryId={competitorEntryId ?? undefined}
-    />
-  ) : (
-    <NoMatches />
-  );
 
 export default RoomMatches;

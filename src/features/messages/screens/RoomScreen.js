@@ -50,21 +50,14 @@ const RoomScreen = ({ navigation, route }) => {
     );
   }
 
-  const { thread, members } = room;
+  const { thread } = room;
   const roomOptions = rooms.map(({ thread: { id, kind, unreadCount } }) => ({
     value: id,
     label: t(`messages.room.kinds.${kind}`),
     count: (id !== thread.id && unreadCount) || undefined,
   }));
-  const tabOptions = [
-    {
-      value: 'chat',
-      label: t('messages.room.chat'),
-      count: (tab !== 'chat' && thread.unreadCount) || undefined,
-    },
-    { value: 'members', label: t('messages.room.members'), count: members.length },
-    thread.kind !== 'table' && { value: 'matches', label: t('messages.room.matches') },
-  ].filter(Boolean);
+  const tabs = thread.kind === 'table' ? ['chat', 'members'] : ['chat', 'members', 'matches'];
+  const tabOptions = tabs.map((value) => ({ value, label: t(`messages.room.tabs.${value}`) }));
 
   return (
     <Screen

@@ -12,7 +12,7 @@ const Person = ({ caption, user }) => {
 
   return (
     <Fill>
-      <Row>
+      <Row align="flex-start">
         <Avatar name={name} avatarUrl={user.avatarUrl} size={36} />
         <Fill>
           <Text variant="caption" color="textSecondary">

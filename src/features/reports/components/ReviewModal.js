@@ -1,12 +1,21 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
 import useAction from '../../../api/useAction';
-import { BottomSheet, Button, Divider, FormChoice, FormTextField } from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  Divider,
+  FormChoice,
+  FormTextField,
+  Stack,
+} from '../../../components';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { formatDateTime } from '../../../utils/dates';
 import { useUpdateReportMutation } from '../api';
@@ -28,6 +37,7 @@ const ReviewModal = ({ report, onClosed }) => {
     form,
     successMessage: t('reports.review.saved'),
   });
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isVisible, setIsVisible] = useState(true);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
@@ -56,8 +66,11 @@ const ReviewModal = ({ report, onClosed }) => {
         />
       }
     >
-      <ReportDetails report={report} />
-      <Divider />
+      {/* The details would push the note under the keyboard. */}
+      <Stack style={isKeyboardVisible && styles.hidden}>
+        <ReportDetails report={report} />
+        <Divider />
+      </Stack>
       <FormChoice
         control={form.control}
         name="status"
@@ -71,6 +84,7 @@ const ReviewModal = ({ report, onClosed }) => {
           name="organizerNote"
           rules={NOTE_RULES}
           label={t('reports.review.note')}
+          placeholder={t('reports.review.notePlaceholder')}
           hint={t('reports.review.noteHint')}
         />
       )}
@@ -83,5 +97,7 @@ const ReviewModal = ({ report, onClosed }) => {
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
 export default ReviewModal;

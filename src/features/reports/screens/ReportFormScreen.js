@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
 import { Button, FormChoice, FormTextField, Screen } from '../../../components';
-import { useGetEventQuery } from '../../../api/generated/endpoints';
+import { useGetEventQuery } from '../../events/api';
 import { useListReportTargetsQuery } from '../api';
 import DiscardDialog from '../components/DiscardDialog';
 import ImagesField from '../components/ImagesField';
@@ -20,11 +20,14 @@ const ReportFormScreen = ({ route }) => {
   const { eventId, targetUserId, messageId } = route.params;
   const { currentData: event } = useGetEventQuery({ eventId });
   const targetsQuery = useListReportTargetsQuery({ eventId });
-  const { control, isSending, submitReport, discardDialogProps } = useReportForm(route.params);
+  const { control, scrollRef, isSending, submitReport, discardDialogProps } = useReportForm(
+    route.params,
+  );
 
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       leading="close"
       title={t('reports.form.title')}
       subtitle={event?.title}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, EmptyState, PagedList, Screen, SkeletonList } from '../../../components';
 import { getDisplayName } from '../../../utils/displayName';
-import { useGetEventQuery } from '../../../api/generated/endpoints';
+import { useGetEventQuery } from '../../events/api';
 import { eventReportList } from '../api';
 import ReportCard from '../components/ReportCard';
 import ReviewModal from '../components/ReviewModal';
