@@ -16,6 +16,11 @@ function startProcess({ name, command, args = [], log, ...spawnOptions }) {
     readline.createInterface({ input }).on('line', (line) => log(`[${name}] ${line}`));
   }
 
+  // A parent that exits without calling stop(), as after a test timeout, leaves no orphan.
+  const interruptChild = () => child.kill('SIGINT');
+  process.on('exit', interruptChild);
+  child.on('exit', () => process.off('exit', interruptChild));
+
   const isRunning = () => child.exitCode === null && child.signalCode === null;
 
   return {
@@ -37,7 +42,7 @@ function startProcess({ name, command, args = [], log, ...spawnOptions }) {
 
     async stop() {
       // On SIGTERM gunicorn would wait for open WebSockets.
-      child.kill('SIGINT');
+      interruptChild();
       const timer = setTimeout(() => child.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
       await exitCode;
       clearTimeout(timer);
