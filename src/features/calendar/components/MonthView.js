@@ -1,16 +1,18 @@
 import moment from 'moment';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { Fill, IconButton, Row, Stack, Text } from '../../../components';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { DAY_FORMAT, summarizeMonth } from '../schedule';
 import CalendarDay from './CalendarDay';
 
-// The library reads its theme only once, so the colours are left to CalendarDay.
+// The library reads its theme only once, so the colors are left to CalendarDay.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: spacing.xxs };
+
+const MIN_WIDTH_WITH_GUTTER = 7 * sizes.touchTarget + 2 * spacing.gutter;
 
 const WeekdayHeader = () => (
   <View aria-hidden style={styles.weekdays}>
@@ -31,6 +33,7 @@ const WeekdayHeader = () => (
 
 const MonthView = ({ events, selectedDay, onSelectDay }) => {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_GUTTER;
   const firstDay = moment(selectedDay).startOf('month').format(DAY_FORMAT);
   const summaries = useMemo(() => summarizeMonth(events, firstDay), [events, firstDay]);
   const markedDates = {
@@ -73,15 +76,16 @@ const MonthView = ({ events, selectedDay, onSelectDay }) => {
         dayComponent={CalendarDay}
         onDayPress={(date) => onSelectDay(date.dateString)}
         theme={CALENDAR_THEME}
-        style={styles.calendar}
+        style={isNarrow ? styles.narrowCalendar : styles.calendar}
       />
     </Stack>
   );
 };
 
 const styles = StyleSheet.create({
-  // The grid extends into the gutter, so that a day is 44 dp wide on a 320 dp screen.
-  calendar: { marginHorizontal: -spacing.gutter },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  // The grid extends into the gutter, so that a day stays a full touch target.
+  narrowCalendar: { marginHorizontal: -spacing.gutter },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
   weekday: { flex: 1 },
 });
