@@ -1,7 +1,9 @@
 from functools import partial
 
 from roundcall.events.models import EventStatus
+from roundcall.notifications.models import NotificationKind
 from tests.support.concurrency import run_concurrently
+from tests.support.entries import list_notification_kinds
 from tests.support.matches import Tournament, save_result
 
 
@@ -64,6 +66,16 @@ def test_last_two_results_complete_the_event_once(organizer, get_published_messa
 
     assert tournament.event.status == EventStatus.COMPLETED
     assert len(get_published_messages("event:updated")) == message_count + 1
+
+
+def test_last_two_results_award_each_achievement_once(organizer):
+    tournament = Tournament(organizer, 4, "league")
+    tournament.split_groups(2)
+    matches = tournament.generate().list_matches("state=ready")
+
+    save_results_concurrently(organizer, [(match, 2, 0) for match in matches])
+
+    assert list_notification_kinds(organizer) == [NotificationKind.ACHIEVEMENT_EARNED]
 
 
 def test_simultaneous_requests_pair_one_swiss_round(organizer):

@@ -86,9 +86,8 @@ def test_promoted_entry_replaces_an_unplayed_competitor_and_results_stay(full_to
     remove_seed(full_tournament, 1)
 
     assert get_names(full_tournament) == ["Player", "Guest 2", "Guest 3", "Guest 4"]
-    assert [match["winner"] for match in full_tournament.get_bracket()["matches"]] == [
-        *(None, "A", None)
-    ]
+    winners = [match["winner"] for match in full_tournament.get_bracket()["matches"]]
+    assert winners == [None, "A", None]
 
 
 def test_promoted_entry_replaces_a_disqualified_competitor_without_its_forfeit(full_tournament):
