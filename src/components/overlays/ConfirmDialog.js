@@ -7,6 +7,7 @@ import { Stack } from '../basics/layout';
 import Text from '../basics/Text';
 import BaseModal from './BaseModal';
 
+/** `alternativeAction` holds the Button props of a third choice, between confirm and cancel. */
 const ConfirmDialog = ({
   isVisible,
   title,
@@ -20,6 +21,7 @@ const ConfirmDialog = ({
   onConfirm,
   onClose,
   onHidden,
+  alternativeAction,
   children,
 }) => {
   const { t } = useTranslation();
@@ -62,6 +64,7 @@ const ConfirmDialog = ({
               disabled={isConfirmDisabled}
               onPress={onConfirm}
             />
+            {alternativeAction && <Button variant="secondary" {...alternativeAction} />}
             <Button
               label={cancelLabel ?? t('common.actions.cancel')}
               variant="secondary"

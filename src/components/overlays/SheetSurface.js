@@ -42,7 +42,7 @@ const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, c
       ]}
     >
       <GestureDetector gesture={dragGesture}>
-        <View style={styles.header}>
+        <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
           <Row>
             <Fill>

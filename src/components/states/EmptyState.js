@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../theme';
 import Button from '../basics/Button';
 import IconTile from '../basics/IconTile';
@@ -7,6 +7,9 @@ import Logo from '../basics/Logo';
 import Text from '../basics/Text';
 
 const HALO_SIZE = 140;
+const SHORT_SCREEN_HALO_SIZE = 96;
+const SHORT_SCREEN_HEIGHT = 700;
+const TILE_RATIO = 0.66;
 
 const EmptyState = ({
   icon,
@@ -21,14 +24,20 @@ const EmptyState = ({
   children,
 }) => {
   const styles = useStyles(createStyles);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const haloSize = isShortScreen ? SHORT_SCREEN_HALO_SIZE : HALO_SIZE;
 
   return (
-    <Stack gap={isCompact ? 'md' : 'xl'} align="center" style={[styles.state, style]}>
+    <Stack
+      gap={isCompact || isShortScreen ? 'md' : 'xl'}
+      align="center"
+      style={[styles.state, style]}
+    >
       {isCompact || tone !== 'brand' ? (
-        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 88} />
+        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : haloSize * TILE_RATIO} />
       ) : (
-        <View style={styles.halo}>
-          <Logo icon={icon} size={92} style={styles.tile} />
+        <View style={[styles.halo, { width: haloSize, height: haloSize }]}>
+          <Logo icon={icon} size={haloSize * TILE_RATIO} style={styles.tile} />
         </View>
       )}
       <Stack gap={isCompact ? 'xs' : 'sm'} align="center">
@@ -57,10 +66,8 @@ const EmptyState = ({
 
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
-    state: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+    state: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
     halo: {
-      width: HALO_SIZE,
-      height: HALO_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.pill,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingButton, IconButton, QueryState, Screen } from '../../../components';
+import { FloatingButton, IconButton, QueryState, Screen, ScrollBody } from '../../../components';
 import useLiveEvent from '../../events/useLiveEvent';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { useListPlacingsQuery } from '../api';
@@ -97,7 +97,9 @@ const BracketScreen = ({ navigation, route }) => {
         onRefresh={query.refetch}
       />
     ) : (
-      <NoBracketState event={event} canManage={canManage} />
+      <ScrollBody onRefresh={query.refetch}>
+        <NoBracketState event={event} canManage={canManage} />
+      </ScrollBody>
     );
 
   const skeleton = <BracketSkeleton isTable={isTable} />;

@@ -23,7 +23,7 @@ const openBracket = async (bracket) => {
   });
   const handlers = { getEvent: () => event, getBracket: () => bracket };
   const environment = await renderApp({ path: `/e/${event.id}/bracket`, handlers });
-  await screen.findByText('Player 1');
+  await screen.findAllByText('Player 1');
   return environment;
 };
 

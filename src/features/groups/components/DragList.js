@@ -47,7 +47,7 @@ const DragList = ({
 
   return (
     <GestureDetector gesture={gesture}>
-      <Fill style={styles.viewport}>
+      <Fill collapsable={false} style={styles.viewport}>
         <FlashList
           ref={listRef}
           data={items}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Icon, IconButton, Row } from '../../../components';
+import { BottomSheet, Button, ConfirmDialog, Icon, IconButton, Row } from '../../../components';
 import { getCompetitorName } from '../../bracket/names';
 import { moveItem } from '../groupRows';
 import DragList from './DragList';
@@ -22,6 +22,8 @@ const OrderModal = ({
 }) => {
   const { t } = useTranslation();
   const [members, setMembers] = useState(competitors);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isChanged = members.some(({ entryId }, index) => entryId !== competitors[index]?.entryId);
   const rows = members.map((member, index) => ({ key: member.entryId, member, index }));
   const moveRow = (fromIndex, toIndex) => setMembers(moveItem(members, fromIndex, toIndex));
 
@@ -55,7 +57,7 @@ const OrderModal = ({
       isScrollable={false}
       title={title}
       subtitle={subtitle}
-      onClose={onClose}
+      onClose={isChanged ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
         <Button
           label={t('groups.order.save')}
@@ -68,6 +70,14 @@ const OrderModal = ({
         items={rows}
         renderRow={renderRow}
         onDrop={(dragged, target) => moveRow(dragged.index, target.index)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        isDestructive
+        title={t('groups.order.discardTitle')}
+        confirmLabel={t('bracket.discard.confirm')}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

@@ -89,7 +89,7 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
         />
       </Stack>
       <GestureDetector gesture={swipeGesture}>
-        <Fill>
+        <Fill collapsable={false}>
           <FocusList
             key={round.key}
             ref={listRef}
