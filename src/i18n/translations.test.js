@@ -5,6 +5,7 @@ import { LANGUAGES, TRANSLATION_FILE_NAMES } from './index';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '..');
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|other)$/;
+const CONTEXT_SUFFIX_PATTERN = /_[a-z]+$/;
 // The server's codes are looked up at run time.
 const ERROR_KEY_PATTERN = /^\w+\.(errors|fieldErrors)\./;
 const KEY_START = `(?:${TRANSLATION_FILE_NAMES.join('|')})\\.`;
@@ -70,7 +71,11 @@ test('every text is used', () => {
     literalKeys.has(key) ||
     [ERROR_KEY_PATTERN, ...keyPatterns].some((pattern) => pattern.test(key));
 
-  expect(englishKeys.filter((key) => !isUsed(key))).toEqual([]);
+  const unusedKeys = englishKeys.filter(
+    (key) => !isUsed(key) && !isUsed(key.replace(CONTEXT_SUFFIX_PATTERN, '')),
+  );
+
+  expect(unusedKeys).toEqual([]);
 });
 
 test('no error code has texts in two files', () => {

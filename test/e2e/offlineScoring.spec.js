@@ -59,6 +59,20 @@ test('every group can be scored offline without having been opened', async ({
   await expect(page.getByText('You are offline · 1 score not sent yet')).toBeVisible();
 });
 
+test('the bracket advances the winner of an unsent score', async ({ factories, openApp }) => {
+  const { organizer, event } = await createTournament(factories, {
+    guests: PLAYER_NAMES.slice(0, 4),
+  });
+  const page = await openApp(organizer, `/e/${event.id}/bracket`);
+  await expect(getMatchRows(page, /^Semi-final: Ada/)).toBeVisible();
+  await goOffline(page);
+
+  await scoreMatch(page, { name: /^Semi-final: Ada/ });
+
+  await expect(getMatchRows(page, /^Semi-final: Ada.*Not sent yet/)).toBeVisible();
+  await expect(getMatchRows(page, /^Final: Ada/)).toBeAttached();
+});
+
 test('a score entered on dead Wi-Fi is sent when the server answers again', async ({
   factories,
   openApp,

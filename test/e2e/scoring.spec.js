@@ -123,7 +123,7 @@ test('the history names the author of each change', async ({ factories, openApp 
   await pressButton(page, 'More');
   await pressButton(page, 'Score history');
 
-  await expect(page.getByRole('dialog')).toContainText(/Changed · 2–1Mika.*Entered · 2–0Jun/);
+  await expect(page.getByRole('dialog')).toContainText(/Changed · 2–1Olga.*Entered · 2–0Jun/);
 });
 
 test('a result that arrives while the sheet is open is not overwritten', async ({

@@ -52,6 +52,13 @@ export const buildEliminationBracket = (competitorCount, eventId = createUuid())
     }
   }
 
+  for (const match of matches.filter(({ sourceA }) => sourceA)) {
+    for (const side of ['A', 'B']) {
+      const sourceMatch = matches.find(({ id }) => id === match[`source${side}`].matchId);
+      sourceMatch.winnerTo = buildFromSchema('MatchDestination', { matchId: match.id, side });
+    }
+  }
+
   const format = 'single_elim';
   const groups = [{ id: groupId, kind: 'main', name: null, format }];
   return buildFromSchema('Bracket', {
@@ -64,3 +71,14 @@ export const buildEliminationBracket = (competitorCount, eventId = createUuid())
     matches,
   });
 };
+
+/** Builds the `match:updated` payload that changes `matches` of `bracket`. */
+export const buildBracketUpdate = (bracket, { revision = bracket.revision + 1, matches = [] }) => ({
+  eventId: bracket.eventId,
+  groupId: bracket.groupId,
+  progress: bracket.progress,
+  revision,
+  matches,
+  standings: [],
+  competitors: [],
+});

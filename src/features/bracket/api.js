@@ -39,12 +39,16 @@ export const {
   useResolveQualificationTieMutation,
 } = bracketApi;
 
-/** Returns `[{args, bracket}]` for the cache entries of `groupId`, which may be the default group. */
-export const findCachedBrackets = (state, groupId) =>
+/** Returns `[{args, bracket}]` for every cache entry that has data. */
+export const listCachedBrackets = (state) =>
   bracketApi.util
     .selectCachedArgsForQuery(state, 'getBracket')
     .map((args) => ({ args, bracket: bracketApi.endpoints.getBracket.select(args)(state).data }))
-    .filter(({ bracket }) => bracket?.groupId === groupId);
+    .filter(({ bracket }) => bracket);
+
+/** Returns the cache entries of `groupId`, which may also be cached as the default group. */
+export const findCachedBrackets = (state, groupId) =>
+  listCachedBrackets(state).filter(({ bracket }) => bracket.groupId === groupId);
 
 const upsertRows = (rows, changedRows, keyName) => {
   const indexesByKey = new Map(original(rows).map((row, index) => [row[keyName], index]));

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildBracketUpdate, buildKnockoutBracket } from '../../../dev/fakeApi/brackets';
+import { buildBracketUpdate, buildEliminationBracket } from '../../../test/support/brackets';
 import { createTestRuntime } from '../../../test/support/runtime';
 import { applyBracketUpdate, bracketApi } from './api';
 
-const bracket = buildKnockoutBracket();
+const bracket = buildEliminationBracket(4);
 const args = { eventId: bracket.eventId };
 const liveMatch = { ...bracket.matches[0], status: 'live' };
 

@@ -1,12 +1,18 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { findCachedBrackets } from '../bracket/api';
+import { listCachedBrackets } from '../bracket/api';
 import useLiveBracket from '../bracket/useLiveBracket';
 import { applyQueuedScores } from './queue/applyQueuedScores';
 import { selectQueuedScores } from './queue/scoreQueueSlice';
 
 const NO_GROUPS = [];
+
+/** Returns the cached bracket of each of `groups`, or undefined where there is none. */
+const selectGroupBrackets = (state, groups) => {
+  const entries = listCachedBrackets(state);
+  return groups.map(({ id }) => entries.find(({ bracket }) => bracket.groupId === id)?.bracket);
+};
 
 const listRows = (bracket, group) => {
   const competitorsById = new Map(
@@ -30,10 +36,7 @@ const useEventMatches = (eventId) => {
   const query = useLiveBracket({ eventId });
   const groups = query.currentData?.groups ?? NO_GROUPS;
   const scores = useSelector(selectQueuedScores);
-  const brackets = useSelector(
-    (state) => groups.map((group) => findCachedBrackets(state, group.id)[0]?.bracket),
-    shallowEqual,
-  );
+  const brackets = useSelector((state) => selectGroupBrackets(state, groups), shallowEqual);
 
   const rows = useMemo(
     () =>

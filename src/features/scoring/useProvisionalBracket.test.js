@@ -1,13 +1,13 @@
 import { act } from '@testing-library/react-native';
 import { useDispatch } from 'react-redux';
 
-import { buildKnockoutBracket } from '../../../dev/fakeApi/brackets';
+import { buildEliminationBracket } from '../../../test/support/brackets';
 import { renderWithProviders } from '../../../test/support/render';
 import { createQueuedScore, enqueueScore } from './queue/queueActions';
 import useProvisionalBracket from './useProvisionalBracket';
 
 test('a second queued score keeps the identity of the first provisional match', async () => {
-  const bracket = buildKnockoutBracket();
+  const bracket = buildEliminationBracket(4);
   const rendered = {};
   const Probe = () => {
     rendered.dispatch = useDispatch();

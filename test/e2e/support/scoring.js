@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { createCompetition } from './competition';
+
 export const PLAYER_NAMES = ['Ada', 'Bo', 'Cy', 'Di', 'Eli', 'Fay', 'Gus', 'Hal'];
 
 /** Creates an event with `guests` (names or a count) and its generated bracket. */
 export async function createTournament(factories, { guests, groupCount, ...eventFields }) {
-  const organizer = await factories.createUser({ displayName: 'Mika' });
-  const event = await factories.createEvent(organizer, eventFields);
-  await factories.addGuests(organizer, event, guests);
+  const { organizer, event } = await createCompetition(factories, guests, eventFields);
   if (groupCount) {
     await factories.splitGroups(organizer, event, groupCount);
   }

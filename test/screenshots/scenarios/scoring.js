@@ -100,7 +100,7 @@ defineScenarios('scoring', {
       name: 'score',
       ...matchesScreen,
       prepare: async ({ page }) => {
-        await openMatch(page, /^Maximiliana/);
+        await openMatch(page, /^Tomo/);
         await page.getByRole('dialog').getByRole('textbox').last().fill('2');
       },
     },

@@ -1,15 +1,14 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
 import { Chip, IconButton, Row, Stack, TextField } from '../../../components';
-import { includesSearchText } from '../../../utils/searchText';
 import useCatalog from '../../events/useCatalog';
-import { appendGame, includesGame } from '../games';
+import { appendGame, listSuggestions } from '../games';
 
 const GAMES_CONSTRAINT = constraints.AccountChanges.games;
-const MAX_SUGGESTION_COUNT = 6;
 
 const GamesField = ({ control }) => {
   const { t } = useTranslation();
@@ -19,10 +18,7 @@ const GamesField = ({ control }) => {
     rules: createFieldRules(GAMES_CONSTRAINT),
   });
   const { field: draft } = useController({ control, name: 'gameDraft' });
-  const suggestions = useCatalog()
-    .games.map(({ title }) => title)
-    .filter((title) => !includesGame(games.value, title) && includesSearchText(title, draft.value))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestions = listSuggestions(useCatalog().games, games.value, draft.value);
 
   const addGame = (title) => {
     games.onChange(appendGame(games.value, title));
@@ -51,7 +47,7 @@ const GamesField = ({ control }) => {
           />
         }
       />
-      <Row gap="xs" wrap>
+      <Row wrap style={styles.chips}>
         {games.value.map((title) => (
           <Chip
             key={title}
@@ -67,5 +63,7 @@ const GamesField = ({ control }) => {
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });
 
 export default GamesField;

@@ -1,11 +1,11 @@
-import { buildKnockoutBracket } from '../../../../dev/fakeApi/brackets';
+import { buildEliminationBracket } from '../../../../test/support/brackets';
 import { applyQueuedScores } from './applyQueuedScores';
 import { createQueuedScore } from './queueActions';
 
 const A_WINS = { scoreA: 2, scoreB: 0 };
 const B_WINS = { scoreA: 0, scoreB: 2 };
 
-const bracket = buildKnockoutBracket();
+const bracket = buildEliminationBracket(4);
 const [firstSemiFinal, secondSemiFinal, final] = bracket.matches;
 const decidedFinal = { ...final, sideA: firstSemiFinal.sideA, sideB: secondSemiFinal.sideA };
 

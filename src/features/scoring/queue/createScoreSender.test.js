@@ -1,4 +1,4 @@
-import { buildKnockoutBracket } from '../../../../dev/fakeApi/brackets';
+import { buildEliminationBracket } from '../../../../test/support/brackets';
 import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildUser } from '../../../../dev/fakeApi/handlers/auth';
 import { createTestRuntime } from '../../../../test/support/runtime';
@@ -7,7 +7,7 @@ import { createScoreSender } from './createScoreSender';
 import { createQueuedScore, enqueueScore, loadQueue, overrideRefusal } from './queueActions';
 import { selectQueuedScores } from './scoreQueueSlice';
 
-const bracket = buildKnockoutBracket();
+const bracket = buildEliminationBracket(4);
 const [firstSemiFinal, secondSemiFinal, final] = bracket.matches;
 
 const acceptScore = ({ params, body }) => ({
