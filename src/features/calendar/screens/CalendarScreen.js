@@ -16,6 +16,8 @@ const CalendarScreen = () => {
   const today = moment().format(DAY_FORMAT);
   const selectedDay = chosenDay ?? today;
   const { events, query } = useCalendarEvents(selectedDay);
+  // An empty grid would claim that the month has no events, and push the error off the screen.
+  const hasFailed = query.isError && query.currentData === undefined;
 
   const todayButton = selectedDay !== today && (
     <Button variant="text" label={t('calendar.today')} onPress={() => setChosenDay(null)} />
@@ -30,7 +32,9 @@ const CalendarScreen = () => {
       onRefresh={query.refetch}
     >
       <ReminderBanner />
-      <MonthView events={events} selectedDay={selectedDay} onSelectDay={setChosenDay} />
+      {!hasFailed && (
+        <MonthView events={events} selectedDay={selectedDay} onSelectDay={setChosenDay} />
+      )}
       <QueryState query={query} skeleton={<SkeletonList variant="card" count={2} />}>
         {() => <Agenda events={events} day={selectedDay} />}
       </QueryState>
