@@ -27,7 +27,7 @@ test('a draft of two steps is under Drafts and not in Search', async ({ factorie
   const page = await openApp(await factories.createUser());
   await pressButton(page, 'Create');
   await page.getByLabel('Event title').fill('Secret Cup');
-  await page.getByRole('radio', { name: 'Tekken 8' }).click();
+  await page.getByRole('radio', { name: 'Valorant' }).click();
   await openNextStep(page, 2);
   await page.getByLabel('Description', { exact: true }).fill('Bring a controller.');
 
@@ -112,7 +112,7 @@ test('a failed publication opens the first invalid step and can be retried', asy
 
   await expect(page.getByText('This is required.')).toBeVisible();
   await expect(page.getByLabel('Event title')).toHaveValue('Blitz Open');
-  await page.getByRole('radio', { name: 'Tekken 8' }).click();
+  await page.getByRole('radio', { name: 'Valorant' }).click();
   await expect(page.getByText('This is required.')).toBeHidden();
   await openLastStep(page);
   await pressButton(page, 'Publish');

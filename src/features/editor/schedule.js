@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 
 const DEFAULT_START_HOUR = 19;
 const DEFAULT_DURATION_MINUTES = 180;
+const DEFAULT_CHECK_IN_OFFSET_MINUTES = -60;
 const DATE_NAMES = ['startAt', 'endAt', 'checkInOpensAt'];
 
 const addMinutes = (timestamp, minuteCount) =>
@@ -24,6 +25,10 @@ export const createSchedule = (
     checkInOpensAt: checkInOffsetMinutes === null ? null : addMinutes(start, checkInOffsetMinutes),
   };
 };
+
+/** What the server uses while `checkInOpensAt` is null. */
+export const getDefaultCheckIn = (startAt) =>
+  startAt && addMinutes(startAt, DEFAULT_CHECK_IN_OFFSET_MINUTES);
 
 /** Moves the end and check-in together with the start. */
 export const moveSchedule = (schedule, startAt) => {

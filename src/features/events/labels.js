@@ -1,4 +1,5 @@
 import i18n from '../../i18n';
+import { describeStatus } from '../entries/labels';
 import { isEventActive, isEventFull } from './eventRules';
 
 const STATUS_TONES = {
@@ -6,13 +7,6 @@ const STATUS_TONES = {
   ongoing: 'live',
   completed: 'neutral',
   cancelled: 'error',
-};
-const ENTRY_TONES = {
-  pending: 'brand',
-  approved: 'success',
-  waitlisted: 'warning',
-  rejected: 'error',
-  removed: 'error',
 };
 
 /** A draft may have no title. */
@@ -40,8 +34,8 @@ export const getEventBadge = (event) => {
     return { label: i18n.t('events.card.pending', { count: event.pendingCount }), tone: 'brand' };
   }
   if (event.myEntry) {
-    const { status } = event.myEntry;
-    return { label: i18n.t(`events.entryStatuses.${status}`), tone: ENTRY_TONES[status] };
+    const { label, tone } = describeStatus(event.myEntry);
+    return { label, tone };
   }
   if (event.status === 'ongoing') {
     return statusBadge;

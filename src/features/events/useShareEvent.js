@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { formatDateTime } from '../../utils/dates';
+import { formatTimeZone } from './labels';
 
 /** `shareEvent` shares an invitation, or `text` (a result, for example) with the event's link. */
 const useShareEvent = (event) => {
@@ -15,6 +16,7 @@ const useShareEvent = (event) => {
       title: event.title,
       game: event.gameTitle,
       date: formatDateTime(event.startAt, event.timeZone),
+      zone: formatTimeZone(event.timeZone),
     });
 
   const shareEvent = (text = describeEvent()) =>

@@ -10,7 +10,12 @@ import { FIELD_RULES } from '../fieldRules';
 import useSetValues from '../useSetValues';
 
 const COVER_SIZE = 40;
-const SUGGESTION_COUNT = 6;
+const SUGGESTION_COUNT = 5;
+
+const listFirstTitlesOfGenres = (games) =>
+  games
+    .filter((game) => game === games.find(({ genre }) => genre === game.genre))
+    .map((game) => game.title);
 
 const GameFields = () => {
   const { t } = useTranslation();
@@ -20,7 +25,7 @@ const GameFields = () => {
   const user = useCurrentUser();
   const [gameTitle, customGame] = useWatch({ name: ['gameTitle', 'customGame'] });
   const catalogTitles = games.map((game) => game.title);
-  const suggestedTitles = [...new Set([...user.games, ...catalogTitles])].slice(
+  const suggestedTitles = [...new Set([...user.games, ...listFirstTitlesOfGenres(games)])].slice(
     0,
     SUGGESTION_COUNT,
   );

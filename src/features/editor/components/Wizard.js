@@ -64,9 +64,8 @@ const Wizard = ({ inheritsPassword = false, ...wizardOptions }) => {
   const step = STEPS[stepIndex];
   const StepContent = STEP_COMPONENTS[step.name];
   const { errors, isDirty } = form.formState;
-  const invalidStepNames = STEPS.filter(({ fieldNames }) =>
-    fieldNames.some((name) => errors[name]),
-  ).map(({ name }) => t(`editor.steps.${name}`));
+  const invalidSteps = STEPS.filter(({ fieldNames }) => fieldNames.some((name) => errors[name]));
+  const invalidStepNames = invalidSteps.map(({ name }) => t(`editor.steps.${name}`));
   const stepCounter = t('editor.stepCounter', { step: stepIndex + 1, total: STEPS.length });
   const saveLabel = isPublished ? t('common.actions.save') : t('editor.saveDraft');
 
@@ -100,7 +99,7 @@ const Wizard = ({ inheritsPassword = false, ...wizardOptions }) => {
             {t(`editor.steps.${step.name}`)}
           </Text>
         </Stack>
-        {invalidStepNames.length > 0 && (
+        {invalidSteps.some((invalidStep) => invalidStep !== step) && (
           <Banner
             tone="error"
             message={t('editor.invalidSteps', { steps: invalidStepNames.join(' · ') })}
@@ -120,28 +119,30 @@ const Wizard = ({ inheritsPassword = false, ...wizardOptions }) => {
         title={t('editor.unsaved.title')}
         message={t('editor.unsaved.message')}
         confirmLabel={saveLabel}
+        alternativeAction={{
+          label: t('editor.unsaved.discard'),
+          variant: 'danger',
+          onPress: guard.confirmExit,
+        }}
         cancelLabel={t('editor.unsaved.keepEditing')}
         onConfirm={wizard.saveForm}
         onClose={guard.cancelExit}
-      >
-        <Button variant="danger" label={t('editor.unsaved.discard')} onPress={guard.confirmExit} />
-      </ConfirmDialog>
+      />
       <ConfirmDialog
         isVisible={conflict.isVisible}
         icon="account-sync-outline"
         title={t('editor.conflict.title')}
         message={t('editor.conflict.message')}
         confirmLabel={t('editor.conflict.overwrite')}
+        alternativeAction={{
+          label: t('editor.conflict.discard'),
+          variant: 'danger',
+          onPress: conflict.onDiscard,
+        }}
         cancelLabel={t('editor.unsaved.keepEditing')}
         onConfirm={conflict.onOverwrite}
         onClose={conflict.onClose}
-      >
-        <Button
-          variant="danger"
-          label={t('editor.conflict.discard')}
-          onPress={conflict.onDiscard}
-        />
-      </ConfirmDialog>
+      />
     </FormProvider>
   );
 };

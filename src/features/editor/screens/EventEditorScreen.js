@@ -15,7 +15,7 @@ import {
 import { LAST_STEP_INDEX } from '../steps';
 import { resolveTimeZone } from '../timeZones';
 
-const NOT_AN_ORGANIZER_ERROR = { status: 404, code: 'not_found' };
+const NOT_AN_ORGANIZER_ERROR = { status: 403, code: 'organizers_only' };
 
 /** `source` is the event or template that the route's parameters name. */
 const createWizardProps = ({ eventId, sourceEventId, templateId }, source, timeZone) => {

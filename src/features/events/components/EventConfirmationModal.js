@@ -22,15 +22,18 @@ export const CONFIRMED_ACTIONS = {
   delete: { icon: 'trash-can-outline', useMutation: useDeleteEventMutation, isDestructive: true },
 };
 
-/** Returns the i18next context that selects the message with the consequences for `event`. */
-const getMessageContext = (actionName, event) => {
-  if (actionName === 'complete') {
-    return event.isGenerated ? 'matches' : undefined;
+/** Selects the message that states the consequences for `event`. */
+const getMessageName = (actionName, event) => {
+  if (actionName === 'stopSeries') {
+    return 'default';
   }
-  if (!isEventActive(event)) {
+  if (actionName === 'complete') {
+    return event.isGenerated ? 'matches' : 'default';
+  }
+  if (actionName === 'delete' && !isEventActive(event)) {
     return event.status === 'draft' ? 'draft' : 'finished';
   }
-  return event.recurrence === 'none' ? undefined : 'series';
+  return event.recurrence === 'none' ? 'default' : 'series';
 };
 
 /** `actionName` selects the mutation hook, so it must not change while this is mounted. */
@@ -54,10 +57,12 @@ const EventConfirmationModal = ({ actionName, event, isVisible, onClose, onDone 
       isVisible={isVisible}
       icon={icon}
       title={t(`events.confirmations.${actionName}.title`)}
-      message={t(`events.confirmations.${actionName}.message`, {
-        title: getEventTitle(event),
-        context: getMessageContext(actionName, event),
-      })}
+      message={t(
+        `events.confirmations.${actionName}.messages.${getMessageName(actionName, event)}`,
+        {
+          title: getEventTitle(event),
+        },
+      )}
       confirmLabel={t(`events.confirmations.${actionName}.action`)}
       cancelLabel={t('events.confirmations.dismiss')}
       isDestructive={isDestructive}

@@ -78,7 +78,7 @@ const EventDetailScreen = ({ route }) => {
       >
         <DetailCover event={event} />
         {hasTabs && <Tabs options={tabOptions} value={selectedTab} onChange={setSelectedTab} />}
-        <Stack style={styles.tabContent}>
+        <Stack gap="lg" style={styles.tabContent}>
           <TabContent event={event} onSelectTab={setSelectedTab} />
         </Stack>
       </ScrollBody>

@@ -1,31 +1,25 @@
 import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
 import {
   ConfirmDialog,
-  ErrorState,
   IconButton,
   ListGroup,
-  QueryState,
   Screen,
   SectionLabel,
-  SkeletonList,
   Text,
 } from '../../../components';
 import useCurrentUser from '../../auth/useCurrentUser';
+import OrganizerOnlyScreen from '../../entries/components/OrganizerOnlyScreen';
 import { useRemoveOrganizerMutation } from '../api';
 import AddOrganizerActions from '../components/AddOrganizerActions';
 import OrganizerRow from '../components/OrganizerRow';
-import { isEventOrganizer } from '../eventRules';
-import useLiveEvent from '../useLiveEvent';
 
-const NOT_AN_ORGANIZER_ERROR = { status: 404, code: 'not_found' };
-
-const OrganizersScreen = ({ navigation, route }) => {
+const Organizers = ({ event, title }) => {
   const { t } = useTranslation();
-  const { eventId } = route.params;
-  const query = useLiveEvent(eventId);
+  const navigation = useNavigation();
   const currentUser = useCurrentUser();
   const [selectedUser, setSelectedUser] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -42,7 +36,7 @@ const OrganizersScreen = ({ navigation, route }) => {
   };
 
   const confirmRemoval = async () => {
-    const { error } = await removeOrganizer({ eventId, userId: selectedUser.id });
+    const { error } = await removeOrganizer({ eventId: event.id, userId: selectedUser.id });
     setIsConfirming(false);
     if (!error && selectedUser.id === currentUser.id) {
       navigation.popToTop();
@@ -57,39 +51,23 @@ const OrganizersScreen = ({ navigation, route }) => {
     />
   );
 
-  const renderOrganizers = (event) =>
-    isEventOrganizer(event) ? (
-      <>
-        <Text variant="bodySmall" color="textSecondary">
-          {t('events.organizers.rights')}
-        </Text>
-        <ListGroup>
-          {event.organizers.map((user) => (
-            <OrganizerRow
-              key={user.id}
-              event={event}
-              user={user}
-              trailing={user.id !== event.ownerId && renderRemoveButton(user)}
-            />
-          ))}
-        </ListGroup>
-        <SectionLabel>{t('events.organizers.add')}</SectionLabel>
-        <AddOrganizerActions event={event} />
-      </>
-    ) : (
-      <ErrorState error={NOT_AN_ORGANIZER_ERROR} onRetry={query.refetch} />
-    );
-
   return (
-    <Screen
-      isScrollable
-      title={t('events.actions.organizers')}
-      subtitle={query.currentData?.title}
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query} skeleton={<SkeletonList count={3} />}>
-        {renderOrganizers}
-      </QueryState>
+    <Screen isScrollable title={title} subtitle={event.title}>
+      <Text variant="bodySmall" color="textSecondary">
+        {t('events.organizers.rights')}
+      </Text>
+      <ListGroup>
+        {event.organizers.map((user) => (
+          <OrganizerRow
+            key={user.id}
+            event={event}
+            user={user}
+            trailing={user.id !== event.ownerId && renderRemoveButton(user)}
+          />
+        ))}
+      </ListGroup>
+      <SectionLabel>{t('events.organizers.add')}</SectionLabel>
+      <AddOrganizerActions event={event} />
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive
@@ -102,6 +80,17 @@ const OrganizersScreen = ({ navigation, route }) => {
         onClose={() => setIsConfirming(false)}
       />
     </Screen>
+  );
+};
+
+const OrganizersScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const title = t('events.actions.organizers');
+
+  return (
+    <OrganizerOnlyScreen eventId={route.params.eventId} title={title}>
+      {(event) => <Organizers event={event} title={title} />}
+    </OrganizerOnlyScreen>
   );
 };
 

@@ -63,6 +63,7 @@ const SearchScreen = ({ navigation }) => {
     >
       <EventList
         query={events}
+        keepsPreviousData
         empty={
           hasCriteria ? (
             <EmptyState

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, FormChoice, FormDateTimeField, FormTextField } from '../../../../components';
 import { EVENT_CONSTRAINTS, FIELD_RULES } from '../../fieldRules';
-import { changeTimeZone, moveSchedule } from '../../schedule';
+import { changeTimeZone, getDefaultCheckIn, moveSchedule } from '../../schedule';
 import { listTimeZoneOptions } from '../../timeZones';
 import useSetValues from '../../useSetValues';
 
@@ -12,8 +12,8 @@ const ScheduleStep = ({ lockedFields, isPublished }) => {
   const { t } = useTranslation();
   const { control, getValues } = useFormContext();
   const setValues = useSetValues();
-  const [startAt, timeZone, isOnsite, recurrence] = useWatch({
-    name: ['startAt', 'timeZone', 'isOnsite', 'recurrence'],
+  const [startAt, checkInOpensAt, timeZone, isOnsite, recurrence] = useWatch({
+    name: ['startAt', 'checkInOpensAt', 'timeZone', 'isOnsite', 'recurrence'],
   });
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
   const isRecurrenceLocked = lockedFields.includes('recurrence');
@@ -42,10 +42,10 @@ const ScheduleStep = ({ lockedFields, isPublished }) => {
         control={control}
         name="checkInOpensAt"
         label={t('editor.fields.checkInOpensAt')}
-        placeholder={t('editor.placeholders.checkInOpensAt')}
+        value={checkInOpensAt ?? getDefaultCheckIn(startAt)}
         hint={t('editor.hints.checkIn')}
         timeZone={timeZone}
-        isClearable
+        isClearable={Boolean(checkInOpensAt)}
       />
       <FormChoice
         control={control}

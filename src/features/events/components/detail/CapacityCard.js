@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AvatarStack, Card, Fill, ProgressBar, Row, Stack, Text } from '../../../../components';
-import { useListEntriesQuery } from '../../../../api/generated/endpoints';
+import { entryList } from '../../../entries/api';
 import { isEventActive, isEventFull } from '../../eventRules';
 
 const AVATAR_COUNT = 4;
@@ -18,9 +18,12 @@ const describeAvailability = (event, t) => {
 const CapacityCard = ({ event, onPress }) => {
   const { t } = useTranslation();
   const { approvedCount, maxParticipants } = event;
-  const entrants =
-    useListEntriesQuery({ eventId: event.id, status: 'approved', limit: AVATAR_COUNT }).currentData
-      ?.items ?? [];
+  // The limit follows the count, so the avatars are fetched again until the stack is full.
+  const limit = Math.min(approvedCount, AVATAR_COUNT);
+  const { items: entrants } = entryList.useList(
+    { eventId: event.id, status: 'approved', limit },
+    { skip: limit === 0 },
+  );
   const capacity = t('events.capacity', { approved: approvedCount, max: maxParticipants });
 
   return (

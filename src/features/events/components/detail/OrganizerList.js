@@ -20,7 +20,7 @@ const OrganizerList = ({ event }) => {
   );
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <SectionHeader title={t('events.detail.hostedBy')} />
       <ListGroup>
         {organizers.map((user) => (

@@ -53,7 +53,7 @@ const OverviewTab = ({ event, onSelectTab }) => {
       {event.rewards.length > 0 && <PrizeList event={event} />}
       <LinkButtons event={event} />
       {Boolean(event.description) && (
-        <Stack gap="xs">
+        <Stack gap="sm">
           <SectionHeader title={t('events.detail.about')} />
           <Text selectable>{event.description}</Text>
         </Stack>

@@ -31,7 +31,7 @@ const PrizeList = ({ event }) => {
   };
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <SectionHeader title={t('events.detail.prizes')} />
       <Row align="stretch" wrap>
         {event.rewards.map(renderPrize)}

@@ -41,7 +41,7 @@ const listEntryRows = ({ teamSize, autoApprove, conditions }, t) => [
 ];
 
 const RowSection = ({ title, rows }) => (
-  <Stack gap="xs">
+  <Stack gap="sm">
     <SectionHeader title={title} />
     <ListGroup>
       {rows.filter(Boolean).map((row) => (
@@ -58,7 +58,7 @@ const RulesTab = ({ event }) => {
     <>
       <RowSection title={t('events.rules.format')} rows={listFormatRows(event, t)} />
       <RowSection title={t('events.rules.entry')} rows={listEntryRows(event, t)} />
-      <Stack gap="xs">
+      <Stack gap="sm">
         <SectionHeader title={t('events.rules.organizerRules')} />
         <Text selectable color={event.rules ? 'text' : 'textSecondary'}>
           {event.rules || t('events.rules.none')}
