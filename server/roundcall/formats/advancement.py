@@ -45,7 +45,7 @@ def derive_matches(
         return winner if kind == "winner" else loser
 
     for match in matches:
-        is_skipped = match.label == "grand_final_reset" and _is_decisive(
+        is_skipped = match.label == "grand_final_reset" and is_decisive(
             derived[match.source_a.reference]
         )
         side_a = None if is_skipped else resolve_source(match.source_a, match.side_a)
@@ -142,7 +142,7 @@ def has_later_results(matches: Sequence[Match], corrected: Match) -> bool:
     return False
 
 
-def _is_decisive(grand_final: Match) -> bool:
+def is_decisive(grand_final: Match) -> bool:
     """Tell whether `grand_final` ended the bracket, which makes the reset unnecessary."""
     return grand_final.status == "done" and (
         grand_final.result is None or grand_final.result.winner != "B"

@@ -87,7 +87,7 @@ def summarize_bracket(state: BracketState) -> Summary:
     is_finished = is_played and not has_rounds_left
     can_pair_next_round = is_played and has_rounds_left
 
-    standings = _rank_competitors(state)
+    standings = rank_competitors(state)
     qualifiers: list[Occupant] = [None] * state.advance_count
     tie = None
     if is_finished and state.advance_count:
@@ -104,7 +104,7 @@ def summarize_bracket(state: BracketState) -> Summary:
     return Summary(standings, is_finished, can_pair_next_round, qualifiers, tie)
 
 
-def _rank_competitors(state: BracketState) -> list[Standing]:
+def rank_competitors(state: BracketState) -> list[Standing]:
     if state.format == "league":
         return rank_league(state.competitor_ids, state.matches)
     if state.format == "swiss":

@@ -45,7 +45,7 @@ def seed_playoff(group_count: int, advance_count: int) -> list[Source]:
     free_seeds = {
         seed: position // subtree_size for position, seed in enumerate(order) if seed <= seed_count
     }
-    seeds_by_group = [_take_group_seeds(free_seeds, group_count) for _ in range(group_count)]
+    seeds_by_group = [take_group_seeds(free_seeds, group_count) for _ in range(group_count)]
     sources = {
         seed: Source("group_rank", group_index, rank)
         for group_index, seeds in enumerate(sorted(seeds_by_group))
@@ -54,7 +54,7 @@ def seed_playoff(group_count: int, advance_count: int) -> list[Source]:
     return [sources[seed] for seed in sorted(sources)]
 
 
-def _take_group_seeds(free_seeds: dict[int, int], group_count: int) -> list[int]:
+def take_group_seeds(free_seeds: dict[int, int], group_count: int) -> list[int]:
     """Remove one seed for each group rank from `free_seeds`, which maps a seed to its subtree.
 
     Matching ranks to the subtrees with the most free seeds leaves a solution for every later

@@ -84,7 +84,7 @@ def tally_results(competitor_ids: Iterable[int], matches: Iterable[Match]) -> Ta
 def rank_league(competitor_ids: Sequence[int], matches: Sequence[Match]) -> list[Standing]:
     """Rank by points, head-to-head, score difference and score for."""
     table = tally_results(competitor_ids, matches)
-    points = _get_column(table, "points")
+    points = get_column(table, "points")
     matches_by_points = defaultdict(list)
     for match in matches:
         if match.result and match.side_a and match.side_b:
@@ -93,9 +93,9 @@ def rank_league(competitor_ids: Sequence[int], matches: Sequence[Match]) -> list
                 matches_by_points[side_points].append(match)
 
     tiers = []
-    for tier in _split_tiers([Tier(list(competitor_ids))], [(None, points)]):
-        tiers += _apply_head_to_head(tier, matches_by_points[points[tier.competitor_ids[0]]])
-    return _assign_ranks(table, _split_tiers(tiers, _get_score_criteria(table)))
+    for tier in split_tiers([Tier(list(competitor_ids))], [(None, points)]):
+        tiers += apply_head_to_head(tier, matches_by_points[points[tier.competitor_ids[0]]])
+    return assign_ranks(table, split_tiers(tiers, get_score_criteria(table)))
 
 
 def rank_swiss(competitor_ids: Sequence[int], matches: Sequence[Match]) -> list[Standing]:
@@ -115,14 +115,14 @@ def rank_swiss(competitor_ids: Sequence[int], matches: Sequence[Match]) -> list[
         standing.opponent_points = opponent_points[competitor_id]
 
     criteria: list[Criterion] = [
-        (None, _get_column(table, "points")),
+        (None, get_column(table, "points")),
         ("opponent_points", opponent_points),
-        *_get_score_criteria(table),
+        *get_score_criteria(table),
     ]
-    return _assign_ranks(table, _split_tiers([Tier(list(competitor_ids))], criteria))
+    return assign_ranks(table, split_tiers([Tier(list(competitor_ids))], criteria))
 
 
-def _apply_head_to_head(tier: Tier, matches: Sequence[Match]) -> list[Tier]:
+def apply_head_to_head(tier: Tier, matches: Sequence[Match]) -> list[Tier]:
     """Split `tier` by the table of its own matches, and repeat for each part that is still tied."""
     if len(tier.competitor_ids) == 1:
         return [tier]
@@ -130,34 +130,34 @@ def _apply_head_to_head(tier: Tier, matches: Sequence[Match]) -> list[Tier]:
     matches = [match for match in matches if match.side_a in tied_ids and match.side_b in tied_ids]
     table = tally_results(tier.competitor_ids, matches)
     criteria: list[Criterion] = [
-        ("head_to_head_points", _get_column(table, "points")),
-        ("head_to_head_difference", _get_column(table, "score_difference")),
-        ("head_to_head_score", _get_column(table, "score_for")),
+        ("head_to_head_points", get_column(table, "points")),
+        ("head_to_head_difference", get_column(table, "score_difference")),
+        ("head_to_head_score", get_column(table, "score_for")),
     ]
-    parts = _split_tiers([tier], criteria)
+    parts = split_tiers([tier], criteria)
     if len(parts) == 1:
         return parts
-    return [split for part in parts for split in _apply_head_to_head(part, matches)]
+    return [split for part in parts for split in apply_head_to_head(part, matches)]
 
 
-def _split_tiers(tiers: list[Tier], criteria: Iterable[Criterion]) -> list[Tier]:
+def split_tiers(tiers: list[Tier], criteria: Iterable[Criterion]) -> list[Tier]:
     """Apply each criterion, highest value first, to every tier of more than one competitor."""
     for tie_break, values in criteria:
-        split_tiers = []
+        smaller_tiers = []
         for tier in tiers:
             if len(tier.competitor_ids) == 1:
-                split_tiers.append(tier)
+                smaller_tiers.append(tier)
                 continue
             ids_by_value = defaultdict(list)
             for competitor_id in tier.competitor_ids:
                 ids_by_value[values[competitor_id]].append(competitor_id)
             for value in sorted(ids_by_value, reverse=True):
-                split_tiers.append(Tier(ids_by_value[value], tie_break))
-        tiers = split_tiers
+                smaller_tiers.append(Tier(ids_by_value[value], tie_break))
+        tiers = smaller_tiers
     return tiers
 
 
-def _assign_ranks(table: Table, tiers: list[Tier]) -> list[Standing]:
+def assign_ranks(table: Table, tiers: list[Tier]) -> list[Standing]:
     standings: list[Standing] = []
     for tier in tiers:
         rank = len(standings) + 1
@@ -170,12 +170,12 @@ def _assign_ranks(table: Table, tiers: list[Tier]) -> list[Standing]:
     return standings
 
 
-def _get_score_criteria(table: Table) -> list[Criterion]:
+def get_score_criteria(table: Table) -> list[Criterion]:
     return [
-        ("score_difference", _get_column(table, "score_difference")),
-        ("score_for", _get_column(table, "score_for")),
+        ("score_difference", get_column(table, "score_difference")),
+        ("score_for", get_column(table, "score_for")),
     ]
 
 
-def _get_column(table: Table, attribute: str) -> dict[int, int]:
+def get_column(table: Table, attribute: str) -> dict[int, int]:
     return {competitor_id: getattr(row, attribute) for competitor_id, row in table.items()}

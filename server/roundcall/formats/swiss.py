@@ -23,10 +23,10 @@ def build_swiss_round(
     """Build the round after `previous_matches` for `ranked_ids`: active competitors, best first."""
     if previous_matches:
         round_number = previous_matches[-1].round + 1
-        pairs = _pair_by_points(ranked_ids, points, previous_matches)
+        pairs = pair_by_points(ranked_ids, points, previous_matches)
     else:
         round_number = 1
-        pairs = _pair_halves(ranked_ids)
+        pairs = pair_halves(ranked_ids)
     return [
         Match(
             number=len(previous_matches) + slot + 1,
@@ -42,13 +42,13 @@ def build_swiss_round(
     ]
 
 
-def _pair_halves(ranked_ids: Sequence[int]) -> list[tuple[int, int]]:
+def pair_halves(ranked_ids: Sequence[int]) -> list[tuple[int, int]]:
     half = len(ranked_ids) // 2
     pairs = list(zip(ranked_ids[:half], ranked_ids[half:], strict=False))
     return [*pairs, (ranked_ids[-1], BYE)] if len(ranked_ids) % 2 else pairs
 
 
-def _pair_by_points(
+def pair_by_points(
     ranked_ids: Sequence[int], points: Mapping[int, int], previous_matches: Sequence[Match]
 ) -> list[tuple[int, int]]:
     """Minimize rematches and second byes, then the bye's rank, then point differences."""

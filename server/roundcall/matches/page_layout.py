@@ -28,20 +28,20 @@ class BracketLayout(NamedTuple):
 def arrange_bracket(bracket: Payload, shows_all_rounds: bool) -> BracketLayout:
     group = next(group for group in bracket["groups"] if group["id"] == bracket["groupId"])
     competitors = {competitor["entryId"]: competitor for competitor in bracket["competitors"]}
-    rounds_by_section = _group_rounds(bracket["matches"])
+    rounds_by_section = group_rounds(bracket["matches"])
     if bracket["format"] not in ELIMINATION_FORMATS:
         rounds = rounds_by_section["main"]
-        current_round = next((matches for matches in rounds if not _is_done(matches)), rounds[-1])
+        current_round = next((matches for matches in rounds if not is_done(matches)), rounds[-1])
         return BracketLayout(bracket, group, competitors, {}, current_round, False)
 
     trees = {
-        section: rounds if shows_all_rounds else _drop_early_rounds(section, rounds)
+        section: rounds if shows_all_rounds else drop_early_rounds(section, rounds)
         for section, rounds in rounds_by_section.items()
     }
     return BracketLayout(bracket, group, competitors, trees, [], trees != rounds_by_section)
 
 
-def _group_rounds(matches: Sequence[Payload]) -> dict[str, list[Round]]:
+def group_rounds(matches: Sequence[Payload]) -> dict[str, list[Round]]:
     """Map each section to its rounds. The grand final continues the winners' section."""
     rounds: dict[tuple[str, int], Round] = {}
     for match in matches:
@@ -56,10 +56,10 @@ def _group_rounds(matches: Sequence[Payload]) -> dict[str, list[Round]]:
     return sections
 
 
-def _drop_early_rounds(section: str, rounds: list[Round]) -> list[Round]:
+def drop_early_rounds(section: str, rounds: list[Round]) -> list[Round]:
     max_size = MAX_FINISHED_LOSERS_ROUND_SIZE if section == "losers" else MAX_FINISHED_ROUND_SIZE
-    return list(dropwhile(lambda matches: len(matches) > max_size and _is_done(matches), rounds))
+    return list(dropwhile(lambda matches: len(matches) > max_size and is_done(matches), rounds))
 
 
-def _is_done(matches: Round) -> bool:
+def is_done(matches: Round) -> bool:
     return all(match["status"] == "done" for match in matches)

@@ -57,16 +57,16 @@ def render_results_page(event: Event) -> Response:
         event.current_status,
         tuple(bracket.revision for bracket in brackets),
         get_page_language(),
-        _select_tab_index(brackets),
+        select_tab_index(brackets),
         request.args.get("rounds") == "all",
     )
-    response = send_revalidated(key.etag, "text/html; charset=utf-8", *_render_bodies(key))
+    response = send_revalidated(key.etag, "text/html; charset=utf-8", *render_bodies(key))
     response.headers.update(PAGE_HEADERS)
     response.vary.add("Accept-Language")
     return response
 
 
-def _split_tabs(brackets: Sequence[Bracket]) -> list[list[Bracket]]:
+def split_tabs(brackets: Sequence[Bracket]) -> list[list[Bracket]]:
     groups = [bracket for bracket in brackets if bracket.kind != "playoff"]
     tabs = [
         groups[start : start + GROUPS_PER_TAB] for start in range(0, len(groups), GROUPS_PER_TAB)
@@ -74,9 +74,9 @@ def _split_tabs(brackets: Sequence[Bracket]) -> list[list[Bracket]]:
     return tabs + [[bracket] for bracket in brackets if bracket.kind == "playoff"]
 
 
-def _select_tab_index(brackets: Sequence[Bracket]) -> int:
+def select_tab_index(brackets: Sequence[Bracket]) -> int:
     """Return the requested tab, or else the first unfinished one, so that a TV follows play."""
-    tabs = _split_tabs(brackets)
+    tabs = split_tabs(brackets)
     requested_index = request.args.get("tab", default=-1, type=int)
     if 0 <= requested_index < len(tabs):
         return requested_index
@@ -87,10 +87,10 @@ def _select_tab_index(brackets: Sequence[Bracket]) -> int:
 
 
 @lru_cache(MAX_CACHED_PAGE_COUNT)
-def _render_bodies(key: PageKey) -> tuple[bytes, bytes]:
+def render_bodies(key: PageKey) -> tuple[bytes, bytes]:
     """Return the page, plain and gzipped."""
     share = describe_shared_event(db.session.get_one(Event, key.event_id), key.language)
-    tabs = _split_tabs(list_brackets(key.event_id))
+    tabs = split_tabs(list_brackets(key.event_id))
     tab_names = [(tab[0].kind, tab[0].name, tab[-1].name) for tab in tabs]
     bracket_ids = [bracket.id for bracket in tabs[key.tab_index]] if tabs else []
     layouts = [

@@ -86,7 +86,7 @@ def load_bracket(bracket: Bracket) -> LoadedBracket:
     state = BracketState(
         format=bracket.format,
         competitor_ids=list(entry_ids),
-        matches=[_convert_row(*row) for row in rows],
+        matches=[convert_row(*row) for row in rows],
         inactive_ids={key for key, _, status, _ in competitors if status != "active"},
         ineligible_ids={key for key, _, _, can_qualify in competitors if not can_qualify},
         advance_count=bracket.advance_count,
@@ -96,7 +96,7 @@ def load_bracket(bracket: Bracket) -> LoadedBracket:
     return LoadedBracket(bracket, state, {row[1]: row[0] for row in rows}, entry_ids)
 
 
-def _convert_row(*row: Any) -> types.Match:
+def convert_row(*row: Any) -> types.Match:
     """Convert a row of STRUCTURE_QUERY."""
     score_a, _, forfeit_side, _, competitor_a_id, competitor_b_id, bye_side, status = row[13:]
     return types.Match._make(

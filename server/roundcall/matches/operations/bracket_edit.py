@@ -73,7 +73,7 @@ class BracketEdit:
             self.stored.match_ids[before.number]
             for before, after in self.changes
             if (before.has_entered_result or before.status == "live")
-            and _has_other_sides(before, after)
+            and has_other_sides(before, after)
         ]
 
     def save(self, brackets: list[Bracket], author_id: UUID | None) -> Payload | None:
@@ -143,10 +143,10 @@ class BracketEdit:
         for before, after in self.changes:
             columns = columns_by_number.setdefault(after.number, {})
             columns.update(get_derived_columns(after))
-            has_other_sides = _has_other_sides(before, after)
-            if has_other_sides:
+            is_side_change = has_other_sides(before, after)
+            if is_side_change:
                 columns.update(NO_REPORT, station=None)
-            if before.result != after.result or (has_other_sides and after.result):
+            if before.result != after.result or (is_side_change and after.result):
                 result_changes[after.number] = (before, after)
                 columns.update(NO_REPORT)
                 if not (before.result and after.result):
@@ -183,5 +183,5 @@ class BracketEdit:
         }
 
 
-def _has_other_sides(before: types.Match, after: types.Match) -> bool:
+def has_other_sides(before: types.Match, after: types.Match) -> bool:
     return before.side_a != after.side_a or before.side_b != after.side_b

@@ -53,13 +53,13 @@ def get_serialized_bracket(event_id: UUID, bracket_id: UUID | None) -> Serialize
         .first()
     )
     if current is None:
-        return _serialize_bracket(event_id, bracket_id)
-    if cached := _find_cached_bracket(*current):
+        return serialize_bracket(event_id, bracket_id)
+    if cached := find_cached_bracket(*current):
         return cached
     # A waiting request must not hold a pooled connection that the lock's holder may need.
     db.session.rollback()
     with serialization_lock:
-        return _find_cached_bracket(*current) or _serialize_bracket(event_id, bracket_id)
+        return find_cached_bracket(*current) or serialize_bracket(event_id, bracket_id)
 
 
 @contextmanager
@@ -74,29 +74,29 @@ def open_snapshot() -> Iterator[None]:
         db.session.rollback()
 
 
-def _find_cached_bracket(bracket_id: UUID, revision: int) -> SerializedBracket | None:
+def find_cached_bracket(bracket_id: UUID, revision: int) -> SerializedBracket | None:
     cached = cached_brackets.get(bracket_id)
     return cached if cached and cached.revision == revision else None
 
 
-def _serialize_bracket(event_id: UUID, bracket_id: UUID | None) -> SerializedBracket:
+def serialize_bracket(event_id: UUID, bracket_id: UUID | None) -> SerializedBracket:
     with open_snapshot():
         brackets = list_brackets(event_id)
         if not brackets and bracket_id is None:
-            return _encode_bracket(build_empty_bracket(str(event_id), get_revision_floor(event_id)))
+            return encode_bracket(build_empty_bracket(str(event_id), get_revision_floor(event_id)))
         payload = fetch_bracket(load_bracket(select_bracket(brackets, bracket_id)), brackets)
-    serialized = _encode_bracket(payload)
-    _cache_bracket(UUID(payload["groupId"]), serialized)
+    serialized = encode_bracket(payload)
+    cache_bracket(UUID(payload["groupId"]), serialized)
     return serialized
 
 
-def _encode_bracket(payload: Payload) -> SerializedBracket:
+def encode_bracket(payload: Payload) -> SerializedBracket:
     body = json.dumps(payload, separators=(",", ":"), ensure_ascii=False).encode()
     etag = f"{payload['groupId']}.{payload['revision']}"
     return SerializedBracket(payload["revision"], etag, body, gzip.compress(body, GZIP_LEVEL))
 
 
-def _cache_bracket(bracket_id: UUID, serialized: SerializedBracket) -> None:
+def cache_bracket(bracket_id: UUID, serialized: SerializedBracket) -> None:
     cached_brackets.pop(bracket_id, None)
     cached_brackets[bracket_id] = serialized
     byte_count = sum(len(cached.body) for cached in list(cached_brackets.values()))

@@ -37,7 +37,7 @@ def update_competitor_status(
 
     event_edit = EventEdit(event, author_id)
     if status == "active":
-        _restore_members(competitor)
+        restore_members(competitor)
         reinstate_competitor(event_edit, competitor)
     else:
         require_active_event(event)
@@ -51,7 +51,7 @@ def deactivate_competitor(
     event_edit: EventEdit, competitor: Competitor, status: CompetitorStatus
 ) -> None:
     """Make `competitor` forfeit its remaining matches. It keeps a playoff slot that it has won."""
-    edits = _open_brackets(event_edit, competitor)
+    edits = open_brackets(event_edit, competitor)
     competitor.status = status
     competitor.can_qualify = competitor.id in edits[0].stored_summary.qualifiers
     ineligible_ids = set() if competitor.can_qualify else {competitor.id}
@@ -64,7 +64,7 @@ def deactivate_competitor(
 
 def reinstate_competitor(event_edit: EventEdit, competitor: Competitor) -> None:
     """Make `competitor` active and remove its automatic forfeits."""
-    edits = _open_brackets(event_edit, competitor)
+    edits = open_brackets(event_edit, competitor)
     competitor.status = "active"
     competitor.can_qualify = True
     for edit in edits:
@@ -73,14 +73,14 @@ def reinstate_competitor(event_edit: EventEdit, competitor: Competitor) -> None:
             ineligible_ids=edit.state.ineligible_ids - {competitor.id},
             matches=[
                 match._replace(result=None)
-                if _is_automatic_forfeit_by(match, competitor.id)
+                if is_automatic_forfeit_by(match, competitor.id)
                 else match
                 for match in edit.state.matches
             ],
         )
 
 
-def _open_brackets(event_edit: EventEdit, competitor: Competitor) -> list[BracketEdit]:
+def open_brackets(event_edit: EventEdit, competitor: Competitor) -> list[BracketEdit]:
     """Open the competitor's own bracket, then the playoff if there is one."""
     edits = [event_edit.open_bracket(competitor.bracket_id)]
     if event_edit.playoff:
@@ -90,13 +90,13 @@ def _open_brackets(event_edit: EventEdit, competitor: Competitor) -> list[Bracke
     return edits
 
 
-def _is_automatic_forfeit_by(match: Match, competitor_id: int) -> bool:
+def is_automatic_forfeit_by(match: Match, competitor_id: int) -> bool:
     if not (match.result and match.result.is_automatic and competitor_id in match.competitor_ids):
         return False
     return match.result.forfeit_side in ("both", "A" if match.side_a == competitor_id else "B")
 
 
-def _restore_members(competitor: Competitor) -> None:
+def restore_members(competitor: Competitor) -> None:
     """Take back each member whose entry is approved, and require at least one."""
     restored_ids = db.session.scalars(
         update(CompetitorMember)

@@ -52,11 +52,11 @@ def generate_brackets(event_id: UUID, options: Mapping[str, Any]) -> None:
     if event.format == EventFormat.MEETUP:
         raise ConflictError("format_has_no_matches", "A meetup has tables and no matches.")
     bracket_format = cast(Format, event.format.value)
-    _delete_brackets(event)
+    delete_brackets(event)
 
-    pools = _get_pools(event, options)
-    _validate_pool_sizes(pools, bracket_format)
-    advance_count = _get_advance_count(pools, bracket_format, options["advance_count"])
+    pools = get_pools(event, options)
+    validate_pool_sizes(pools, bracket_format)
+    advance_count = get_advance_count(pools, bracket_format, options["advance_count"])
     revision = get_revision_floor(event_id) + 1
     brackets = [
         Bracket(
@@ -68,12 +68,12 @@ def generate_brackets(event_id: UUID, options: Mapping[str, Any]) -> None:
             format=bracket_format,
             revision=revision,
             advance_count=advance_count,
-            round_count=_get_round_count(bracket_format, len(units), options["round_count"]),
+            round_count=get_round_count(bracket_format, len(units), options["round_count"]),
         )
         for index, (group, units) in enumerate(pools)
     ]
     db.session.add_all(brackets)
-    seeds_by_bracket = _insert_competitors(brackets, [units for _, units in pools])
+    seeds_by_bracket = insert_competitors(brackets, [units for _, units in pools])
 
     if advance_count:
         playoff = Bracket(
@@ -116,12 +116,12 @@ def discard_event_brackets(event_id: UUID) -> None:
 def discard_brackets(event: Event) -> None:
     """Return the locked `event` to its state before generation, which reopens applications."""
     if event.generated_at is not None:
-        _delete_brackets(event)
+        delete_brackets(event)
         publish_bracket_reset(event.id)
         publish_event_update(event)
 
 
-def _delete_brackets(event: Event) -> None:
+def delete_brackets(event: Event) -> None:
     brackets = list_brackets(event.id)
     if not brackets:
         return
@@ -134,7 +134,7 @@ def _delete_brackets(event: Event) -> None:
     event.generated_at = None
 
 
-def _get_pools(event: Event, options: Mapping[str, Any]) -> list[Pool]:
+def get_pools(event: Event, options: Mapping[str, Any]) -> list[Pool]:
     units = list_units(event, options["is_checked_in_only"])
     if len(units) < 2:
         raise ConflictError(
@@ -155,7 +155,7 @@ def _get_pools(event: Event, options: Mapping[str, Any]) -> list[Pool]:
     return [(group, group_units) for group, group_units in pools if group_units]
 
 
-def _validate_pool_sizes(pools: Sequence[Pool], bracket_format: Format) -> None:
+def validate_pool_sizes(pools: Sequence[Pool], bracket_format: Format) -> None:
     min_size, max_size = GROUP_SIZE_LIMITS[bracket_format]
     for group, units in pools:
         if not min_size <= len(units) <= max_size:
@@ -170,27 +170,27 @@ def _validate_pool_sizes(pools: Sequence[Pool], bracket_format: Format) -> None:
             )
 
 
-def _get_advance_count(pools: Sequence[Pool], bracket_format: Format, requested: int | None) -> int:
+def get_advance_count(pools: Sequence[Pool], bracket_format: Format, requested: int | None) -> int:
     if bracket_format in ELIMINATION_FORMATS:
         return 1 if len(pools) > 1 else 0
     if not requested:
         return 0
     minimum = 1 if len(pools) > 1 else 2
-    _require_range("advanceCount", requested, minimum, min(len(units) for _, units in pools))
+    require_range("advanceCount", requested, minimum, min(len(units) for _, units in pools))
     return requested
 
 
-def _get_round_count(bracket_format: Format, unit_count: int, requested: int | None) -> int | None:
+def get_round_count(bracket_format: Format, unit_count: int, requested: int | None) -> int | None:
     if bracket_format != "swiss":
         return None
     if requested is None:
         return get_default_round_count(unit_count)
     # More rounds than a round robin has would force rematches.
-    _require_range("roundCount", requested, 1, unit_count - 1 + unit_count % 2)
+    require_range("roundCount", requested, 1, unit_count - 1 + unit_count % 2)
     return requested
 
 
-def _require_range(field_path: str, value: int, minimum: int, maximum: int) -> None:
+def require_range(field_path: str, value: int, minimum: int, maximum: int) -> None:
     if not minimum <= value <= maximum:
         message = f"Must be from {minimum} to {maximum} for these groups."
         raise InvalidInputError.from_field(
@@ -198,7 +198,7 @@ def _require_range(field_path: str, value: int, minimum: int, maximum: int) -> N
         )
 
 
-def _insert_competitors(
+def insert_competitors(
     brackets: Sequence[Bracket], units_by_bracket: Sequence[Sequence[Unit]]
 ) -> list[list[Source]]:
     """Insert a competitor and its members for each unit. Return each bracket's seeds."""

@@ -53,7 +53,7 @@ def split_groups(
     event_id: UUID, group_count: int, seed_order: str, is_checked_in_only: bool
 ) -> None:
     """Replace all memberships. Groups that remain keep their IDs, and with them their chats."""
-    event = _lock_for_grouping(event_id)
+    event = lock_for_grouping(event_id)
     units = order_units(list_units(event, is_checked_in_only), seed_order)
     if group_count > len(units):
         raise InvalidInputError.from_field(
@@ -63,15 +63,15 @@ def split_groups(
             min=1,
             max=len(units),
         )
-    _recheck_chat_access(list_units(event))
+    recheck_chat_access(list_units(event))
     db.session.execute(delete(Group).where(Group.event_id == event_id, Group.index >= group_count))
     groups = list(list_groups(event_id))
     groups += [Group(event_id=event_id, index=index) for index in range(len(groups), group_count)]
     for group in groups:
-        group.name = _get_group_name(event, group.index)
+        group.name = get_group_name(event, group.index)
     db.session.add_all(groups)
     db.session.flush()
-    _replace_members(
+    replace_members(
         dict(
             zip([group.id for group in groups], split_into_groups(units, group_count), strict=True)
         )
@@ -80,8 +80,8 @@ def split_groups(
 
 @open_transaction()
 def delete_groups(event_id: UUID) -> None:
-    event = _lock_for_grouping(event_id)
-    _recheck_chat_access(list_units(event))
+    event = lock_for_grouping(event_id)
+    recheck_chat_access(list_units(event))
     db.session.execute(delete(Group).where(Group.event_id == event_id))
 
 
@@ -90,7 +90,7 @@ def move_group_member(
     event_id: UUID, entry_id: UUID, group_id: UUID | None, index: int | None
 ) -> None:
     """Move the unit of `entry_id` to seed `index` (None: last) of `group_id` (None: no group)."""
-    event = _lock_for_grouping(event_id)
+    event = lock_for_grouping(event_id)
     units = list_units(event)
     moved = next((unit for unit in units if entry_id in {row.id for row in unit.entries}), None)
     if moved is None:
@@ -98,17 +98,17 @@ def move_group_member(
     if group_id and group_id not in {group.id for group in list_groups(event_id)}:
         raise NotFoundError("Group")
 
-    _recheck_chat_access([moved])
+    recheck_chat_access([moved])
     db.session.execute(
         delete(GroupMember).where(GroupMember.entry_id.in_([entry.id for entry in moved.entries]))
     )
     if group_id:
         members = [unit for unit in select_group_units(units, group_id) if unit is not moved]
         members.insert(len(members) if index is None else index, moved)
-        _replace_members({group_id: members})
+        replace_members({group_id: members})
 
 
-def _lock_for_grouping(event_id: UUID) -> Event:
+def lock_for_grouping(event_id: UUID) -> Event:
     """Lock the event and discard its unplayed brackets, which came from the previous groups."""
     event = lock_event(event_id)
     require_active_event(event)
@@ -117,7 +117,7 @@ def _lock_for_grouping(event_id: UUID) -> Event:
     return event
 
 
-def _replace_members(units_by_group: dict[UUID, list[Unit]]) -> None:
+def replace_members(units_by_group: dict[UUID, list[Unit]]) -> None:
     db.session.execute(delete(GroupMember).where(GroupMember.group_id.in_(units_by_group)))
     rows = [
         {"entry_id": entry.id, "group_id": group_id, "position": position}
@@ -128,13 +128,13 @@ def _replace_members(units_by_group: dict[UUID, list[Unit]]) -> None:
     insert_rows(GroupMember, rows)
 
 
-def _recheck_chat_access(units: Iterable[Unit]) -> None:
+def recheck_chat_access(units: Iterable[Unit]) -> None:
     recheck_room_access(
         f"user:{user_id}" for unit in units if unit.group_id for user_id in unit.user_ids
     )
 
 
-def _get_group_name(event: Event, index: int) -> str:
+def get_group_name(event: Event, index: int) -> str:
     """Return 1, 2, 3 for a meetup's tables, and otherwise A to Z, then AA, AB."""
     if event.format == EventFormat.MEETUP:
         return str(index + 1)

@@ -22,7 +22,7 @@ from roundcall.notifications.operations.creation import create_notifications
 def report_result(match_id: UUID, user_id: UUID, request: Mapping[str, Any]) -> Payload:
     """Store the score of the user's side. After the opponent's, it confirms or disputes that."""
     edit = MatchEdit(match_id, user_id)
-    side = _get_player_side(edit, user_id)
+    side = get_player_side(edit, user_id)
     result = Result(request["score_a"], request["score_b"])
     edit.validate_result(result)
     has_expected_sides = edit.has_expected_sides(request)
@@ -35,17 +35,17 @@ def report_result(match_id: UUID, user_id: UUID, request: Mapping[str, Any]) -> 
             f"The match has other sides or another version than {request['version']}.",
             match=edit.fetch_payload(),
         )
-    _require_undisputed_report(edit)
+    require_undisputed_report(edit)
 
-    is_reported = result == _get_reported_result(edit)
+    is_reported = result == get_reported_result(edit)
     if edit.row.reporting_side not in (None, side):
-        return _accept_report(edit) if is_reported else _dispute_report(edit)
+        return accept_report(edit) if is_reported else mark_report_disputed(edit)
     if not is_reported:
         edit.set_columns(
             reporting_side=side, reported_score_a=result.score_a, reported_score_b=result.score_b
         )
         opponent_id = edit.match.side_b if side == "A" else edit.match.side_a
-        _notify_users(
+        notify_users(
             edit,
             list_member_user_ids(Competitor.id == opponent_id),
             NotificationKind.SCORE_REPORTED,
@@ -57,24 +57,24 @@ def report_result(match_id: UUID, user_id: UUID, request: Mapping[str, Any]) -> 
 def confirm_report(match_id: UUID, user_id: UUID, result: Result) -> Payload:
     """Make the opponent's report the result, provided that it is still `result`."""
     edit = MatchEdit(match_id, user_id)
-    side = _get_player_side(edit, user_id)
+    side = get_player_side(edit, user_id)
     if result == edit.match.result:
         return edit.build_unchanged_response()
-    _require_opponent_report(edit, side)
-    _require_undisputed_report(edit)
-    if result != _get_reported_result(edit):
+    require_opponent_report(edit, side)
+    require_undisputed_report(edit)
+    if result != get_reported_result(edit):
         raise ConflictError("report_changed", "The opponent has reported other scores.")
-    return _accept_report(edit)
+    return accept_report(edit)
 
 
 @open_transaction()
 def dispute_report(match_id: UUID, user_id: UUID) -> Payload:
     edit = MatchEdit(match_id, user_id)
-    _require_opponent_report(edit, _get_player_side(edit, user_id))
-    return edit.build_unchanged_response() if edit.row.is_disputed else _dispute_report(edit)
+    require_opponent_report(edit, get_player_side(edit, user_id))
+    return edit.build_unchanged_response() if edit.row.is_disputed else mark_report_disputed(edit)
 
 
-def _get_player_side(edit: MatchEdit, user_id: UUID) -> Side:
+def get_player_side(edit: MatchEdit, user_id: UUID) -> Side:
     if not edit.event.allows_player_reports:
         raise ForbiddenError("forbidden", "The event's allowsPlayerReports is false.")
     competitor_id = db.session.scalar(
@@ -89,32 +89,32 @@ def _get_player_side(edit: MatchEdit, user_id: UUID) -> Side:
     return "A" if competitor_id == edit.match.side_a else "B"
 
 
-def _get_reported_result(edit: MatchEdit) -> Result:
+def get_reported_result(edit: MatchEdit) -> Result:
     return Result(edit.row.reported_score_a, edit.row.reported_score_b)
 
 
-def _require_opponent_report(edit: MatchEdit, side: Side) -> None:
+def require_opponent_report(edit: MatchEdit, side: Side) -> None:
     edit.require_unfinished_match()
     if edit.row.reporting_side in (None, side):
         raise ConflictError("report_changed", "The opponent has not reported a score.")
 
 
-def _require_undisputed_report(edit: MatchEdit) -> None:
+def require_undisputed_report(edit: MatchEdit) -> None:
     if edit.row.is_disputed:
         raise ConflictError("report_disputed", "The score is disputed. An organizer decides it.")
 
 
-def _accept_report(edit: MatchEdit) -> Payload:
-    edit.bracket_edit.replace_match(edit.match._replace(result=_get_reported_result(edit)))
+def accept_report(edit: MatchEdit) -> Payload:
+    edit.bracket_edit.replace_match(edit.match._replace(result=get_reported_result(edit)))
     return edit.save_changes()
 
 
-def _dispute_report(edit: MatchEdit) -> Payload:
+def mark_report_disputed(edit: MatchEdit) -> Payload:
     edit.set_columns(is_disputed=True)
-    _notify_users(edit, edit.event.organizer_ids, NotificationKind.SCORE_DISPUTED)
+    notify_users(edit, edit.event.organizer_ids, NotificationKind.SCORE_DISPUTED)
     return edit.save_changes()
 
 
-def _notify_users(edit: MatchEdit, user_ids: list[UUID], kind: NotificationKind) -> None:
+def notify_users(edit: MatchEdit, user_ids: list[UUID], kind: NotificationKind) -> None:
     parameters = {"matchId": str(edit.row.id), "groupId": str(edit.row.bracket_id)}
     create_notifications(user_ids, kind, edit.event, parameters)

@@ -32,14 +32,14 @@ def save_result(
     if has_expected_sides and is_repeat:
         return edit.build_unchanged_response()
     if not has_expected_sides or request["version"] != edit.row.version:
-        raise _create_version_conflict(edit)
+        raise create_version_conflict(edit)
     edit.require_contested_match()
 
     edit.bracket_edit.replace_match(edit.match._replace(result=result))
     edit.event_edit.derive_changes()
     edit.event_edit.require_confirmation(
         request["clear_match_ids"],
-        is_always_required=stored_result is not None and _has_later_rounds(edit),
+        is_always_required=stored_result is not None and has_later_rounds(edit),
     )
     return edit.save_derived_changes()
 
@@ -54,7 +54,7 @@ def list_score_changes(match_id: UUID, query: dict[str, Any]) -> Page:
     )
 
 
-def _has_later_rounds(edit: MatchEdit) -> bool:
+def has_later_rounds(edit: MatchEdit) -> bool:
     if has_later_results(edit.bracket_edit.stored.state.matches, edit.match):
         return True
     playoff = edit.event_edit.playoff
@@ -65,7 +65,7 @@ def _has_later_rounds(edit: MatchEdit) -> bool:
     )
 
 
-def _create_version_conflict(edit: MatchEdit) -> ConflictError:
+def create_version_conflict(edit: MatchEdit) -> ConflictError:
     changes = list_score_changes(edit.row.id, {"limit": 1}).items
     last_change = ScoreChangeSchema().dump(changes[0]) if changes else {}
     return ConflictError(

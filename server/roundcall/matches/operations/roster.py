@@ -37,19 +37,19 @@ def withdraw_entries(event: Event, entries: Sequence[Entry]) -> None:
         return
 
     event_edit = EventEdit(event)
-    for competitor in _list_competitors(entries):
-        members = _list_members(competitor)
+    for competitor in list_competitors(entries):
+        members = list_members(competitor)
         leaving_members = [member for member in members if member.entry_id in entry_ids]
         for member in leaving_members:
             member.has_left = True
         if all(member.has_left for member in members):
             if competitor.status == "active":
                 deactivate_competitor(event_edit, competitor, "withdrawn")
-        elif not _has_played(competitor):
+        elif not has_played(competitor):
             # The team's results must not credit a member who left before its first match.
             for member in leaving_members:
                 db.session.delete(member)
-            _raise_revisions(event, competitor)
+            raise_revisions(event, competitor)
     event_edit.derive_changes()
     event_edit.save_changes()
 
@@ -63,16 +63,16 @@ def replace_entries(
         # An entry that was removed and readmitted still names its former competitor.
         if db.session.scalar(select(Competitor.id).where(Competitor.entry_id == captain.id)):
             return False
-        competitor = _find_replaceable_competitor(leaving_entries)
-        if competitor is None or not _reactivate_competitor(event, competitor):
+        competitor = find_replaceable_competitor(leaving_entries)
+        if competitor is None or not reactivate_competitor(event, competitor):
             return False
         competitor.entry_id = captain.id
         competitor.team_id = captain.team_id
         db.session.execute(
             delete(CompetitorMember).where(CompetitorMember.competitor_id == competitor.id)
         )
-        _add_members(event, competitor, promoted_entries)
-    _copy_group_membership(event, leaving_entries, promoted_entries)
+        add_members(event, competitor, promoted_entries)
+    copy_group_membership(event, leaving_entries, promoted_entries)
     return True
 
 
@@ -80,12 +80,12 @@ def add_team_entries(event: Event, entries: Sequence[Entry]) -> None:
     """Give approved `entries`, which joined one team, that team's group and competitor."""
     team_id = entries[0].team_id
     teammates = db.session.scalars(select(Entry).where(Entry.team_id == team_id)).all()
-    _copy_group_membership(event, teammates, entries)
+    copy_group_membership(event, teammates, entries)
     competitor = db.session.scalar(
         select(Competitor).where(Competitor.event_id == event.id, Competitor.team_id == team_id)
     )
     if competitor:
-        _add_members(event, competitor, entries)
+        add_members(event, competitor, entries)
 
 
 def touch_competitor_names(event: Event) -> None:
@@ -99,37 +99,37 @@ def touch_competitor_names(event: Event) -> None:
         publish_bracket_reset(event.id)
 
 
-def _list_competitors(entries: Sequence[Entry]) -> Sequence[Competitor]:
+def list_competitors(entries: Sequence[Entry]) -> Sequence[Competitor]:
     competitor_ids = select(CompetitorMember.competitor_id).where(
         CompetitorMember.entry_id.in_([entry.id for entry in entries])
     )
     return db.session.scalars(select(Competitor).where(Competitor.id.in_(competitor_ids))).all()
 
 
-def _list_members(competitor: Competitor) -> Sequence[CompetitorMember]:
+def list_members(competitor: Competitor) -> Sequence[CompetitorMember]:
     return db.session.scalars(
         select(CompetitorMember).where(CompetitorMember.competitor_id == competitor.id)
     ).all()
 
 
-def _has_played(competitor: Competitor) -> bool:
+def has_played(competitor: Competitor) -> bool:
     return has_entered_results(
         (Match.competitor_a_id == competitor.id) | (Match.competitor_b_id == competitor.id)
     )
 
 
-def _find_replaceable_competitor(leaving_entries: Sequence[Entry]) -> Competitor | None:
+def find_replaceable_competitor(leaving_entries: Sequence[Entry]) -> Competitor | None:
     """Return a competitor that has not played and has no member beyond `leaving_entries`."""
     leaving_ids = {entry.id for entry in leaving_entries}
-    for competitor in _list_competitors(leaving_entries):
-        members = _list_members(competitor)
+    for competitor in list_competitors(leaving_entries):
+        members = list_members(competitor)
         is_vacant = all(member.has_left or member.entry_id in leaving_ids for member in members)
-        if is_vacant and not _has_played(competitor):
+        if is_vacant and not has_played(competitor):
             return competitor
     return None
 
 
-def _reactivate_competitor(event: Event, competitor: Competitor) -> bool:
+def reactivate_competitor(event: Event, competitor: Competitor) -> bool:
     """Undo an inactive competitor's forfeits, unless that would clear a played or live match."""
     if competitor.status == "active":
         return True
@@ -144,7 +144,7 @@ def _reactivate_competitor(event: Event, competitor: Competitor) -> bool:
     return True
 
 
-def _add_members(event: Event, competitor: Competitor, entries: Sequence[Entry]) -> None:
+def add_members(event: Event, competitor: Competitor, entries: Sequence[Entry]) -> None:
     for entry in entries:
         db.session.merge(
             CompetitorMember(
@@ -154,11 +154,11 @@ def _add_members(event: Event, competitor: Competitor, entries: Sequence[Entry])
                 has_left=False,
             )
         )
-    _raise_revisions(event, competitor)
+    raise_revisions(event, competitor)
     publish_schedule_update(event.id, Competitor.id == competitor.id)
 
 
-def _raise_revisions(event: Event, competitor: Competitor) -> None:
+def raise_revisions(event: Event, competitor: Competitor) -> None:
     """Raise the revision of each bracket that lists `competitor`."""
     is_listed = Bracket.id.in_(
         select(Match.bracket_id).where(
@@ -170,7 +170,7 @@ def _raise_revisions(event: Event, competitor: Competitor) -> None:
         publish_bracket_reset(event.id, bracket.id)
 
 
-def _copy_group_membership(
+def copy_group_membership(
     event: Event, source_entries: Sequence[Entry], target_entries: Sequence[Entry]
 ) -> None:
     source = db.session.scalar(
