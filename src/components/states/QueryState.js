@@ -12,6 +12,7 @@ const QueryState = ({
   isEmpty,
   empty,
   keepsPreviousData = false,
+  onRetry = query.refetch,
   children,
 }) => {
   const data = getVisibleData(query, keepsPreviousData);
@@ -20,7 +21,7 @@ const QueryState = ({
     return isEmpty?.(data) ? empty : children(data);
   }
   if (query.isError && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <ErrorState error={query.error} onRetry={onRetry} />;
   }
   return skeleton;
 };

@@ -102,6 +102,7 @@ const BracketScreen = ({ navigation, route }) => {
       </ScrollBody>
     );
 
+  const refetchAll = () => [eventQuery, query].forEach(({ refetch }) => refetch());
   const skeleton = <BracketSkeleton isTable={isTable} />;
 
   return (
@@ -126,7 +127,7 @@ const BracketScreen = ({ navigation, route }) => {
         )
       }
     >
-      <QueryState query={eventQuery} skeleton={skeleton}>
+      <QueryState query={eventQuery} skeleton={skeleton} onRetry={refetchAll}>
         {() => (
           <QueryState query={query} skeleton={skeleton}>
             {renderBracket}

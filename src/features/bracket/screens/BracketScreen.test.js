@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../../dev/fakeApi/schemas';
 import { buildEliminationBracket } from '../../../../test/support/brackets';
 import { renderApp } from '../../../../test/support/render';
@@ -95,4 +96,30 @@ test("marks a disqualified competitor's forfeit as DQ", async () => {
   await openBracket(bracket);
 
   expect(screen.getByText('DQ')).toBeOnTheScreen();
+});
+
+test('one Retry reloads both the event and the bracket', async () => {
+  const bracket = buildEliminationBracket(2);
+  const event = buildFromSchema('Event', {
+    id: bracket.eventId,
+    role: 'viewer',
+    status: 'ongoing',
+  });
+  let isServerDown = true;
+  const createHandler = (body) => () => {
+    if (isServerDown) {
+      throw new FakeApiError(500, 'internal_error');
+    }
+    return body;
+  };
+  await renderApp({
+    path: `/e/${event.id}/bracket`,
+    handlers: { getEvent: createHandler(event), getBracket: createHandler(bracket) },
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  isServerDown = false;
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Player 1')).toBeOnTheScreen();
 });

@@ -36,6 +36,7 @@ const GroupsScreen = ({ navigation, route }) => {
   const [menuRow, setMenuRow] = useState(null);
   const hasGroups = groups?.items.length > 0;
   const isEditable = canManage && groups?.hasResults === false;
+  const refetchAll = () => [eventQuery, query].forEach(({ refetch }) => refetch());
   const closeModal = () => setOpenModal(null);
   const openSplitModal = () => setOpenModal('split');
   const openBracket = () => navigation.navigate('Bracket', { eventId }, { pop: true });
@@ -137,7 +138,7 @@ const GroupsScreen = ({ navigation, route }) => {
       toolbar={canManage && hasGroups && <GroupsStatus groups={groups} />}
       footer={renderFooter()}
     >
-      <QueryState query={eventQuery}>
+      <QueryState query={eventQuery} onRetry={refetchAll}>
         {() => <QueryState query={query}>{renderGroups}</QueryState>}
       </QueryState>
     </Screen>
