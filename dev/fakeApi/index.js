@@ -52,7 +52,7 @@ export const createFakeApi = ({ user = null, handlers: handlerOverrides } = {}) 
     if (responseSchema && data !== undefined) {
       assertMatchesSchema(responseSchema, data, `${operationId} response`);
     }
-    return { status: successStatus, data, headers: {}, config };
+    return { status: successStatus, data: data ?? '', headers: {}, config };
   };
 
   const httpAdapter = (config) =>
