@@ -12,7 +12,7 @@ const { ROOT_DIRECTORY } = require('./settings');
 const PUBLIC_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/public');
 const ASSET_PATH_PATTERN = /^\/__dev\/assets\/(.+\.(?:png|ttf))$/;
 // Routes of the server that a browser navigates to.
-const SERVER_PAGE_PATTERN = /^\/(auth|calendar-files|downloads|exports)\//;
+const SERVER_PAGE_PATTERN = /^\/(auth|downloads)\//;
 
 const isAppNavigation = (request) =>
   request.get('Sec-Fetch-Mode') === 'navigate' && !SERVER_PAGE_PATTERN.test(request.path);

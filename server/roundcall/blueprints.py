@@ -3,9 +3,11 @@
 from roundcall.accounts.routes import account, authentication
 from roundcall.calendars import routes as calendar_routes
 from roundcall.core import health
-from roundcall.entries.routes import blocks, check_in, dashboard, entries, export, teams
+from roundcall.entries.routes import blocks, check_in, dashboard, entries, teams
+from roundcall.entries.routes import export as entry_export
 from roundcall.events.routes import events, organizers, share_page, templates
-from roundcall.matches.routes import brackets, exports, groups, matches, page_assets
+from roundcall.matches.routes import brackets, groups, matches, page_assets
+from roundcall.matches.routes import export as result_export
 from roundcall.messages import routes as message_routes
 from roundcall.notifications import routes as notification_routes
 from roundcall.reports import routes as report_routes
@@ -27,12 +29,12 @@ BLUEPRINTS = [
     check_in.blueprint,
     blocks.blueprint,
     dashboard.blueprint,
-    export.blueprint,
+    entry_export.blueprint,
     # Matches
     groups.blueprint,
     brackets.blueprint,
     matches.blueprint,
-    exports.blueprint,
+    result_export.blueprint,
     page_assets.blueprint,
     # Messages and reports
     message_routes.blueprint,

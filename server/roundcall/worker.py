@@ -25,7 +25,7 @@ TASK_INTERVALS = [
     (notification_tasks.delete_expired_notifications, timedelta(hours=6)),
     # Reports
     (report_tasks.email_operator_reports, timedelta(seconds=10)),
-    (report_tasks.escalate_stranded_reports, timedelta(minutes=5)),
+    (report_tasks.escalate_unreviewable_reports, timedelta(minutes=5)),
     (report_tasks.delete_orphaned_evidence, timedelta(hours=6)),
     # Accounts
     (account_tasks.delete_expired_credentials, timedelta(minutes=10)),

@@ -1,11 +1,10 @@
-import re
-import unicodedata
 from typing import Any
 
 from flask_smorest.fields import Upload
 from marshmallow import fields, post_load
 
 from roundcall.accounts.models import NotificationCategory, ProfileVisibility
+from roundcall.core.codes import normalize_code
 from roundcall.core.fields import EmailAddress, Text
 from roundcall.core.schemas import RequestSchema, ResponseSchema
 from roundcall.core.translations import Language
@@ -106,7 +105,7 @@ class EmailSignInSchema(RequestSchema):
     def normalize_code(self, data: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
         """Accept full-width digits, spaces and hyphens in `code`."""
         if "code" in data:
-            data["code"] = re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", data["code"]))
+            data["code"] = normalize_code(data["code"])
         return data
 
 

@@ -5,16 +5,15 @@ import icalendar
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
-from roundcall.core.errors import ConflictError, NotFoundError
+from roundcall.core.errors import ConflictError
 from roundcall.core.pagination import Page, fetch_page
-from roundcall.core.signed_links import create_signed_link, read_link_claims
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry
+from roundcall.events.links import EventDownload, build_event_url
 from roundcall.events.models import Event, EventStatus
-from roundcall.events.permissions import EventAccess, get_event_access
+from roundcall.events.permissions import EventAccess
 from roundcall.events.views import build_event_views, select_events
-from roundcall.notifications.links import build_event_url
 
-CALENDAR_FILE_PATH = "/calendar-files"
+CALENDAR_DOWNLOAD = EventDownload("/downloads/calendar", EventAccess.VIEWER)
 
 
 def list_joined_events(user_id: UUID, query: dict[str, Any]) -> Page:
@@ -36,30 +35,18 @@ def list_joined_events(user_id: UUID, query: dict[str, Any]) -> Page:
     return Page(build_event_views(page.items, user_id), page.next_cursor)
 
 
-def get_scheduled_event(event_id: UUID) -> Event:
-    event = db.session.get_one(Event, event_id)
+def require_scheduled_event(event: Event) -> None:
     if event.start_at is None or event.end_at is None:
         raise ConflictError("event_not_scheduled", "The event has no startAt or no endAt.")
-    return event
 
 
 def create_calendar_link(event_id: UUID, user_id: UUID) -> dict[str, str]:
-    event = get_scheduled_event(event_id)
-    return create_signed_link(
-        CALENDAR_FILE_PATH, {"eventId": str(event.id), "userId": str(user_id)}
-    )
-
-
-def get_linked_event(token: str) -> Event:
-    """Check the access of the link's creator again, since it may have ended."""
-    claims = read_link_claims(CALENDAR_FILE_PATH, token)
-    event_id = UUID(claims["eventId"])
-    if get_event_access(event_id, UUID(claims["userId"])) < EventAccess.VIEWER:
-        raise NotFoundError("Link")
-    return get_scheduled_event(event_id)
+    require_scheduled_event(db.session.get_one(Event, event_id))
+    return CALENDAR_DOWNLOAD.create_link(event_id, user_id)
 
 
 def build_calendar_file(event: Event) -> bytes:
+    require_scheduled_event(event)
     event_url = build_event_url(event.id)
     component = icalendar.Event()
     # With the same UID and a higher SEQUENCE, a second import updates the first.

@@ -2,7 +2,9 @@
 
 import csv
 from collections.abc import Iterable, Sequence
+from datetime import datetime
 from io import BytesIO, StringIO
+from zoneinfo import ZoneInfo
 
 from flask import Response, send_file
 
@@ -25,3 +27,8 @@ def send_csv(rows: Iterable[Sequence[object]], filename: str) -> Response:
     csv.writer(buffer).writerows([escape_formula(value) for value in row] for row in rows)
     # Excel reads UTF-8 only after a byte order mark.
     return send_download(buffer.getvalue().encode("utf-8-sig"), filename, "text/csv")
+
+
+def format_local_time(timestamp: datetime | None, time_zone: str) -> str:
+    """Format `timestamp` so that a spreadsheet reads it as a date and time."""
+    return f"{timestamp.astimezone(ZoneInfo(time_zone)):%Y-%m-%d %H:%M}" if timestamp else ""

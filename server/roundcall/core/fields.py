@@ -14,6 +14,8 @@ UNSTORABLE_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
 MIN_TIMESTAMP_YEAR = 2000
 MAX_TIMESTAMP_YEAR = 2100
 MAX_EMAIL_LENGTH = 254
+# The largest value of a PostgreSQL `integer` column.
+MAX_INTEGER = 2**31 - 1
 
 
 class Text(fields.String):

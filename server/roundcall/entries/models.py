@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roundcall.accounts.models import User
+from roundcall.core.codes import generate_code
 from roundcall.core.database import Entity
 from roundcall.events.models import Event
 
@@ -21,8 +22,6 @@ class EntryStatus(StrEnum):
 
 
 OPEN_ENTRY_STATUSES = (EntryStatus.PENDING, EntryStatus.APPROVED, EntryStatus.WAITLISTED)
-# Omits the characters that look alike: 0, O, 1, I and L.
-JOIN_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 JOIN_CODE_LENGTH = 8
 
 
@@ -31,7 +30,7 @@ def generate_check_in_token() -> str:
 
 
 def generate_join_code() -> str:
-    return "".join(secrets.choice(JOIN_CODE_ALPHABET) for _ in range(JOIN_CODE_LENGTH))
+    return generate_code(JOIN_CODE_LENGTH)
 
 
 class Team(Entity):

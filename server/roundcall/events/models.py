@@ -1,6 +1,6 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
-from typing import Any
+from typing import Any, cast
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
@@ -11,6 +11,8 @@ from roundcall.accounts.models import User
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import Entity, Model
 from roundcall.events.search_index import build_search_columns
+from roundcall.formats.bracket import GROUP_SIZE_LIMITS
+from roundcall.formats.types import Format
 
 DEFAULT_CHECK_IN_OFFSET = timedelta(minutes=60)
 
@@ -170,6 +172,14 @@ class Event(Entity):
     @property
     def is_active(self) -> bool:
         return self.current_status in ACTIVE_STATUSES
+
+    @property
+    def min_participants(self) -> int:
+        """The number of people that the format needs."""
+        if self.format == EventFormat.MEETUP:
+            return self.team_size
+        min_competitor_count, _ = GROUP_SIZE_LIMITS[cast(Format, self.format.value)]
+        return min_competitor_count * self.team_size
 
     @property
     def effective_check_in_opens_at(self) -> datetime | None:

@@ -10,9 +10,9 @@ from flask import current_app, request
 from roundcall.core.database import db
 from roundcall.core.translations import Language, translate_text
 from roundcall.events.catalog import get_game
+from roundcall.events.links import build_event_url
 from roundcall.events.models import Event, EventStatus, EventVisibility
 from roundcall.events.social_image import GRADIENTS
-from roundcall.notifications.links import build_event_url
 
 
 def get_page_language() -> str:

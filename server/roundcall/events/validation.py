@@ -11,12 +11,10 @@ from roundcall.core.errors import FieldError
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import Entry
 from roundcall.entries.operations.units import count_free_slots
-from roundcall.events.models import Event, EventFormat, EventStatus, EventVisibility
+from roundcall.events.models import Event, EventStatus, EventVisibility
+from roundcall.formats.types import ELIMINATION_FORMATS
 
 MIN_TITLE_LENGTH = 3
-MIN_COMPETITOR_COUNTS = {EventFormat.MEETUP: 1, EventFormat.SWISS: 4}
-DEFAULT_MIN_COMPETITOR_COUNT = 2
-ELIMINATION_FORMATS = (EventFormat.SINGLE_ELIMINATION, EventFormat.DOUBLE_ELIMINATION)
 REQUIRED_NAMES = ("title", "game_title", "start_at", "end_at", "max_participants")
 
 FieldErrors = Iterator[tuple[str, FieldError]]
@@ -47,9 +45,8 @@ def find_schedule_errors(event: Event, *, requires_future_start: bool) -> FieldE
 def find_capacity_errors(event: Event) -> FieldErrors:
     if event.max_participants is None:
         return
-    competitor_count = MIN_COMPETITOR_COUNTS.get(event.format, DEFAULT_MIN_COMPETITOR_COUNT)
-    minimum = competitor_count * event.team_size
-    # An approved team that has lost a member still holds all its places.
+    minimum = event.min_participants
+    # An approved team that has lost a member still takes a whole slot.
     taken_count = (
         event.max_participants // event.team_size - count_free_slots(event)
     ) * event.team_size
@@ -72,7 +69,7 @@ def find_competition_errors(event: Event) -> FieldErrors:
         yield "conditions.minRank", FieldError("rank_not_listed", "Must be in conditions.ranks.")
     # An even number of games can end in a draw, and a final is always an elimination match.
     even_error = FieldError("even_best_of", "Must be odd for an elimination match.")
-    if event.best_of and event.best_of % 2 == 0 and event.format in ELIMINATION_FORMATS:
+    if event.best_of and event.best_of % 2 == 0 and event.format.value in ELIMINATION_FORMATS:
         yield "bestOf", even_error
     if event.final_best_of and event.final_best_of % 2 == 0:
         yield "finalBestOf", even_error

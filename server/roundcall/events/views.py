@@ -12,11 +12,11 @@ from roundcall.core.database import db
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.events.catalog import Genre, get_game
+from roundcall.events.links import build_event_url
 from roundcall.events.models import Event, EventOrganizer, EventVisibility
 from roundcall.events.permissions import EventAccess
 from roundcall.events.settings import CONDITION_NAMES
 from roundcall.events.validation import get_lock_codes
-from roundcall.notifications.links import build_event_url
 
 
 @dataclass

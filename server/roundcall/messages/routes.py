@@ -82,7 +82,7 @@ def mark_thread_read(read_mark: dict[str, Any], thread_id: UUID) -> None:
     unread.advance_read_mark(thread_id, get_current_user_id(), read_mark["sequence"])
 
 
-@blueprint.get("/account/unread-messages")
+@blueprint.get("/threads/unread-count")
 @authorize(require_user)
 @blueprint.response(200, schemas.UnreadMessagesSchema)
 def count_unread_messages() -> dict[str, int]:

@@ -1,13 +1,12 @@
 from marshmallow import fields
 
 from roundcall.accounts.schemas import UserSummarySchema
-from roundcall.core.fields import StrictInteger, Text
+from roundcall.core.fields import MAX_INTEGER, StrictInteger, Text
 from roundcall.core.pagination import create_page_schema
 from roundcall.core.schemas import RequestSchema, ResponseSchema
 from roundcall.messages.models import ThreadKind
 
 MAX_MESSAGE_LENGTH = 2000
-MAX_SEQUENCE = 2**31 - 1
 
 
 class EventReferenceSchema(ResponseSchema):
@@ -59,7 +58,7 @@ class RoomSchema(ResponseSchema):
 
 
 class ReadMarkSchema(RequestSchema):
-    sequence = StrictInteger(minimum=0, maximum=MAX_SEQUENCE, required=True)
+    sequence = StrictInteger(minimum=0, maximum=MAX_INTEGER, required=True)
 
 
 class UnreadMessagesSchema(ResponseSchema):

@@ -4,8 +4,8 @@ from roundcall.reports.operations import erasure, escalation
 
 
 @shared_task
-def escalate_stranded_reports() -> None:
-    escalation.escalate_stranded_reports()
+def escalate_unreviewable_reports() -> None:
+    escalation.escalate_unreviewable_reports()
 
 
 @shared_task

@@ -5,14 +5,14 @@ import icalendar
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
-from roundcall.core.signed_links import LINK_LIFETIME
 from roundcall.entries.models import EntryStatus
+from roundcall.events.links import LINK_LIFETIME
 from roundcall.events.models import EventStatus, EventVisibility
 from tests.support.factories import create_entry, create_event
 
 
 def request_link(user, event):
-    return user.post(f"/events/{event.id}/calendar-link")
+    return user.post(f"/events/{event.id}/calendar/export")
 
 
 def create_link_path(user, event):

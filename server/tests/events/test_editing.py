@@ -130,7 +130,7 @@ def test_maximum_cannot_drop_below_the_approved_count(organizer):
     assert get_field_codes(response) == {"maxParticipants": "below_approved_count"}
 
 
-def test_maximum_keeps_the_places_of_teams_with_a_vacancy(organizer, create_user):
+def test_maximum_keeps_the_slots_of_teams_with_a_vacancy(organizer, create_user):
     event = create_event(organizer, team_size=2, auto_approve=True, format=EventFormat.MEETUP)
     for team_name in ("Owls", "Foxes"):
         members = [create_user(), create_user()]
@@ -190,7 +190,7 @@ def test_public_results_can_be_turned_off_after_completion(organizer):
 def test_completed_event_cannot_be_edited(organizer):
     event = create_event(organizer, status=EventStatus.COMPLETED)
 
-    assert get_error(edit_event(organizer, event, title="Rewritten")) == (409, "event_closed")
+    assert get_error(edit_event(organizer, event, title="Rewritten")) == (409, "event_not_open")
 
 
 def test_edit_is_announced_to_the_event_room(organizer, get_published_messages):

@@ -70,7 +70,7 @@ def test_repeated_cancellation_notifies_once(organizer, player):
 def test_cancelled_event_cannot_be_completed(organizer):
     event = create_event(organizer, status=EventStatus.CANCELLED)
 
-    assert get_error(organizer.post(f"/events/{event.id}/complete")) == (409, "event_closed")
+    assert get_error(organizer.post(f"/events/{event.id}/complete")) == (409, "event_not_open")
 
 
 def test_manual_completion_voids_matches_and_names_no_champion(organizer):

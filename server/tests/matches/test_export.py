@@ -22,6 +22,12 @@ def test_export_lists_matches_without_byes(organizer, anonymous):
     ]
 
 
+def test_export_uses_the_organizers_language(anonymous, create_user):
+    tournament = Tournament(create_user(language="es"), 2).generate()
+
+    assert download_rows(tournament, anonymous)[0]["Estado"] == "Programada"
+
+
 def test_formula_in_a_name_stays_text(organizer, anonymous, create_user):
     tournament = Tournament(organizer, 2, players=[create_user("=1+1")]).generate()
 

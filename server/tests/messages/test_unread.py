@@ -12,7 +12,7 @@ def thread(organizer, player):
 
 
 def get_unread_count(client):
-    return client.get("/account/unread-messages").json["unreadCount"]
+    return client.get("/threads/unread-count").json["unreadCount"]
 
 
 def mark_read(client, thread, sequence):

@@ -3,7 +3,7 @@ import pytest
 from roundcall.core.database import db
 from roundcall.core.mail import MailUnavailableError
 from roundcall.events.models import EventOrganizer
-from roundcall.reports.tasks import email_operator_reports, escalate_stranded_reports
+from roundcall.reports.tasks import email_operator_reports, escalate_unreviewable_reports
 from tests.support.factories import create_event, save_row
 from tests.support.images import create_image_file
 from tests.support.network import find_free_port
@@ -11,7 +11,7 @@ from tests.support.reports import list_event_reports, submit_report
 
 
 def run_worker_tasks():
-    escalate_stranded_reports()
+    escalate_unreviewable_reports()
     email_operator_reports()
 
 

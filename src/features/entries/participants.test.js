@@ -56,7 +56,7 @@ test('an approval that waitlists says so', async () => {
 });
 
 test('export opens the signed link', async () => {
-  const url = 'https://api.roundcall.test/exports/entrants/token';
+  const url = 'https://api.roundcall.test/downloads/entrants/token';
   const { controls } = await renderParticipants({ createEntriesExport: () => ({ url }) });
 
   await pressButton('More');

@@ -11,8 +11,9 @@ from roundcall.core.errors import ConflictError, ForbiddenError, InvalidInputErr
 from roundcall.core.pagination import MAX_PAGE_SIZE
 from roundcall.core.transactions import open_transaction
 from roundcall.entries.models import Entry, EntryStatus
-from roundcall.entries.operations.guards import lock_entry, require_active_event
+from roundcall.entries.operations.guards import lock_entry
 from roundcall.entries.operations.updates import entry_schema, publish_entry_updates
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventStatus
 

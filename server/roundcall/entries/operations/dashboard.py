@@ -23,7 +23,6 @@ from roundcall.reports.permissions import count_open_reports
 MIN_TREND_DAY_COUNT = 7
 MAX_TREND_DAY_COUNT = 30
 PENDING_PREVIEW_SIZE = 5
-MIN_COMPETITOR_COUNT = 2
 
 
 @dataclass
@@ -108,7 +107,7 @@ def get_preparation_step(event: Event, counters: dict[str, Any], progress: Progr
     is_entry_list_final = (
         current_time >= opens_at or progress.group_count > 0 or units.count_free_slots(event) == 0
     )
-    if is_entry_list_final and counters["approved"] >= MIN_COMPETITOR_COUNT * event.team_size:
+    if is_entry_list_final and counters["approved"] >= event.min_participants:
         return NextStep.GENERATE_MATCHES
     return NextStep.INVITE_PLAYERS
 

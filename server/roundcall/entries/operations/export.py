@@ -1,8 +1,6 @@
 """The entrants of an event as spreadsheet rows."""
 
-from datetime import datetime
-from zoneinfo import ZoneInfo
-
+from roundcall.core.downloads import format_local_time
 from roundcall.core.translations import translate_text
 from roundcall.entries.operations import units
 from roundcall.events.models import Event
@@ -16,10 +14,6 @@ def build_entrant_rows(event: Event, language: str) -> list[list[str]]:
     def get_label(name: str) -> str:
         return translate_text(language, f"entries.{name}", time_zone=event.time_zone)
 
-    def format_time(timestamp: datetime | None) -> str:
-        time_zone = ZoneInfo(event.time_zone)
-        return f"{timestamp.astimezone(time_zone):%Y-%m-%d %H:%M}" if timestamp else ""
-
     entry_rows = [
         [
             get_label("deleted_user")
@@ -28,8 +22,8 @@ def build_entrant_rows(event: Event, language: str) -> list[list[str]]:
             entry.team.name if entry.team else "",
             get_label(f"status_{entry.status}"),
             get_label("no" if entry.user_id else "yes"),
-            format_time(entry.created_at),
-            format_time(entry.checked_in_at),
+            format_local_time(entry.created_at, event.time_zone),
+            format_local_time(entry.checked_in_at, event.time_zone),
         ]
         for entry in units.find_entries(event)
     ]

@@ -72,11 +72,13 @@ def get_team_status(members: Unit) -> EntryStatus:
     return EntryStatus.PENDING
 
 
-def describe_team(members: Unit, *, is_insider: bool = True) -> dict[str, Any]:
-    """Only an insider (a member or an organizer) sees the join code and unapproved members."""
+def describe_team(members: Unit, *, shows_private_fields: bool = True) -> dict[str, Any]:
+    """The join code and unapproved members are private to the members and the organizers."""
     team = db.session.get_one(Team, members[0].team_id)
     visible_members = [
-        member for member in members if is_insider or member.status == EntryStatus.APPROVED
+        member
+        for member in members
+        if shows_private_fields or member.status == EntryStatus.APPROVED
     ]
     return {
         "id": team.id,
@@ -86,7 +88,7 @@ def describe_team(members: Unit, *, is_insider: bool = True) -> dict[str, Any]:
         "is_complete": units.is_complete(members[0].event, visible_members),
         "member_ids": [member.user_id for member in visible_members if member.user_id],
         "members": visible_members,
-        "join_code": team.join_code if is_insider else None,
+        "join_code": team.join_code if shows_private_fields else None,
     }
 
 
@@ -96,9 +98,11 @@ def list_teams(event_id: UUID, *, viewer_id: UUID, is_organizer: bool) -> dict[s
     entries = units.find_entries(event, Entry.status.in_(OPEN_ENTRY_STATUSES))
     teams = []
     for members in units.group_into_units(entry for entry in entries if entry.team_id):
-        is_insider = is_organizer or any(member.user_id == viewer_id for member in members)
-        if is_insider or units.has_slot(members):
-            teams.append(describe_team(members, is_insider=is_insider))
+        shows_private_fields = is_organizer or any(
+            member.user_id == viewer_id for member in members
+        )
+        if shows_private_fields or units.has_slot(members):
+            teams.append(describe_team(members, shows_private_fields=shows_private_fields))
     return {
         "items": teams,
         "next_cursor": None,

@@ -9,8 +9,9 @@ from roundcall.entries.models import Entry, EntryStatus
 from roundcall.entries.operations import units
 from roundcall.entries.operations.approval import approve_entries, can_approve_unit
 from roundcall.entries.operations.departure import release_entries
-from roundcall.entries.operations.guards import lock_entry, require_active_event
+from roundcall.entries.operations.guards import lock_entry
 from roundcall.entries.operations.updates import notify_entrants, publish_entry_updates
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event
 from roundcall.notifications.models import NotificationKind

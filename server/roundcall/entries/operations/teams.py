@@ -1,10 +1,10 @@
-import re
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from roundcall.core.codes import normalize_code
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError, NotFoundError
 from roundcall.core.text import normalize_search_text
@@ -13,12 +13,9 @@ from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus, Te
 from roundcall.entries.operations import guests, units
 from roundcall.entries.operations.approval import approve_entries
 from roundcall.entries.operations.departure import release_entries
-from roundcall.entries.operations.guards import (
-    lock_entry,
-    require_active_event,
-    require_open_applications,
-)
+from roundcall.entries.operations.guards import lock_entry, require_open_applications
 from roundcall.entries.operations.updates import publish_entry_updates
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event
 from roundcall.matches.operations import roster
@@ -60,7 +57,7 @@ def resolve_team_choice(event: Event, choice: dict[str, Any]) -> Team:
         if team := db.session.scalar(event_teams.where(Team.id == choice["team_id"])):
             return team
         raise NotFoundError("Team")
-    join_code = re.sub(r"[\s-]", "", normalize_search_text(choice.get("join_code", ""))).upper()
+    join_code = normalize_code(choice.get("join_code", ""))
     if team := db.session.scalar(event_teams.where(Team.join_code == join_code)):
         return team
     raise InvalidInputError.from_field(

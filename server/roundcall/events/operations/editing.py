@@ -14,6 +14,7 @@ from roundcall.core.transactions import open_transaction
 from roundcall.entries.operations.waitlist import promote_waitlisted_entries
 from roundcall.events.announcements import notify_entrants, publish_event_update
 from roundcall.events.catalog import get_game
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
 from roundcall.events.operations.templates import get_template
@@ -90,11 +91,11 @@ def create_event(owner_id: UUID, values: dict[str, Any]) -> Event:
 
 
 def edit_published_event(event: Event, changes: dict[str, Any]) -> None:
-    if not event.is_active:
-        if changes and changes != {"has_public_results": False}:
-            raise ConflictError("event_closed", f"A {event.current_status} event cannot be edited.")
+    # Public results can be turned off at any time, also after the event has ended.
+    if changes in ({}, {"has_public_results": False}):
         apply_changes(event, changes)
         return
+    require_active_event(event)
     has_started = event.current_status == EventStatus.ONGOING
     errors = find_lock_errors(event, changes)
     # A flush of an invalid value would violate a constraint before the error is reported.

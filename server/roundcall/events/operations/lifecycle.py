@@ -6,7 +6,7 @@ from sqlalchemy import or_, select
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
-from roundcall.core.errors import ConflictError, InvalidInputError
+from roundcall.core.errors import InvalidInputError
 from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
 from roundcall.events.announcements import (
@@ -14,6 +14,7 @@ from roundcall.events.announcements import (
     notify_entrants,
     publish_event_update,
 )
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event, lock_events
 from roundcall.events.models import Event, EventFormat, EventStatus, Recurrence
 from roundcall.events.operations.series import continue_series
@@ -23,13 +24,6 @@ from roundcall.notifications.models import NotificationKind
 from roundcall.stats.operations.achievements import update_achievements
 
 STATUS_BATCH_SIZE = 500
-
-
-def require_active_event(event: Event) -> None:
-    if not event.is_active:
-        raise ConflictError(
-            "event_closed", f"The event is {event.current_status}, not published or ongoing."
-        )
 
 
 def set_status(event: Event, status: EventStatus) -> None:

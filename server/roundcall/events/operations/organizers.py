@@ -1,9 +1,6 @@
 """Co-organizers. They are added without an email address, which would reveal accounts."""
 
 import hashlib
-import re
-import secrets
-import unicodedata
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -11,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from roundcall.core.clock import get_current_time
+from roundcall.core.codes import generate_code, normalize_code
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.realtime import recheck_room_access
@@ -23,19 +21,11 @@ from roundcall.notifications.operations.creation import create_notifications
 
 MAX_ORGANIZER_COUNT = 20
 INVITATION_LIFETIME = timedelta(hours=24)
-# Without the characters that are easily confused: 0, O, 1, I and L.
-CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_GROUP_LENGTH = 5
 
 
 def hash_invitation_code(code: str) -> str:
-    """Case, character width, spaces and hyphens make no difference."""
-    characters = re.sub(r"\W", "", unicodedata.normalize("NFKC", code)).upper()
-    return hashlib.sha256(characters.encode()).hexdigest()
-
-
-def generate_code_group() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_GROUP_LENGTH))
+    return hashlib.sha256(normalize_code(code).encode()).hexdigest()
 
 
 def add_organizer(event: Event, user_id: UUID) -> None:
@@ -63,7 +53,7 @@ def add_entrant_as_organizer(event_id: UUID, user_id: UUID) -> None:
 @open_transaction()
 def create_invitation(event_id: UUID) -> dict[str, Any]:
     event = lock_event(event_id)
-    code = f"{generate_code_group()}-{generate_code_group()}"
+    code = f"{generate_code(CODE_GROUP_LENGTH)}-{generate_code(CODE_GROUP_LENGTH)}"
     expires_at = get_current_time() + INVITATION_LIFETIME
     db.session.add(
         OrganizerInvitation(

@@ -8,7 +8,7 @@ from zoneinfo import available_timezones
 from marshmallow import ValidationError, fields, post_load, validate
 
 from roundcall.accounts.schemas import MAX_CONDITION_LENGTH, MAX_GAME_TITLE_LENGTH
-from roundcall.core.fields import StrictBoolean, StrictInteger, Text, Timestamp
+from roundcall.core.fields import MAX_INTEGER, StrictBoolean, StrictInteger, Text, Timestamp
 from roundcall.core.pagination import PageQuerySchema
 from roundcall.core.schemas import RequestSchema
 from roundcall.core.validators import Length, create_validation_error
@@ -19,7 +19,6 @@ MAX_TITLE_LENGTH = 60
 MAX_URL_LENGTH = 500
 MAX_BEST_OF = 99
 MIN_PASSWORD_LENGTH = 4
-MAX_VERSION = 2**31 - 1
 
 # Empty input has one stored form: "" in these columns, and null in the others.
 NON_NULL_TEXT_NAMES = ("title", "game_title", "description", "rules")
@@ -133,7 +132,7 @@ class NewEventSchema(EventInputSchema):
 
 
 class EventChangesSchema(EventInputSchema):
-    version = StrictInteger(minimum=0, maximum=MAX_VERSION, required=True)
+    version = StrictInteger(minimum=0, maximum=MAX_INTEGER, required=True)
 
 
 class NewTemplateSchema(ScheduledSettingsSchema):

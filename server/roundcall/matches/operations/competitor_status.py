@@ -9,12 +9,12 @@ from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, NotFoundError
 from roundcall.core.transactions import open_transaction
 from roundcall.entries.models import Entry, EntryStatus
+from roundcall.events.guards import require_active_event, require_uncancelled_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.types import Match
 from roundcall.matches.models import Competitor, CompetitorMember, CompetitorStatus
 from roundcall.matches.operations.bracket_edit import BracketEdit
 from roundcall.matches.operations.event_edit import EventEdit
-from roundcall.matches.operations.guards import require_active_event, require_uncancelled_event
 
 
 @open_transaction()

@@ -11,6 +11,7 @@ from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.transactions import open_transaction
 from roundcall.events.announcements import publish_event_update
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventFormat
 from roundcall.formats.advancement import derive_matches
@@ -26,7 +27,7 @@ from roundcall.matches.models import (
     Match,
     RevisionFloor,
 )
-from roundcall.matches.operations.guards import has_entered_results, require_active_event
+from roundcall.matches.operations.guards import has_entered_results
 from roundcall.matches.realtime import (
     publish_bracket_reset,
     publish_schedule_update,

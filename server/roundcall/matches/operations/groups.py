@@ -11,12 +11,13 @@ from roundcall.core.database import db
 from roundcall.core.errors import InvalidInputError, NotFoundError
 from roundcall.core.realtime import recheck_room_access
 from roundcall.core.transactions import open_transaction
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventFormat
 from roundcall.formats.seeding import split_into_groups
 from roundcall.matches.models import Group, GroupMember, Match
 from roundcall.matches.operations.generation import discard_brackets
-from roundcall.matches.operations.guards import has_entered_results, require_active_event
+from roundcall.matches.operations.guards import has_entered_results
 from roundcall.matches.realtime import publish_groups_update
 from roundcall.matches.storage import insert_rows, list_groups
 from roundcall.matches.units import Unit, list_units, order_units, select_group_units

@@ -6,21 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, select
 
 from roundcall.core.database import db
-from roundcall.core.errors import ConflictError, NotFoundError
-from roundcall.events.models import Event, EventStatus
+from roundcall.core.errors import NotFoundError
 from roundcall.matches.models import Bracket, Match
-
-
-def require_active_event(event: Event) -> None:
-    if not event.is_active:
-        raise ConflictError(
-            "event_not_open", f"The event is {event.current_status}, not published or ongoing."
-        )
-
-
-def require_uncancelled_event(event: Event) -> None:
-    if event.status == EventStatus.CANCELLED:
-        raise ConflictError("event_cancelled", "The event is cancelled.")
 
 
 def select_bracket(brackets: Sequence[Bracket], bracket_id: UUID | None) -> Bracket:

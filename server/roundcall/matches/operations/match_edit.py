@@ -9,13 +9,13 @@ from sqlalchemy import bindparam, select
 
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, InvalidInputError, NotFoundError
+from roundcall.events.guards import require_uncancelled_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.scores import is_possible_score
 from roundcall.formats.types import Result
 from roundcall.matches.competitors import Payload
 from roundcall.matches.models import Match
 from roundcall.matches.operations.event_edit import EventEdit
-from roundcall.matches.operations.guards import require_uncancelled_event
 from roundcall.matches.payloads import fetch_matches
 from roundcall.matches.permissions import get_match_location
 

@@ -5,16 +5,13 @@ from uuid import UUID
 
 from roundcall.core.errors import ConflictError, InvalidInputError
 from roundcall.core.transactions import open_transaction
+from roundcall.events.guards import require_active_event, require_uncancelled_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.advancement import derive_matches
 from roundcall.formats.bracket import build_next_round
 from roundcall.matches.models import Competitor, Match
 from roundcall.matches.operations.event_edit import EventEdit
-from roundcall.matches.operations.guards import (
-    require_active_event,
-    require_uncancelled_event,
-    select_bracket,
-)
+from roundcall.matches.operations.guards import select_bracket
 from roundcall.matches.realtime import publish_bracket_reset, publish_schedule_update
 from roundcall.matches.storage import build_match_rows, insert_rows, list_brackets, load_bracket
 

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from roundcall.core.errors import NotFoundError
 from roundcall.core.transactions import open_transaction
+from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.types import Section
 from roundcall.matches.competitors import Payload
 from roundcall.matches.models import Competitor
 from roundcall.matches.operations.event_edit import EventEdit
-from roundcall.matches.operations.guards import require_active_event
 from roundcall.matches.operations.match_edit import MatchEdit
 from roundcall.matches.realtime import list_member_user_ids
 from roundcall.notifications.models import NotificationKind

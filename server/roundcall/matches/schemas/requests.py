@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from roundcall.core.errors import FieldError
-from roundcall.core.fields import StrictBoolean, StrictInteger, Text, Timestamp
+from roundcall.core.fields import MAX_INTEGER, StrictBoolean, StrictInteger, Text, Timestamp
 from roundcall.core.pagination import PageQuerySchema
 from roundcall.core.schemas import RequestSchema
 from roundcall.core.validators import Length
@@ -19,7 +19,6 @@ MAX_SWISS_ROUND_COUNT = 20
 MAX_ROUND_NUMBER = 64
 MAX_CLEARED_MATCH_COUNT = 2048
 MAX_STATION_LENGTH = 30
-MAX_VERSION = 2**31 - 1
 
 
 def create_score_field(**kwargs: Any) -> StrictInteger:
@@ -74,7 +73,7 @@ class ConfirmationSchema(RequestSchema):
 class MatchExpectationSchema(RequestSchema):
     """The state of the match that the client last saw."""
 
-    version = StrictInteger(minimum=0, maximum=MAX_VERSION, required=True)
+    version = StrictInteger(minimum=0, maximum=MAX_INTEGER, required=True)
     expected_side_a = fields.UUID(required=True, allow_none=True)
     expected_side_b = fields.UUID(required=True, allow_none=True)
 

@@ -12,8 +12,8 @@ from roundcall.core.database import db
 from roundcall.core.mail import MailUnavailableError, RecipientRefusedError, send_email
 from roundcall.core.transactions import open_transaction
 from roundcall.core.translations import translate_text
+from roundcall.events.links import build_event_url
 from roundcall.events.models import Event
-from roundcall.notifications.links import build_event_url
 from roundcall.notifications.models import Notification, NotificationKind
 from roundcall.notifications.policies import build_recipient_condition
 

@@ -17,7 +17,7 @@ from roundcall.reports.operations.targets import needs_operator
 
 
 @open_transaction()
-def escalate_stranded_reports() -> None:
+def escalate_unreviewable_reports() -> None:
     """Reassign undecided reports whose event was deleted or whose last reviewer has left."""
     reports = db.session.scalars(
         select(Report)

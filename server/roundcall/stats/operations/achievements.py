@@ -51,7 +51,7 @@ def update_achievements(event: Event) -> None:
     has_entry = exists().where(Entry.event_id == event.id, Entry.user_id == User.id)
     entrant_ids = db.session.scalars(select(User.id).where(has_entry, ~User.is_deleted))
     user_ids = {*entrant_ids, *event.organizer_ids}
-    deserved_keys = {
+    expected_keys = {
         (user_id, badge.code)
         for user_id, counters in compute_counters(user_ids).items()
         for badge in BADGES
@@ -61,9 +61,9 @@ def update_achievements(event: Event) -> None:
         select(Achievement.user_id, Achievement.code).where(Achievement.user_id.in_(user_ids))
     )
     stored_keys = {(user_id, code) for user_id, code in stored_rows}
-    if new_keys := deserved_keys - stored_keys:
+    if new_keys := expected_keys - stored_keys:
         award_achievements(new_keys)
-    if lost_keys := stored_keys - deserved_keys:
+    if lost_keys := stored_keys - expected_keys:
         revoke_achievements(lost_keys)
 
 
