@@ -147,3 +147,14 @@ def test_missing_values_are_named_with_their_choices(organizer, create_user):
         "rank": {"gameTitle": "Street Fighter 6", "ranks": RANKS},
         "region": {"region": "Japan"},
     }
+
+
+def test_concurrent_auto_approvals_do_not_exceed_the_maximum(organizer, create_user):
+    event = create_event(organizer, auto_approve=True, max_participants=8)
+
+    responses = run_concurrently(
+        [partial(create_user().post, f"/events/{event.id}/entries") for _ in range(24)]
+    )
+
+    statuses = sorted(response.json["status"] for response in responses)
+    assert statuses == ["approved"] * 8 + ["waitlisted"] * 16

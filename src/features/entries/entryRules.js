@@ -1,9 +1,7 @@
 import { includesSearchText } from '../../utils/searchText';
-import { isEventActive } from '../events/eventRules';
+import { OPEN_ENTRY_STATUSES, isEventActive } from '../events/eventRules';
 
-const OPEN_STATUSES = ['pending', 'approved', 'waitlisted'];
-
-export const isEntryOpen = (entry) => OPEN_STATUSES.includes(entry.status);
+export const isEntryOpen = (entry) => OPEN_ENTRY_STATUSES.includes(entry.status);
 
 export const isTeamEvent = (event) => event.teamSize > 1;
 

@@ -1,4 +1,5 @@
 import i18n from '../../i18n';
+import { getDisplayName } from '../../utils/displayName';
 
 const STATUS_STYLES = {
   pending: { tone: 'brand', icon: 'clock-outline' },
@@ -16,8 +17,7 @@ export const describeStatus = ({ status, checkedIn }) => {
   return { label: i18n.t(`entries.statuses.${statusName}`), ...STATUS_STYLES[statusName] };
 };
 
-export const getEntrantName = (entry) =>
-  entry.isDeleted ? i18n.t('common.deletedUser') : entry.displayName;
+export const getEntrantName = (entry) => getDisplayName(entry, i18n.t);
 
 export const listEntrantRoles = (entry) => [
   entry.isCaptain && i18n.t('entries.captain'),

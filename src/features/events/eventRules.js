@@ -1,4 +1,4 @@
-const OPEN_ENTRY_STATUSES = ['pending', 'approved', 'waitlisted'];
+export const OPEN_ENTRY_STATUSES = ['pending', 'approved', 'waitlisted'];
 
 export const isEventOrganizer = (event) => event.role === 'owner' || event.role === 'organizer';
 

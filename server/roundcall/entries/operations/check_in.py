@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from roundcall.core.clock import get_current_time
@@ -19,6 +19,7 @@ from roundcall.events.models import Event, EventStatus
 
 LATE_CHECK_IN_DURATION = timedelta(minutes=30)
 TICKET_RETENTION_DURATION = timedelta(days=1)
+TICKET_ENTRY_QUERY = select(Entry).where(Entry.check_in_token == bindparam("token"))
 
 
 def get_check_in_window(event: Event) -> tuple[datetime, datetime]:
@@ -54,7 +55,7 @@ def mark_checked_in(event: Event, entry: Entry) -> None:
 
 
 def get_ticket_entry(event: Event, token: str) -> Entry:
-    entry = db.session.scalar(select(Entry).where(Entry.check_in_token == token))
+    entry = db.session.scalar(TICKET_ENTRY_QUERY, {"token": token})
     if entry is None:
         raise InvalidInputError.from_field("token", "unknown_ticket", "No entry has this token.")
     if entry.event_id != event.id:

@@ -1,6 +1,6 @@
 """Whether a user may apply: the password, the entry conditions and the block lists."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from werkzeug.security import check_password_hash
 
 from roundcall.accounts.models import User
@@ -8,7 +8,15 @@ from roundcall.core.database import db
 from roundcall.core.errors import FieldError, ForbiddenError, InvalidInputError
 from roundcall.core.text import normalize_search_text
 from roundcall.entries.models import Block
-from roundcall.events.models import Event
+from roundcall.events.models import Event, EventOrganizer
+
+BLOCK_QUERY = select(
+    exists().where(
+        Block.blocked_user_id == bindparam("user_id"),
+        Block.organizer_id == EventOrganizer.user_id,
+        EventOrganizer.event_id == bindparam("event_id"),
+    )
+)
 
 
 def verify_event_password(event: Event, password: str | None) -> None:
@@ -58,13 +66,8 @@ def evaluate_conditions(event: Event, user: User) -> dict[str, bool | None]:
 
 
 def is_user_blocked(event: Event, user: User) -> bool:
-    return db.session.execute(
-        select(
-            exists().where(
-                Block.blocked_user_id == user.id, Block.organizer_id.in_(event.organizer_ids)
-            )
-        )
-    ).scalar_one()
+    parameters = {"event_id": event.id, "user_id": user.id}
+    return db.session.execute(BLOCK_QUERY, parameters).scalar_one()
 
 
 def create_missing_values_error(event: Event, condition_names: list[str]) -> InvalidInputError:

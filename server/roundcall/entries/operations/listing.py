@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import bindparam, exists, func, or_, select
 
 from roundcall.accounts.models import User
 from roundcall.core.database import db
@@ -22,16 +22,16 @@ from roundcall.entries.operations.waitlist import find_waitlisted_units
 from roundcall.events.models import Event
 from roundcall.matches.models import CompetitorMember
 
+CURRENT_ENTRY_QUERY = select(Entry).where(
+    Entry.event_id == bindparam("event_id"),
+    Entry.user_id == bindparam("user_id"),
+    Entry.status != EntryStatus.WITHDRAWN,
+)
+
 
 def find_current_entry(event_id: UUID, user_id: UUID) -> Entry | None:
     """A user has at most one entry in an event that is not withdrawn."""
-    return db.session.scalar(
-        select(Entry).where(
-            Entry.event_id == event_id,
-            Entry.user_id == user_id,
-            Entry.status != EntryStatus.WITHDRAWN,
-        )
-    )
+    return db.session.scalar(CURRENT_ENTRY_QUERY, {"event_id": event_id, "user_id": user_id})
 
 
 def search_entry_ids(event_id: UUID, search_text: str) -> list[UUID]:

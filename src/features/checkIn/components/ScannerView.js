@@ -47,7 +47,7 @@ const ScannerView = ({ eventId, subtitle, hasCamera, onCameraError, onSearch }) 
             style={StyleSheet.absoluteFill}
           />
         )}
-        <ScanFrame color={scan?.outcome?.tone ?? 'brand'} />
+        <ScanFrame color={scan?.outcome?.tone ?? 'white'} />
         <View style={styles.result}>
           <ScanResultCard scan={scan} onUndo={undoScan} onRetry={retryScan} />
         </View>
