@@ -2,8 +2,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 import { expect, goOffline, restartApp, test } from './support';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { getButton } from './support/controls';
 
 async function createImminentEvent(factories, fields = { isOnsite: true, venue: 'Pixel Hall' }) {
   const organizer = await factories.createUser({ displayName: 'Mika' });

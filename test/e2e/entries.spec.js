@@ -1,6 +1,6 @@
 import { expect, goOffline, test } from './support';
+import { getButton } from './support/controls';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getOwnStatus = (page, status) => page.getByRole('status').getByText(status, { exact: true });
 const listEntries = async (organizer, event) =>
   (await organizer.api.get(`/events/${event.id}/entries`)).items;

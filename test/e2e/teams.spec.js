@@ -1,6 +1,5 @@
 import { expect, test } from './support';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { getButton } from './support/controls';
 
 async function openTeamChoice(page) {
   await getButton(page, 'Apply').click();
