@@ -273,6 +273,42 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_events_listed_min_rank",
+        "events",
+        [sa.literal_column("lower(min_rank)"), "start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND min_rank IS NOT NULL"
+        ),
+    )
+    op.create_index(
+        "ix_events_listed_platform",
+        "events",
+        [sa.literal_column("lower(platform)"), "start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND platform IS NOT NULL"
+        ),
+    )
+    op.create_index(
+        "ix_events_listed_region",
+        "events",
+        [sa.literal_column("lower(region)"), "start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND region IS NOT NULL"
+        ),
+    )
+    op.create_index(
+        "ix_events_listed_teams",
+        "events",
+        ["start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND team_size > 1"
+        ),
+    )
+    op.create_index(
         "ix_events_search_ngrams",
         "events",
         ["search_ngrams"],
@@ -901,6 +937,34 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_where=sa.text(
             "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted"
+        ),
+    )
+    op.drop_index(
+        "ix_events_listed_teams",
+        table_name="events",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND team_size > 1"
+        ),
+    )
+    op.drop_index(
+        "ix_events_listed_region",
+        table_name="events",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND region IS NOT NULL"
+        ),
+    )
+    op.drop_index(
+        "ix_events_listed_platform",
+        table_name="events",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND platform IS NOT NULL"
+        ),
+    )
+    op.drop_index(
+        "ix_events_listed_min_rank",
+        table_name="events",
+        postgresql_where=sa.text(
+            "visibility = 'public' AND status IN ('published', 'ongoing') AND NOT is_deleted AND min_rank IS NOT NULL"
         ),
     )
     op.drop_index(

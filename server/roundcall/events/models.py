@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, and_, text
 from sqlalchemy.event import listens_for
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -83,6 +83,23 @@ class Event(Entity):
             "search_ngrams",
             postgresql_using="gin",
             postgresql_where=LISTED_PREDICATE,
+        ),
+        # Without these, a filter that few events match would read every listed event.
+        *(
+            Index(
+                f"ix_events_listed_{name}",
+                text(f"lower({name})"),
+                "start_at",
+                "id",
+                postgresql_where=and_(LISTED_PREDICATE, text(f"{name} IS NOT NULL")),
+            )
+            for name in ("min_rank", "region", "platform")
+        ),
+        Index(
+            "ix_events_listed_teams",
+            "start_at",
+            "id",
+            postgresql_where=and_(LISTED_PREDICATE, text("team_size > 1")),
         ),
         Index("ix_events_status_start_at", "status", "start_at"),
         Index("ix_events_series_tail", "start_at", postgresql_where=SERIES_TAIL_PREDICATE),
