@@ -16,6 +16,7 @@ from flask_socketio import join_room, leave_room, rooms
 from jwt import PyJWTError
 
 from roundcall.accounts.permissions import can_join_user_room, find_session_user_id, get_session_id
+from roundcall.core.configuration import DATABASE_CONNECTION_ARGUMENTS
 from roundcall.core.database import db
 from roundcall.core.realtime import ACCESS_CHANGE_CHANNEL, socketio
 from roundcall.events.permissions import can_join_event_room
@@ -110,6 +111,16 @@ def handle_leave(payload: Any = None) -> dict[str, bool]:
     return {"ok": is_allowed}
 
 
+@socketio.on_error_default
+def close_failed_socket(error: Exception) -> bool:
+    """Make the app reconnect and rejoin its rooms. Without a reply it would wait indefinitely."""
+    logger.error("A Socket.IO handler failed", exc_info=error)
+    if get_socket_id() in identities_by_socket_id:
+        socketio.server.disconnect(get_socket_id(), NAMESPACE, ignore_queue=True)
+    # False refuses the connection when the failed handler is `handle_connect`.
+    return False
+
+
 def reauthorize_sockets(socket_ids: Iterable[str]) -> None:
     """Close each socket whose session is revoked, and remove the others from forbidden rooms."""
     for socket_id in socket_ids:
@@ -127,7 +138,8 @@ def reauthorize_sockets(socket_ids: Iterable[str]) -> None:
 def listen_for_access_changes(app: Flask) -> None:
     """Handle `recheck_room_access` signals until the database connection fails."""
     with app.app_context():
-        connection_arguments = db.engine.dialect.create_connect_args(db.engine.url)[1]
+        url_arguments = db.engine.dialect.create_connect_args(db.engine.url)[1]
+    connection_arguments = {**url_arguments, **DATABASE_CONNECTION_ARGUMENTS}
     with psycopg.connect(**connection_arguments, autocommit=True) as connection:
         connection.execute(f"LISTEN {ACCESS_CHANGE_CHANNEL}")
         with app.app_context():

@@ -15,10 +15,11 @@ from sqlalchemy.sql.elements import KeyedColumnElement
 from roundcall.core.database import db
 from roundcall.core.errors import InvalidInputError
 from roundcall.core.schemas import RequestSchema, ResponseSchema
-from roundcall.core.validators import Range
+from roundcall.core.validators import Length, Range
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
+MAX_CURSOR_LENGTH = 2000
 
 SortColumns = Sequence[InstrumentedAttribute[Any] | KeyedColumnElement[Any]]
 
@@ -31,7 +32,7 @@ class Page:
 
 class PageQuerySchema(RequestSchema):
     limit = fields.Integer(load_default=DEFAULT_PAGE_SIZE, validate=Range(min=1, max=MAX_PAGE_SIZE))
-    cursor = fields.String()
+    cursor = fields.String(validate=Length(max=MAX_CURSOR_LENGTH))
 
 
 def create_page_schema(item_schema: type[Schema]) -> type[Schema]:

@@ -7,11 +7,10 @@ from typing import Any
 
 from flask import Flask
 from flask_socketio import SocketIO
-from socketio import RedisManager
 from sqlalchemy import text
 
-from roundcall.core.configuration import REDIS_TIMEOUT_SECONDS
 from roundcall.core.database import db
+from roundcall.core.message_queue import RedisMessageQueue
 from roundcall.core.transactions import run_after_commit
 
 ACCESS_CHANGE_CHANNEL = "room_access_changes"
@@ -31,10 +30,8 @@ def initialize_realtime(app: Flask, async_mode: str) -> None:
         # Clients authenticate with a token and never with a cookie, so any origin is safe.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
-        client_manager=RedisManager(
-            app.config["REDIS_URL"],
-            channel=f"{app.config['REDIS_NAMESPACE']}:socketio",
-            redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+        client_manager=RedisMessageQueue(
+            app.config["REDIS_URL"], channel=f"{app.config['REDIS_NAMESPACE']}:socketio"
         ),
     )
 

@@ -58,6 +58,15 @@ def test_body_that_is_not_a_json_object_is_422(player, body):
     assert response.status_code == 422
 
 
+@pytest.mark.parametrize(
+    "body", ["[" * 100_000, '{"games": ' + "9" * 5000 + "}"], ids=["deep nesting", "long number"]
+)
+def test_json_past_the_limits_of_the_parser_is_422(player, body):
+    response = player.patch("/account", data=body, content_type="application/json")
+
+    assert response.status_code == 422
+
+
 def test_oversized_json_body_is_413(player):
     response = player.patch("/account", {"displayName": "a" * MAX_JSON_BODY_BYTES})
 

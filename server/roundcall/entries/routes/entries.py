@@ -21,7 +21,10 @@ blueprint = Blueprint("entries", __name__)
 
 
 def has_no_secret() -> bool:
-    body = request.get_json(silent=True)
+    try:
+        body = request.get_json(silent=True)
+    except RecursionError:
+        return False
     return not (isinstance(body, dict) and (body.get("password") or body.get("joinCode")))
 
 

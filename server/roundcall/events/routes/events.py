@@ -65,7 +65,7 @@ def list_my_events(query: dict[str, Any]) -> Page:
 
 @blueprint.post("/events")
 @authorize(require_user)
-@limiter.limit("300 per hour", key_func=get_user_rate_limit_key)
+@limiter.limit("1000 per hour", key_func=get_user_rate_limit_key)
 @blueprint.arguments(requests.NewEventSchema)
 @blueprint.response(201, responses.EventSchema)
 def create_event(values: dict[str, Any]) -> EventView:

@@ -19,6 +19,9 @@ from roundcall.matches.schemas.responses import (
     ScoreChangePageSchema,
 )
 
+# A phone that was offline sends its whole queue of scores at once.
+SCORES_PER_USER_LIMIT = "20000 per minute"
+
 blueprint = Blueprint("matches", __name__)
 
 
@@ -40,7 +43,7 @@ def get_next_matches() -> Response:
 
 
 @blueprint.put("/matches/<uuid:match_id>")
-@authorize(require_match_organizer)
+@authorize(require_match_organizer, write_limit=SCORES_PER_USER_LIMIT)
 @blueprint.arguments(requests.MatchResultSchema)
 @blueprint.response(200, SavedMatchSchema)
 @blueprint.alt_response(409, schema=ResultConflictSchema)

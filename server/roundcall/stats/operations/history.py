@@ -44,7 +44,5 @@ def list_match_history(user_id: UUID, viewer_id: UUID, query: dict[str, Any]) ->
     sort_columns = (MATCH_SIDES.c.finished_at, MATCH_SIDES.c.id)
     page = fetch_page(statement, sort_columns, query, is_descending=True)
     opponents = get_competitor_payloads(Competitor.id.in_({row.opponent_id for row in page.items}))
-    page.items = [
-        {**row._asdict(), "opponent": opponents[row.opponent_id]} for row in page.items
-    ]
+    page.items = [{**row._asdict(), "opponent": opponents[row.opponent_id]} for row in page.items]
     return page
