@@ -1,4 +1,3 @@
-export const pressButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).click();
-
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const pressButton = (scope, name) => getButton(scope, name).click();
