@@ -11,21 +11,20 @@ from sqlalchemy import bindparam, func, select
 from roundcall.core.database import db
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import Event, EventFormat, EventOrganizer, EventStatus
-from roundcall.matches.models import Bracket, CompetitorMember
-from roundcall.stats.queries import IS_FINISHED, MATCH_SIDES
+from roundcall.matches.models import Bracket, Competitor, CompetitorMember, Match
+from roundcall.stats.queries import IS_FINISHED, IS_FORFEIT, IS_OWN_MATCH, IS_WIN
 
 MAX_EVENT_COUNT = 100
 HOURS_PER_DAY = 24
 
 # An entry whose opponent forfeited was there to play. Manual completion voids unplayed matches.
 HAS_PLAYED_LAST_MATCH = (
-    select(IS_FINISHED & (MATCH_SIDES.c.is_win | ~MATCH_SIDES.c.is_forfeit))
-    .join_from(
-        CompetitorMember, MATCH_SIDES, MATCH_SIDES.c.competitor_id == CompetitorMember.competitor_id
-    )
-    .join(Bracket, Bracket.id == MATCH_SIDES.c.bracket_id)
+    select(IS_FINISHED & (IS_WIN | ~IS_FORFEIT))
+    .join_from(CompetitorMember, Competitor)
+    .join(Match, IS_OWN_MATCH)
+    .join(Bracket, Bracket.id == Match.bracket_id)
     .where(CompetitorMember.entry_id == Entry.id)
-    .order_by(Bracket.index.desc(), MATCH_SIDES.c.number.desc())
+    .order_by(Bracket.index.desc(), Match.number.desc())
     .limit(1)
     .scalar_subquery()
 )

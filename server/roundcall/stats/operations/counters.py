@@ -9,9 +9,9 @@ from sqlalchemy import Select, func, select
 from roundcall.core.database import db
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import Event, EventOrganizer, EventStatus
-from roundcall.matches.models import Competitor, CompetitorMember
+from roundcall.matches.models import Competitor, CompetitorMember, Match
 from roundcall.stats.badges import Counter
-from roundcall.stats.queries import IS_PLAYED_WIN, MATCH_SIDES
+from roundcall.stats.queries import IS_OWN_MATCH, IS_PLAYED_WIN
 
 LAST_PODIUM_PLACING = 3
 IS_APPROVED_USER = (Entry.status == EntryStatus.APPROVED) & Entry.user_id.is_not(None)
@@ -27,9 +27,7 @@ COUNTED_ROWS: dict[Counter, Select[Any]] = {
     Counter.JOINED: (
         select(Entry.user_id).join(Event, Event.id == Entry.event_id).where(IS_APPROVED_USER)
     ),
-    Counter.MATCHES_WON: COMPETITOR_ROWS.join(
-        MATCH_SIDES, MATCH_SIDES.c.competitor_id == Competitor.id
-    ).where(IS_PLAYED_WIN),
+    Counter.MATCHES_WON: COMPETITOR_ROWS.join(Match, IS_OWN_MATCH).where(IS_PLAYED_WIN),
     Counter.PODIUMS: COMPETITOR_ROWS.where(Competitor.placing <= LAST_PODIUM_PLACING),
     Counter.CHAMPIONSHIPS: COMPETITOR_ROWS.where(Competitor.placing == 1),
     Counter.HOSTED: HOSTED_ROWS,

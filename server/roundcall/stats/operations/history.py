@@ -6,18 +6,31 @@ from sqlalchemy import case, select
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.events.models import Event, EventStatus, EventVisibility
 from roundcall.matches.competitors import get_competitor_payloads
-from roundcall.matches.models import Competitor, CompetitorMember
+from roundcall.matches.models import Competitor, CompetitorMember, Match
 from roundcall.stats.permissions import build_approved_condition, build_organizer_condition
-from roundcall.stats.queries import IS_FINISHED, MATCH_SIDES
+from roundcall.stats.queries import (
+    IS_DRAW,
+    IS_FINISHED,
+    IS_FORFEIT,
+    IS_OWN_MATCH,
+    IS_WIN,
+    OPPONENT_ID,
+    OPPONENT_SCORE,
+    OWN_SCORE,
+)
 
-OUTCOME = case((MATCH_SIDES.c.is_win, "win"), (MATCH_SIDES.c.is_draw, "draw"), else_="loss")
+OUTCOME = case((IS_WIN, "win"), (IS_DRAW, "draw"), else_="loss")
 
 
 def list_match_history(user_id: UUID, viewer_id: UUID, query: dict[str, Any]) -> Page:
     """Return the user's finished matches, newest first, in the events that the viewer may know."""
     statement = (
         select(
-            MATCH_SIDES,
+            *(Match.id, Match.round, Match.label, Match.finished_at),
+            OPPONENT_ID.label("opponent_id"),
+            OWN_SCORE.label("score"),
+            OPPONENT_SCORE.label("opponent_score"),
+            IS_FORFEIT.label("is_forfeit"),
             OUTCOME.label("outcome"),
             Competitor.placing,
             Event.id.label("event_id"),
@@ -25,7 +38,7 @@ def list_match_history(user_id: UUID, viewer_id: UUID, query: dict[str, Any]) ->
             Event.game_title,
             Event.is_deleted.label("is_event_deleted"),
         )
-        .join_from(MATCH_SIDES, Competitor, Competitor.id == MATCH_SIDES.c.competitor_id)
+        .join_from(Competitor, Match, IS_OWN_MATCH)
         .join(Event, Event.id == Competitor.event_id)
         .where(
             Competitor.id.in_(
@@ -41,8 +54,7 @@ def list_match_history(user_id: UUID, viewer_id: UUID, query: dict[str, Any]) ->
             | build_approved_condition(Event.id.expression, viewer_id)
             | build_organizer_condition(Event.id.expression, viewer_id)
         )
-    sort_columns = (MATCH_SIDES.c.finished_at, MATCH_SIDES.c.id)
-    page = fetch_page(statement, sort_columns, query, is_descending=True)
+    page = fetch_page(statement, [Match.finished_at, Match.id], query, is_descending=True)
     opponents = get_competitor_payloads(Competitor.id.in_({row.opponent_id for row in page.items}))
     page.items = [{**row._asdict(), "opponent": opponents[row.opponent_id]} for row in page.items]
     return page

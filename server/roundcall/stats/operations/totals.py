@@ -6,32 +6,39 @@ from sqlalchemy import bindparam, func, select
 from roundcall.core.database import db
 from roundcall.events.models import Event, EventStatus
 from roundcall.formats.standings import DRAW_POINTS, WIN_POINTS
-from roundcall.matches.models import Competitor, CompetitorMember
-from roundcall.stats.queries import IS_FINISHED, IS_PLAYED_WIN, MATCH_SIDES
+from roundcall.matches.models import Competitor, CompetitorMember, Match
+from roundcall.stats.queries import (
+    IS_DRAW,
+    IS_FINISHED,
+    IS_FORFEIT,
+    IS_OWN_MATCH,
+    IS_PLAYED_WIN,
+    IS_WIN,
+)
 
 BRACKET_ROUND_POINTS = 10
 
-USER_COMPETITORS = (
-    select(Competitor.id, Competitor.placing)
-    .join(CompetitorMember, CompetitorMember.competitor_id == Competitor.id)
-    .join(Event, Event.id == Competitor.event_id)
-    .where(CompetitorMember.user_id == bindparam("user_id"), Event.status != EventStatus.CANCELLED)
-    .distinct()
-    .subquery()
+IS_USER_COMPETITOR = Competitor.id.in_(
+    select(CompetitorMember.competitor_id).where(CompetitorMember.user_id == bindparam("user_id"))
 )
-PLACING_QUERY = select(
-    func.avg(USER_COMPETITORS.c.placing).label("average_placing"),
-    func.min(USER_COMPETITORS.c.placing).label("best_placing"),
+USER_COMPETITORS = (
+    select()
+    .join_from(Competitor, Event, Event.id == Competitor.event_id)
+    .where(IS_USER_COMPETITOR, Event.status != EventStatus.CANCELLED)
+)
+PLACING_QUERY = USER_COMPETITORS.add_columns(
+    func.avg(Competitor.placing).label("average_placing"),
+    func.min(Competitor.placing).label("best_placing"),
 )
 MATCH_COUNT_QUERY = (
-    select(
+    USER_COMPETITORS.add_columns(
         func.count().filter(IS_PLAYED_WIN).label("wins"),
-        func.count().filter(MATCH_SIDES.c.is_draw).label("draws"),
-        func.count().filter(~MATCH_SIDES.c.is_forfeit).label("played"),
-        func.count().filter(MATCH_SIDES.c.is_win, MATCH_SIDES.c.allows_draw).label("league_wins"),
-        func.count().filter(MATCH_SIDES.c.is_win, ~MATCH_SIDES.c.allows_draw).label("rounds_won"),
+        func.count().filter(IS_DRAW).label("draws"),
+        func.count().filter(~IS_FORFEIT).label("played"),
+        func.count().filter(IS_WIN, Match.allows_draw).label("league_wins"),
+        func.count().filter(IS_WIN, ~Match.allows_draw).label("rounds_won"),
     )
-    .join_from(USER_COMPETITORS, MATCH_SIDES, MATCH_SIDES.c.competitor_id == USER_COMPETITORS.c.id)
+    .join(Match, IS_OWN_MATCH)
     .where(IS_FINISHED)
 )
 
