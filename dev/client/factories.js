@@ -162,4 +162,4 @@ function createFactories(stack) {
   };
 }
 
-module.exports = { createFactories };
+module.exports = { buildEventFields, createFactories, listReadyMatches };
