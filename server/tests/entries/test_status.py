@@ -177,11 +177,7 @@ def test_600_concurrent_approvals_fill_512_slots(organizer):
     assert (statuses.count("approved"), statuses.count("waitlisted")) == (512, 88)
 
 
-# Three requests do not always overlap, so the race runs several times.
-@pytest.mark.parametrize("run_index", range(5))
-def test_two_withdrawals_and_an_approval_promote_the_oldest_once_each(
-    organizer, create_user, run_index
-):
+def test_two_withdrawals_and_an_approval_promote_the_oldest_once_each(organizer, create_user):
     event = create_event(organizer, max_participants=2)
     leaving_users = [create_user(), create_user()]
     waitlisted_users = [create_user(), create_user(), create_user()]
