@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FloatingButton, Screen, SegmentedControl } from '../../../components';
 import NextMatchCard from '../../bracket/components/NextMatchCard';
+import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { eventList, useGetEventCountsQuery } from '../api';
 import EventList from '../components/EventList';
 import HomeHeader from '../components/HomeHeader';
@@ -33,6 +34,7 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen
       isTab
+      hasOfflineBanner={false}
       header={<HomeHeader />}
       floating={
         events.items.length > 0 && (
@@ -45,6 +47,7 @@ const HomeScreen = ({ navigation }) => {
         onRefresh={refreshEvents}
         header={
           <>
+            <ScoreQueueBanner />
             <NextMatchCard />
             <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
           </>
