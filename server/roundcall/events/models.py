@@ -57,7 +57,7 @@ class Recurrence(StrEnum):
 
 
 class EventOrganizer(Model):
-    """The owner has a row too."""
+    """The owner has a row too, until the owner's account is deleted."""
 
     __tablename__ = "event_organizers"
 

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Row, Select, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
+from roundcall.accounts.models import User
 from roundcall.core.database import db
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
@@ -68,8 +69,9 @@ class EventView:
         return self.event.password_hash is not None
 
     @property
-    def organizer_users(self) -> list[Any]:
-        return [organizer.user for organizer in self.event.organizers]
+    def organizer_users(self) -> list[User]:
+        """An event without organizers shows its deleted owner."""
+        return [organizer.user for organizer in self.event.organizers] or [self.event.owner]
 
     @property
     def locked_fields(self) -> list[str]:

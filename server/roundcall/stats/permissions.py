@@ -9,7 +9,7 @@ from roundcall.accounts.models import ProfileVisibility, User
 from roundcall.accounts.permissions import get_current_user_id
 from roundcall.core.database import db
 from roundcall.core.errors import ForbiddenError, NotFoundError
-from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
+from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import EventOrganizer
 
 
@@ -32,7 +32,6 @@ def is_fellow_participant(viewer_id: UUID, user_id: UUID) -> bool:
     )
     shared_entry = exists().where(
         Entry.user_id == user_id,
-        Entry.status.in_(OPEN_ENTRY_STATUSES),
         is_both_approved | build_organizer_condition(event_id, viewer_id),
     )
     return bool(db.session.scalar(select(shared_entry)))

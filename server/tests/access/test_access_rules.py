@@ -75,7 +75,12 @@ def build_request_body(view_name, populated_event):
 
 def request_every_route(app, populated_event, create_caller):
     """Map each view name to its response."""
-    values = {**populated_event.path_parameters, "token": "unsigned", "filename": "unknown.jpg"}
+    values = {
+        **populated_event.path_parameters,
+        "token": "unsigned",
+        "filename": "unknown.jpg",
+        "genre": "card",
+    }
     responses = {}
     for rule in app.url_map.iter_rules():
         (method,) = rule.methods - {"HEAD", "OPTIONS"}

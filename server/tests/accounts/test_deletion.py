@@ -91,6 +91,32 @@ def test_unplayed_match_is_forfeited(organizer, player, departing_user):
     assert organizer.get(f"/events/{event.id}/bracket").json["matches"][0]["winner"] == "B"
 
 
+def test_hosted_event_is_cancelled_although_the_owner_plays_in_it(departing_user, player):
+    event, _ = generate_duel(departing_user, departing_user, player)
+
+    departing_user.delete("/account")
+
+    assert event.status == EventStatus.CANCELLED
+
+
+def test_event_without_a_successor_names_its_deleted_owner(departing_user, player):
+    event = create_event(departing_user)
+
+    departing_user.delete("/account")
+
+    (shown_organizer,) = player.get(f"/events/{event.id}").json["organizers"]
+    assert shown_organizer["isDeleted"]
+
+
+def test_deleted_owner_cannot_be_messaged(departing_user, player):
+    event = create_event(departing_user, status=EventStatus.COMPLETED)
+    create_entry(event, player)
+
+    departing_user.delete("/account")
+
+    assert player.get(f"/events/{event.id}/threads/{departing_user.id}").status_code == 403
+
+
 def test_preview_lists_each_effect(organizer, departing_user):
     create_event(departing_user, title="Shared", co_organizers=[organizer])
     create_event(departing_user, title="Hosted alone")

@@ -31,6 +31,15 @@ def test_erasure_keeps_the_entry_of_a_completed_event(organizer, player):
     assert entry.status == EntryStatus.APPROVED
 
 
+def test_erasure_leaves_the_waitlist_of_a_completed_event(organizer, player):
+    event = create_event(organizer, status=EventStatus.COMPLETED)
+    entry = create_entry(event, player, status=EntryStatus.WAITLISTED)
+
+    erase_user(player)
+
+    assert entry.status == EntryStatus.WITHDRAWN
+
+
 def test_erasure_deletes_blocks_in_both_directions(organizer, player):
     organizer.post("/blocks", {"blockedUserId": player.id})
     player.post("/blocks", {"blockedUserId": organizer.id})

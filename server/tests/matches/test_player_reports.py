@@ -1,7 +1,9 @@
 import pytest
 
+from roundcall.entries.models import EntryStatus
 from roundcall.notifications.models import NotificationKind
-from tests.support.entries import get_error, list_notification_kinds
+from tests.support.entries import get_error, list_notification_kinds, set_status
+from tests.support.factories import create_guest_entries
 from tests.support.matches import Tournament, get_expectation
 
 
@@ -101,3 +103,15 @@ def test_reporting_is_off_by_default(organizer, player):
     tournament = Tournament(organizer, 2, players=[player]).generate()
 
     assert report_score(tournament, player, 2, 0).status_code == 403
+
+
+def test_loser_who_withdraws_before_confirming_is_not_replaced(organizer, player, opponent):
+    tournament = Tournament(
+        organizer, 2, players=[player, opponent], max_participants=2, allows_player_reports=True
+    ).generate()
+    create_guest_entries(tournament.event, 1, status=EntryStatus.WAITLISTED)
+    report_score(tournament, player, 2, 0)
+
+    set_status(opponent, tournament.entry_ids[1], "withdrawn")
+
+    assert tournament.get_match(1)["forfeitSide"] == "B"

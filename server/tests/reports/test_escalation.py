@@ -82,6 +82,17 @@ def test_open_report_is_emailed_when_its_event_is_deleted(organizer, player, sen
     assert len(sent_emails) == 1
 
 
+def test_report_is_emailed_when_the_only_organizer_deletes_the_account(
+    organizer, player, sent_emails
+):
+    submit_report(player, create_event(organizer).id)
+    organizer.delete("/account")
+
+    run_worker_tasks()
+
+    assert len(sent_emails) == 1
+
+
 def test_email_is_retried_after_an_smtp_failure(app, organizer, player, sent_emails, monkeypatch):
     submit_report(player, create_event(organizer).id, targetUserId=organizer.id)
     with monkeypatch.context() as patch:

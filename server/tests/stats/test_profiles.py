@@ -43,6 +43,12 @@ def test_profile_field_obeys_its_visibility(
     ]
 
 
+def test_organizer_sees_the_profile_of_a_rejected_applicant(organizer, player):
+    create_entry(create_event(organizer), player, status=EntryStatus.REJECTED)
+
+    assert organizer.get(f"/users/{player.id}").json["games"] == []
+
+
 def test_history_shows_a_match_from_the_users_side(organizer, player, opponent):
     play_duel(organizer, opponent, player)
 

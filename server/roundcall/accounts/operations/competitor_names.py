@@ -5,7 +5,8 @@ from sqlalchemy import select
 from roundcall.core.database import db
 from roundcall.entries.models import Entry
 from roundcall.events.locking import lock_events
-from roundcall.matches.operations.roster import touch_competitor_names
+from roundcall.matches.models import Competitor
+from roundcall.matches.operations.roster import raise_revisions
 
 
 def list_entered_event_ids(user_id: UUID) -> set[UUID]:
@@ -17,5 +18,6 @@ def refresh_competitor_names(user_id: UUID) -> None:
 
     Call it before changing the user's row, so that events are always locked before users.
     """
-    for event in lock_events(list_entered_event_ids(user_id)):
-        touch_competitor_names(event)
+    lock_events(list_entered_event_ids(user_id))
+    entry_ids = select(Entry.id).where(Entry.user_id == user_id)
+    raise_revisions(Competitor.entry_id.in_(entry_ids) & Competitor.team_id.is_(None))

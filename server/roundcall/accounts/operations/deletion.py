@@ -28,10 +28,11 @@ from roundcall.notifications.operations import erasure as notification_erasure
 from roundcall.reports.operations import erasure as report_erasure
 from roundcall.stats.operations import erasure as stats_erasure
 
-# A withdrawal can complete an event, which awards achievements and creates notifications.
+# A withdrawal can promote an entry or complete an event. So it follows the cancellation of hosted
+# events, and precedes the erasure of achievements and notifications.
 ERASURE_STEPS = (
-    entry_erasure.erase_user_data,
     event_erasure.erase_user_data,
+    entry_erasure.erase_user_data,
     message_erasure.erase_user_data,
     report_erasure.erase_user_data,
     stats_erasure.erase_user_data,

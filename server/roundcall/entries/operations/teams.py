@@ -18,6 +18,7 @@ from roundcall.entries.operations.updates import publish_entry_updates
 from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.events.models import Event
+from roundcall.matches.models import Competitor
 from roundcall.matches.operations import roster
 
 HAS_MEMBERS = exists().where(Entry.team_id == Team.id)
@@ -164,7 +165,8 @@ def rename_team(team_id: UUID, name: str) -> list[Entry]:
         raise NotFoundError("Team")
     team = db.session.get_one(Team, team_id)
     require_unique_team_name(team, name, "name")
-    team.name = name
-    roster.touch_competitor_names(event)
+    if name != team.name:
+        team.name = name
+        roster.raise_revisions(Competitor.team_id == team_id)
     publish_entry_updates(event, members)
     return members

@@ -1,14 +1,10 @@
 from collections.abc import Iterator, Sequence
 
-from sqlalchemy import exists, select
-
-from roundcall.core.database import db
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.entries.operations import units
 from roundcall.entries.operations.units import Unit
 from roundcall.entries.operations.updates import notify_entrants, publish_entry_updates
 from roundcall.events.models import Event
-from roundcall.matches.models import Competitor, CompetitorMember
 from roundcall.matches.operations import roster
 from roundcall.notifications.models import NotificationKind
 
@@ -19,18 +15,8 @@ def find_waitlisted_units(event: Event) -> list[Unit]:
     return [unit for unit in units.group_into_units(entries) if units.is_complete(event, unit)]
 
 
-def has_competed(unit: Unit) -> bool:
-    """A removed entry that an organizer reopened cannot become a second competitor."""
-    entry_ids = [entry.id for entry in unit]
-    is_named = exists().where(Competitor.entry_id.in_(entry_ids))
-    is_member = exists().where(CompetitorMember.entry_id.in_(entry_ids))
-    return bool(db.session.scalar(select(is_named | is_member)))
-
-
 def replace_next_unit(event: Event, vacated_units: Iterator[Unit], unit: Unit) -> bool:
     """Consume `vacated_units` until one passes its group and matches to `unit`."""
-    if event.generated_at and has_competed(unit):
-        return False
     return any(roster.replace_entries(event, vacated_unit, unit) for vacated_unit in vacated_units)
 
 

@@ -58,4 +58,5 @@ def erase_user_data(user_id: UUID) -> None:
             event.recurrence = Recurrence.NONE
             if event.is_active:
                 cancel_locked_event(event)
+            remove_locked_organizer(event, user_id)
     db.session.execute(delete(EventTemplate).where(EventTemplate.owner_id == user_id))

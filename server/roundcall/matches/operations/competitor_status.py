@@ -4,6 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from roundcall.core.database import db
 from roundcall.core.errors import ConflictError, NotFoundError
@@ -12,9 +13,16 @@ from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.guards import require_active_event, require_uncancelled_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.types import Match
-from roundcall.matches.models import Competitor, CompetitorMember, CompetitorStatus
+from roundcall.matches.models import (
+    Competitor,
+    CompetitorMember,
+    CompetitorStatus,
+    Group,
+    GroupMember,
+)
 from roundcall.matches.operations.bracket_edit import BracketEdit
 from roundcall.matches.operations.event_edit import EventEdit
+from roundcall.matches.realtime import publish_groups_update
 
 
 @open_transaction()
@@ -111,3 +119,16 @@ def restore_members(competitor: Competitor) -> None:
     ).all()
     if not restored_ids:
         raise ConflictError("competitor_left", "Every member of the competitor left the event.")
+    restore_group_membership(competitor, restored_ids)
+
+
+def restore_group_membership(competitor: Competitor, entry_ids: Collection[UUID]) -> None:
+    group = db.session.get(Group, competitor.bracket_id)
+    if group is None:
+        return
+    rows = [
+        {"entry_id": entry_id, "group_id": group.id, "position": competitor.seed - 1}
+        for entry_id in entry_ids
+    ]
+    db.session.execute(insert(GroupMember).on_conflict_do_nothing(), rows)
+    publish_groups_update(competitor.event_id)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, exists, select
 
 from roundcall.core.database import db
 from roundcall.entries.models import Entry
@@ -49,7 +49,7 @@ def withdraw_entries(event: Event, entries: Sequence[Entry]) -> None:
             # The team's results must not credit a member who left before its first match.
             for member in leaving_members:
                 db.session.delete(member)
-            raise_revisions(event, competitor)
+            raise_revisions(Competitor.id == competitor.id)
     event_edit.derive_changes()
     event_edit.save_changes()
 
@@ -59,13 +59,12 @@ def replace_entries(
 ) -> bool:
     """Give one promoted player or team the slot of `leaving_entries`. False means a reserve."""
     if event.generated_at is not None:
-        captain = min(promoted_entries, key=lambda entry: not entry.is_captain)
-        # An entry that was removed and readmitted still names its former competitor.
-        if db.session.scalar(select(Competitor.id).where(Competitor.entry_id == captain.id)):
+        if has_competed(promoted_entries):
             return False
         competitor = find_replaceable_competitor(leaving_entries)
         if competitor is None or not reactivate_competitor(event, competitor):
             return False
+        captain = min(promoted_entries, key=lambda entry: not entry.is_captain)
         competitor.entry_id = captain.id
         competitor.team_id = captain.team_id
         db.session.execute(
@@ -88,15 +87,15 @@ def add_team_entries(event: Event, entries: Sequence[Entry]) -> None:
         add_members(event, competitor, entries)
 
 
-def touch_competitor_names(event: Event) -> None:
-    """Raise every bracket's revision after a competitor's name or avatar changed."""
-    if event.generated_at is not None:
-        db.session.execute(
-            update(Bracket)
-            .where(Bracket.event_id == event.id)
-            .values(revision=Bracket.revision + 1)
-        )
-        publish_bracket_reset(event.id)
+def raise_revisions(condition: ColumnElement[bool]) -> None:
+    """Raise the revision of each bracket that lists a competitor that meets `condition`."""
+    competitor_ids = db.session.scalars(select(Competitor.id).where(condition)).all()
+    bracket_ids = select(Match.bracket_id).where(
+        Match.competitor_a_id.in_(competitor_ids) | Match.competitor_b_id.in_(competitor_ids)
+    )
+    for bracket in db.session.scalars(select(Bracket).where(Bracket.id.in_(bracket_ids))):
+        bracket.revision += 1
+        publish_bracket_reset(bracket.event_id, bracket.id)
 
 
 def list_competitors(entries: Sequence[Entry]) -> Sequence[Competitor]:
@@ -113,9 +112,18 @@ def list_members(competitor: Competitor) -> Sequence[CompetitorMember]:
 
 
 def has_played(competitor: Competitor) -> bool:
-    return has_entered_results(
-        (Match.competitor_a_id == competitor.id) | (Match.competitor_b_id == competitor.id)
-    )
+    """A score that awaits confirmation counts, so that it cannot pass to a replacement."""
+    is_side = (Match.competitor_a_id == competitor.id) | (Match.competitor_b_id == competitor.id)
+    is_reported = exists().where(is_side, Match.reporting_side.is_not(None))
+    return has_entered_results(is_side) or bool(db.session.scalar(select(is_reported)))
+
+
+def has_competed(entries: Sequence[Entry]) -> bool:
+    """A removed entry that an organizer reopened cannot become a second competitor."""
+    entry_ids = [entry.id for entry in entries]
+    is_named = exists().where(Competitor.entry_id.in_(entry_ids))
+    is_member = exists().where(CompetitorMember.entry_id.in_(entry_ids))
+    return bool(db.session.scalar(select(is_named | is_member)))
 
 
 def find_replaceable_competitor(leaving_entries: Sequence[Entry]) -> Competitor | None:
@@ -154,20 +162,8 @@ def add_members(event: Event, competitor: Competitor, entries: Sequence[Entry]) 
                 has_left=False,
             )
         )
-    raise_revisions(event, competitor)
+    raise_revisions(Competitor.id == competitor.id)
     publish_schedule_update(event.id, Competitor.id == competitor.id)
-
-
-def raise_revisions(event: Event, competitor: Competitor) -> None:
-    """Raise the revision of each bracket that lists `competitor`."""
-    is_listed = Bracket.id.in_(
-        select(Match.bracket_id).where(
-            (Match.competitor_a_id == competitor.id) | (Match.competitor_b_id == competitor.id)
-        )
-    )
-    for bracket in db.session.scalars(select(Bracket).where(is_listed)):
-        bracket.revision += 1
-        publish_bracket_reset(event.id, bracket.id)
 
 
 def copy_group_membership(

@@ -3,13 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
+
+from roundcall.core.database import db
 from roundcall.core.errors import NotFoundError
 from roundcall.core.transactions import open_transaction
 from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.types import Section
 from roundcall.matches.competitors import Payload
-from roundcall.matches.models import Competitor
+from roundcall.matches.models import Competitor, Match
 from roundcall.matches.operations.event_edit import EventEdit
 from roundcall.matches.operations.match_edit import MatchEdit
 from roundcall.matches.realtime import list_member_user_ids
@@ -65,15 +68,15 @@ def schedule_round(
     require_active_event(event)
     event_edit = EventEdit(event)
     edit = event_edit.open_bracket(group_id)
-    matches = [
-        match
-        for match in edit.state.matches
-        if match.section == section and match.round == round_number
-    ]
+    matches = db.session.execute(
+        select(Match.number, Match.status, Match.bye_side, Match.scheduled_at).filter_by(
+            bracket_id=edit.stored.row.id, section=section, round=round_number
+        )
+    ).all()
     if not matches:
         raise NotFoundError("Round")
     for match in matches:
-        if match.status != "done" and match.bye_side is None:
+        if match.status != "done" and match.bye_side is None and match.scheduled_at != scheduled_at:
             edit.set_columns(match.number, scheduled_at=scheduled_at)
     event_edit.derive_changes()
     event_edit.save_changes()

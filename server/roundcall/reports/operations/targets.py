@@ -24,8 +24,9 @@ class ReportTarget:
 def needs_operator(
     organizer_ids: Collection[UUID], reporter_id: UUID, target_user_id: UUID | None
 ) -> bool:
-    """Return True for a report about an organizer that no third organizer could review."""
-    return target_user_id in organizer_ids and set(organizer_ids) <= {reporter_id, target_user_id}
+    """Return True without a reviewer. A report about an organizer needs a third organizer."""
+    excluded_ids = {reporter_id, target_user_id} if target_user_id in organizer_ids else set()
+    return set(organizer_ids) <= excluded_ids
 
 
 def list_report_targets(event_id: UUID, reporter_id: UUID) -> list[ReportTarget]:
