@@ -21,6 +21,7 @@ const { values: options, positionals } = parseArgs({
   options: {
     ...Object.fromEntries(Object.keys(DIMENSIONS).map((name) => [name, { type: 'string' }])),
     quick: { type: 'boolean' },
+    'skip-build': { type: 'boolean' },
     scale: { type: 'string', default: '1' },
     workers: { type: 'string', default: '1' },
   },
@@ -39,6 +40,7 @@ const selection = {
       .map((name) => [name, parseDimension(name, options[name])]),
   ),
   filters,
+  skipsBuild: options['skip-build'],
   scale: Number(options.scale),
 };
 

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+const AXE_PATH = require.resolve('axe-core/axe.min.js');
 
 // The rules that carry over to a phone: names and contrast. The rest concern web documents.
 const RULES = [
@@ -19,7 +19,13 @@ const RULES = [
 
 /** Returns one line for each element that lacks a label or has too little contrast. */
 export async function listAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(RULES).analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: AXE_PATH });
+  }
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    { runOnly: RULES, resultTypes: ['violations'], selectors: false, preload: false },
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ any, html }) => {
       const element = html.replace(/ (class|style|dir)="[^"]*"/g, '');

@@ -2,13 +2,10 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../../dev/stack/settings';
 import { expect, goOffline, sharedDataTest as test } from '../../e2e/support';
 import { listAccessibilityViolations } from './accessibility';
-import { interceptApi } from './interception';
-import { watchActivity } from './settling';
+import { createPhone } from './phone';
+import { waitForIdleFrame } from './settling';
 import { createTranslator } from './translator';
-import { DIMENSIONS, PHONES, listPageVariants } from './variants';
-
-const SEED_TIMEOUT_MS = 300_000;
-const LOCALES = { en: 'en-GB', ja: 'ja-JP', es: 'es-ES' };
+import { DIMENSIONS, listPageVariants } from './variants';
 
 const selection = JSON.parse(process.env.SCREENSHOT_SELECTION);
 const themes = selection.theme ?? DIMENSIONS.theme;
@@ -22,47 +19,58 @@ const isSelected = (feature, name) =>
 
 const resolveValue = (value, data) => (typeof value === 'function' ? value(data) : value);
 
-async function emulateSafeArea(page, insets) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-}
-
-/** Opens a scenario in one state, language and size. */
-async function openScenario({ scenario, variant, data, openApp, factories }) {
-  const { viewport, insets } = PHONES[variant.size];
-  let waitUntilSettled;
-  const page = await openApp(resolveValue(scenario.user, data), resolveValue(scenario.path, data), {
-    colorScheme: themes[0],
-    deviceScaleFactor: selection.scale,
+async function openScenario(phone, { scenario, state, language, data, factories }) {
+  const { page } = phone;
+  await phone.setSize(sizes[0]);
+  await page.emulateMedia({ colorScheme: themes[0] });
+  await phone.startApp({
+    user: resolveValue(scenario.user, data),
+    path: resolveValue(scenario.path, data),
     deviceState: scenario.deviceState,
-    locale: LOCALES[variant.language],
-    reducedMotion: 'reduce',
-    viewport,
-    beforeLoad: async (blankPage) => {
-      waitUntilSettled = watchActivity(blankPage, {
-        allowsPendingRequests: variant.state === 'loading',
-      });
-      await emulateSafeArea(blankPage, insets);
-      await interceptApi(blankPage, variant);
-    },
+    interceptsSession: scenario.interceptsSession,
+    state,
   });
-  await waitUntilSettled();
   if (scenario.prepare) {
-    await scenario.prepare({ page, t: createTranslator(variant.language), data, factories });
-    await waitUntilSettled();
+    await phone.waitUntilSettled();
+    await scenario.prepare({ page, t: createTranslator(language), data, factories });
   }
-  if (variant.state === 'offline') {
+  if (state === 'offline') {
+    await phone.waitUntilSettled();
     await goOffline(page);
   }
-  return { page, waitUntilSettled };
 }
 
-async function captureThemes({ page, waitUntilSettled }, getImagePath) {
-  for (const theme of themes) {
-    await page.emulateMedia({ colorScheme: theme });
-    await waitUntilSettled();
-    await page.screenshot({ path: getImagePath(theme) });
-    expect.soft(await listAccessibilityViolations(page), `accessibility, ${theme}`).toEqual([]);
+/** Writes one picture for each size and theme, and returns axe's violations at the first size. */
+async function captureImages(phone, pathPrefix) {
+  const violations = [];
+  for (const [sizeIndex, size] of sizes.entries()) {
+    await phone.setSize(size);
+    await phone.waitUntilSettled();
+    // Starting with the current theme saves one render of the whole app.
+    for (const theme of sizeIndex % 2 === 0 ? themes : themes.toReversed()) {
+      await phone.page.emulateMedia({ colorScheme: theme });
+      await waitForIdleFrame(phone.page);
+      await phone.page.screenshot({ path: `${pathPrefix}.${size}.${theme}.png`, caret: 'initial' });
+      if (sizeIndex === 0) {
+        violations.push(...(await listAccessibilityViolations(phone.page)));
+      }
+    }
+  }
+  return violations;
+}
+
+/** Returns the problems of one variant. A failed step is one, so that later variants still run. */
+async function renderVariant(phone, variant, pathPrefix) {
+  try {
+    await openScenario(phone, variant);
+    const violations = await captureImages(phone, pathPrefix);
+    const errors = variant.scenario.allowsErrors ? [] : await phone.listErrors();
+    return [...new Set(violations), ...errors];
+  } catch (error) {
+    await phone.page.screenshot({ path: `${pathPrefix}.failed.png` });
+    return [error.message];
+  } finally {
+    await phone.stopApp();
   }
 }
 
@@ -71,28 +79,35 @@ async function captureThemes({ page, waitUntilSettled }, getImagePath) {
  * `data` that the scenarios receive. docs/development.md lists a scenario's properties.
  */
 export function defineScenarios(feature, { seed, scenarios }) {
-  let data;
+  const variants = scenarios
+    .filter(({ name }) => isSelected(feature, name))
+    .flatMap((scenario) =>
+      listPageVariants(scenario, selection).map((variant) => ({ ...variant, scenario })),
+    );
 
-  test.beforeAll(async ({ stack, factories }) => {
-    test.setTimeout(SEED_TIMEOUT_MS);
+  // One test for the feature, because Playwright restarts the stack after each failed test.
+  test(feature, async ({ browser, stack, factories }) => {
     await stack.reset();
-    data = await seed?.(factories);
-  });
+    const data = await seed?.(factories);
 
-  for (const scenario of scenarios.filter(({ name }) => isSelected(feature, name))) {
-    for (const { state, language } of listPageVariants(scenario, selection)) {
-      for (const size of sizes) {
-        const title = [scenario.name, state, language, size].join('.');
-        test(title, async ({ openApp, factories }) => {
-          const variant = { state, language, size };
-          const screen = await openScenario({ scenario, variant, data, openApp, factories });
-          await captureThemes(screen, (theme) =>
-            path.join(ROOT_DIRECTORY, 'screenshots', feature, `${title}.${theme}.png`),
-          );
+    for (const language of new Set(variants.map((variant) => variant.language))) {
+      const phone = await createPhone({
+        browser,
+        origin: stack.url,
+        language,
+        scale: selection.scale,
+      });
+      for (const variant of variants.filter((candidate) => candidate.language === language)) {
+        const title = [variant.scenario.name, variant.state, language].join('.');
+        const pathPrefix = path.join(ROOT_DIRECTORY, 'screenshots', feature, title);
+        await test.step(title, async () => {
+          const problems = await renderVariant(phone, { ...variant, data, factories }, pathPrefix);
+          expect.soft(problems, `problems of ${title}`).toEqual([]);
         });
       }
+      await phone.close();
     }
-  }
+  });
 }
 
 export { loadDemoData } from '../../../dev/demo';

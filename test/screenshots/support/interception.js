@@ -16,7 +16,7 @@ const STATE_HANDLERS = {
   error: (route) => route.fulfill({ status: 500, json: SERVER_ERROR }),
   empty: (route) =>
     rewriteJsonResponse(route, (body) =>
-      body.items ? { ...body, items: [], nextCursor: null } : body,
+      body.items ? { ...body, items: [], nextCursor: null, unreadCount: 0 } : body,
     ),
 };
 
@@ -28,15 +28,18 @@ function replaceLanguage(body, language) {
   return body.language ? { ...body, language } : body;
 }
 
-/** Makes the API answer as `state` and `language` require. The session's requests always succeed. */
-export const interceptApi = (page, { state, language }) =>
+/**
+ * Makes the API answer as `state` and `language` require. The session's requests succeed in every
+ * state, unless `interceptsSession` is set.
+ */
+export const interceptApi = (page, { state, language, interceptsSession }) =>
   page.route(
     ({ pathname }) => !pathname.startsWith('/__dev/'),
     (route, request) => {
       if (!isApiRequest(request)) {
         return route.fallback();
       }
-      if (SESSION_PATH_PATTERN.test(new URL(request.url()).pathname)) {
+      if (!interceptsSession && SESSION_PATH_PATTERN.test(new URL(request.url()).pathname)) {
         return rewriteJsonResponse(route, (body) => replaceLanguage(body, language));
       }
       const handleState = request.method() === 'GET' && STATE_HANDLERS[state];

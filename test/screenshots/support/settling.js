@@ -1,18 +1,29 @@
-import { expect } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isApiRequest } from './interception';
 
-const QUIET_PERIOD_MS = 600;
+const QUIET_PERIOD_MS = 250;
+const POLL_INTERVAL_MS = 80;
+const SETTLE_TIMEOUT_MS = 30_000;
+
+/** Waits for fonts, then for the layout passes that follow a change. */
+export const waitForIdleFrame = (page) =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+  });
 
 /**
- * Returns a function that waits until the app has rendered and its requests have paused. With
- * `allowsPendingRequests`, requests that never end do not count.
+ * Tracks a page's requests. `waitUntilSettled` waits until they have paused and the app has
+ * rendered. After `reset({ allowsPendingRequests: true })`, GETs that never end do not count.
  */
-export function watchActivity(page, { allowsPendingRequests }) {
+export function watchActivity(page) {
   const pendingRequests = new Set();
+  let ignoresGetRequests = false;
   let lastActivityTime = Date.now();
 
   const recordStart = (request) => {
-    if (isApiRequest(request) && !(allowsPendingRequests && request.method() === 'GET')) {
+    if (isApiRequest(request) && !(ignoresGetRequests && request.method() === 'GET')) {
       pendingRequests.add(request);
     }
     lastActivityTime = Date.now();
@@ -23,22 +34,25 @@ export function watchActivity(page, { allowsPendingRequests }) {
   };
   page.on('request', recordStart).on('requestfinished', recordEnd).on('requestfailed', recordEnd);
 
-  const isQuiet = async () => {
-    await waitForIdleFrame(page);
-    return pendingRequests.size === 0 && Date.now() - lastActivityTime > QUIET_PERIOD_MS;
-  };
+  const isQuiet = () =>
+    pendingRequests.size === 0 && Date.now() - lastActivityTime > QUIET_PERIOD_MS;
 
-  return async function waitUntilSettled() {
-    await page.locator('#root > *').first().waitFor({ state: 'attached' });
-    lastActivityTime = Date.now();
-    await expect.poll(isQuiet, { message: 'requests have ended', intervals: [100] }).toBe(true);
+  return {
+    reset({ allowsPendingRequests }) {
+      pendingRequests.clear();
+      ignoresGetRequests = allowsPendingRequests;
+    },
+
+    async waitUntilSettled() {
+      lastActivityTime = Date.now();
+      const deadline = Date.now() + SETTLE_TIMEOUT_MS;
+      do {
+        if (Date.now() > deadline) {
+          throw new Error(`Requests were still active after ${SETTLE_TIMEOUT_MS} ms.`);
+        }
+        await sleep(POLL_INTERVAL_MS);
+        await waitForIdleFrame(page);
+      } while (!isQuiet());
+    },
   };
 }
-
-/** Waits for fonts, then for the layout passes that follow a change. */
-const waitForIdleFrame = (page) =>
-  page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
-  });
