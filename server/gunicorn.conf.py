@@ -1,5 +1,6 @@
 """gunicorn reads the port from PORT and the worker count from WEB_CONCURRENCY."""
 
+import gc
 import os
 
 wsgi_app = "roundcall:create_app(socket_async_mode='gevent')"
@@ -10,3 +11,14 @@ worker_connections = 4000
 keepalive = 75
 # Open WebSockets never finish by themselves, and phones reconnect.
 graceful_timeout = 5
+
+# A large bracket creates thousands of objects that reference counting frees. At the default
+# threshold of 700, the collector would scan them many times in each request.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
+
+def post_worker_init(worker: object) -> None:
+    """Exclude the application's permanent objects from garbage collection."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)

@@ -4,6 +4,7 @@ from importlib import import_module
 from pathlib import Path
 
 from flask import Flask, Response
+from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -47,6 +48,7 @@ def create_app(
     import_models()
     db.init_app(app)
     Migrate(app, db, str(PACKAGE_DIRECTORY.parent / "migrations"), render_as_batch=False)
+    Compress(app)
     JWTManager(app)
     limiter.init_app(app)
     mail.init_app(app)

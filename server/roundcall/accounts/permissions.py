@@ -16,8 +16,7 @@ SESSION_USER_QUERY = select(UserSession.user_id).where(UserSession.id == bindpar
 
 def find_session_user_id(session_id: UUID) -> UUID | None:
     """Return None when the session has been revoked."""
-    user_id: UUID | None = db.session.scalar(SESSION_USER_QUERY, {"session_id": session_id})
-    return user_id
+    return db.session.connection().scalar(SESSION_USER_QUERY, {"session_id": session_id})
 
 
 def get_session_id(claims: dict[str, Any]) -> UUID:

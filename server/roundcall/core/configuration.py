@@ -40,6 +40,9 @@ DATABASE_CONNECTION_ARGUMENTS = {
     "options": (
         "-c timezone=UTC -c tcp_keepalives_idle=15 -c tcp_keepalives_interval=5"
         " -c tcp_keepalives_count=3 -c tcp_user_timeout=30000"
+        # Queries are short and read through indexes. JIT compilation and parallel workers cost
+        # more than they save, and the default page cost assumes a spinning disk.
+        " -c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
     ),
 }
 
@@ -115,6 +118,13 @@ def load_configuration(environment: Mapping[str, str]) -> dict[str, Any]:
         "JWT_SECRET_KEY": jwt.Key.from_secret(variables["SECRET_KEY"], "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(hours=1),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
+        # Tokens never travel in cookies, and each unused claim slows every request's check.
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        "JWT_ENCODE_NBF": False,
+        "COMPRESS_ALGORITHM": "gzip",
+        "COMPRESS_LEVEL": 1,
+        "COMPRESS_MIN_SIZE": 2048,
+        "COMPRESS_STREAMS": False,
         "RATELIMIT_STORAGE_URI": variables["REDIS_URL"],
         "RATELIMIT_STORAGE_OPTIONS": {
             "key_prefix": f"{redis_namespace}:limits",

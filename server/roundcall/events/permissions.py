@@ -3,7 +3,7 @@
 from enum import IntEnum
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, exists, literal_column, select
 
 from roundcall.accounts.permissions import get_current_user_id
 from roundcall.core.database import db
@@ -34,14 +34,16 @@ EVENT_ACCESS_QUERY = select(
     .where(
         Entry.event_id == Event.id,
         Entry.user_id == bindparam("user_id"),
-        Entry.status.in_(OPEN_ENTRY_STATUSES),
+        # With `in_(values)`, SQLAlchemy would render the statement again for every request.
+        Entry.status.in_([literal_column(f"'{status}'") for status in OPEN_ENTRY_STATUSES]),
     )
     .label("has_open_entry"),
 ).where(Event.id == bindparam("event_id"), ~Event.is_deleted)
 
 
 def get_event_access(event_id: UUID, user_id: UUID) -> EventAccess:
-    row = db.session.execute(EVENT_ACCESS_QUERY, {"event_id": event_id, "user_id": user_id}).first()
+    parameters = {"event_id": event_id, "user_id": user_id}
+    row = db.session.connection().execute(EVENT_ACCESS_QUERY, parameters).first()
     if row is None:
         return EventAccess.NONE
     if row.owner_id == user_id:
