@@ -14,7 +14,7 @@ from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.events.catalog import Genre, get_game
 from roundcall.events.links import build_event_url
-from roundcall.events.models import Event, EventOrganizer, EventVisibility
+from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
 from roundcall.events.permissions import EventAccess
 from roundcall.events.settings import CONDITION_NAMES
 from roundcall.events.validation import get_lock_codes
@@ -72,6 +72,27 @@ class EventView:
     def organizer_users(self) -> list[User]:
         """An event without organizers shows its deleted owner."""
         return [organizer.user for organizer in self.event.organizers] or [self.event.owner]
+
+    @property
+    def next_occurrence(self) -> Event | None:
+        """The series' next upcoming event. An unlisted one is revealed only to insiders."""
+        if not self.event.has_next_occurrence:
+            return None
+        is_visible = Event.visibility == EventVisibility.PUBLIC
+        is_approved = self.my_entry is not None and self.my_entry.status == EntryStatus.APPROVED
+        if is_approved or self.access >= EventAccess.ORGANIZER:
+            is_visible |= Event.visibility == self.event.visibility
+        return db.session.scalar(
+            select(Event)
+            .where(
+                Event.series_id == self.event.series_id,
+                Event.start_at > self.event.start_at,
+                Event.status == EventStatus.PUBLISHED,
+                is_visible,
+            )
+            .order_by(Event.start_at)
+            .limit(1)
+        )
 
     @property
     def locked_fields(self) -> list[str]:

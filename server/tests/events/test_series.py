@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from roundcall.core.database import db
-from roundcall.events.models import Event, EventStatus, Recurrence
+from roundcall.events.models import Event, EventStatus, EventVisibility, Recurrence
 from roundcall.events.operations.series import continue_due_series
 from tests.support.concurrency import run_concurrently
 from tests.support.events import edit_event, get_field_codes
@@ -139,3 +139,23 @@ def test_recurrence_locks_once_the_next_occurrence_exists(organizer, set_time):
     response = edit_event(organizer, event, recurrence="monthly")
 
     assert get_field_codes(response) == {"recurrence": "locked_by_series"}
+
+
+def test_private_series_links_an_approved_player_to_its_next_date(organizer, player):
+    event = create_series(organizer, "2027-03-07 19:00", visibility=EventVisibility.PRIVATE)
+    create_entry(event, player)
+
+    organizer.post(f"/events/{event.id}/complete")
+    continue_due_series()
+
+    next_occurrence = player.get(f"/events/{event.id}").json["nextOccurrence"]
+    assert next_occurrence["id"] == str(list_occurrences()[1].id)
+
+
+def test_private_series_hides_its_next_date_from_an_outsider(organizer, outsider):
+    event = create_series(organizer, "2027-03-07 19:00", visibility=EventVisibility.PRIVATE)
+
+    organizer.post(f"/events/{event.id}/complete")
+    continue_due_series()
+
+    assert outsider.get(f"/events/{event.id}").json["nextOccurrence"] is None

@@ -48,6 +48,7 @@ def continue_series(event: Event) -> None:
     event.has_next_occurrence = True
     db.session.add(next_event)
     db.session.flush()
+    publish_event_update(event)
     publish_event_update(next_event)
 
 

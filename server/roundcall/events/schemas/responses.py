@@ -34,6 +34,11 @@ class ConditionsSchema(ResponseSchema):
     platform = fields.String(allow_none=True)
 
 
+class OccurrenceSchema(ResponseSchema):
+    id = fields.UUID()
+    start_at = fields.AwareDateTime()
+
+
 class EventPreviewSchema(ResponseSchema):
     """All that is shown of an invite-only event until its password is accepted."""
 
@@ -90,6 +95,7 @@ class EventSchema(EventSummarySchema):
     has_public_results = fields.Boolean()
     stream_urls = fields.List(fields.String())
     chat_server_url = fields.String(allow_none=True)
+    next_occurrence = fields.Nested(OccurrenceSchema, allow_none=True)
     locked_fields = fields.List(
         fields.String(), metadata={"description": "For organizers: fields that cannot change."}
     )

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import moment from 'moment-timezone';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,7 @@ const splitVenue = (venue) => {
 
 const ScheduleRows = ({ event }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const hasDates = Boolean(event.startAt && event.endAt);
   const isRecurring = Boolean(event.recurrence) && event.recurrence !== 'none';
   const notes = [
@@ -45,6 +47,14 @@ const ScheduleRows = ({ event }) => {
       />
       {Boolean(event.isOnsite && event.venue) && (
         <ListRow icon="map-marker-outline" {...splitVenue(event.venue)} />
+      )}
+      {event.nextOccurrence && (
+        <ListRow
+          icon="calendar-arrow-right"
+          title={t('events.detail.nextDate')}
+          subtitle={formatDateTime(event.nextOccurrence.startAt)}
+          onPress={() => navigation.push('EventDetail', { eventId: event.nextOccurrence.id })}
+        />
       )}
     </View>
   );
