@@ -10,7 +10,7 @@ const MIN_THIRD_PLACE_SIZE = 4;
 export const INITIAL_CHOICES = {
   seedOrder: 'registration',
   seedEntryIds: [],
-  isCheckedInOnly: false,
+  isCheckedInOnly: null,
   hasThirdPlaceMatch: false,
   hasGrandFinalReset: true,
   hasPlayoff: false,
@@ -18,13 +18,21 @@ export const INITIAL_CHOICES = {
   roundCount: null,
 };
 
+/** True after a split of the checked-in units, which leaves exactly the no-shows ungrouped. */
+const areOnlyNoShowsUngrouped = ({ items, ungrouped }) =>
+  items.length > 0 &&
+  ungrouped.length > 0 &&
+  items.every(({ members }) => members.every(({ isCheckedIn }) => isCheckedIn)) &&
+  ungrouped.every(({ isCheckedIn }) => !isCheckedIn);
+
 /**
  * Combines the organizer's `choices` with the field's size. Returns which options apply, their
- * limits, and the request `body`. A null count in `choices` selects its default.
+ * limits, and the request `body`. A null in `choices` selects its default.
  */
 export const getGenerationOptions = (format, groups, choices) => {
+  const isCheckedInOnly = choices.isCheckedInOnly ?? areOnlyNoShowsUngrouped(groups);
   const countEntrants = (units) =>
-    units.filter(({ isCheckedIn }) => isCheckedIn || !choices.isCheckedInOnly).length;
+    units.filter(({ isCheckedIn }) => isCheckedIn || !isCheckedInOnly).length;
   const hasGroups = groups.items.length > 0;
   const competitorCount = countEntrants(listUnits(groups));
   const groupSizes = hasGroups
@@ -63,7 +71,7 @@ export const getGenerationOptions = (format, groups, choices) => {
     maxRoundCount,
     body: {
       seedOrder,
-      isCheckedInOnly: choices.isCheckedInOnly,
+      isCheckedInOnly,
       hasThirdPlaceMatch: canHaveThirdPlace && choices.hasThirdPlaceMatch,
       hasGrandFinalReset: choices.hasGrandFinalReset,
       advanceCount,

@@ -36,6 +36,12 @@ test('a third-place match is dropped when fewer than 4 are checked in', () => {
   expect(getBody('single_elim', buildUngrouped(8), choices).hasThirdPlaceMatch).toBe(false);
 });
 
+test('generation leaves out the no-shows that a checked-in split left ungrouped', () => {
+  const groups = { ...buildGrouped(3, 3), ungrouped: [{ entryId: 'absent', isCheckedIn: false }] };
+
+  expect(getBody('league', groups).isCheckedInOnly).toBe(true);
+});
+
 test('manual seeds are not sent when groups decide the seeding', () => {
   const choices = { seedOrder: 'manual', seedEntryIds: ['entry-1'] };
 

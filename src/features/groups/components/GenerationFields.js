@@ -60,7 +60,7 @@ const GenerationFields = ({ format, groups, choices, options, onChange }) => {
         )}
         <CheckedInOnlyRow
           units={units}
-          value={choices.isCheckedInOnly}
+          value={body.isCheckedInOnly}
           onValueChange={(isCheckedInOnly) => onChange({ isCheckedInOnly })}
         />
         {format === 'swiss' && (
