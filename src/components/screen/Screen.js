@@ -23,7 +23,7 @@ const Screen = ({
   isScrollable = false,
   isEdgeToEdge = false,
   offlineMessage,
-  hasOfflineBanner = true,
+  bannerComponent: ConnectionBanner = OfflineBanner,
   onRefresh,
   scrollRef,
   contentStyle,
@@ -35,8 +35,8 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
-  const offlineBanner = hasOfflineBanner && (
-    <OfflineBanner
+  const offlineBanner = (
+    <ConnectionBanner
       message={offlineMessage}
       style={[
         styles.banner,

@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import useProvisionalBracket from '../scoring/useProvisionalBracket';
-import { useGetNextMatchesQuery } from './api';
+import { useGetNextMatchesQuery, useListPlacingsQuery } from './api';
 import useLiveBracket from './useLiveBracket';
 
 /**
  * Holds the selected group and returns its live bracket with this phone's unsent scores applied.
- * The selection starts at `initialGroupId`, else at the group of the user's next match.
+ * The selection starts at `initialGroupId`, else at the group of the user's next match, else at
+ * the playoff of a completed event.
  */
 const useSelectedBracket = (eventId, initialGroupId) => {
   const [groupId, selectGroup] = useState(initialGroupId);
@@ -14,11 +15,15 @@ const useSelectedBracket = (eventId, initialGroupId) => {
   const nextMatch = useGetNextMatchesQuery().data?.items.find(
     ({ match }) => match.eventId === eventId,
   )?.match;
-  const ownGroupId = nextMatch?.groupId;
+  const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
+  // `query.data` is the previous group's while the selected one loads.
+  const groups = query.data?.groups ?? [];
+  const playoffId = groups.find(({ kind }) => kind === 'playoff')?.id;
+  const defaultGroupId = placings.length > 0 ? playoffId : nextMatch?.groupId;
   const bracket = useProvisionalBracket(query.currentData);
 
   useEffect(() => selectGroup(initialGroupId), [initialGroupId]);
-  useEffect(() => selectGroup((selectedId) => selectedId ?? ownGroupId), [ownGroupId]);
+  useEffect(() => selectGroup((selectedId) => selectedId ?? defaultGroupId), [defaultGroupId]);
 
   // Generating again can remove the selected group.
   const isGroupMissing = Boolean(groupId) && query.error?.status === 404;
@@ -31,8 +36,8 @@ const useSelectedBracket = (eventId, initialGroupId) => {
   return {
     query,
     bracket,
-    // `query.data` is the previous group's while the selected one loads.
-    groups: query.data?.groups ?? [],
+    groups,
+    placings,
     groupId: groupId ?? bracket?.groupId,
     selectGroup,
     nextMatch,

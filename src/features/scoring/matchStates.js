@@ -17,3 +17,24 @@ export const filterRowsByName = (rows, searchText) =>
         ),
       )
     : rows;
+
+/** Returns the `reason` why the tab `state` is empty, and the `groupId` that blocks play, if any. */
+export const describeEmptyList = (event, brackets, state) => {
+  if (!brackets.some(({ groupId }) => groupId)) {
+    return { reason: 'notGenerated' };
+  }
+  if (state === 'done') {
+    return { reason: state };
+  }
+  if (event?.status === 'completed') {
+    return { reason: 'completed' };
+  }
+  const blockedBracket = brackets.find(
+    ({ progress }) => progress.qualificationTie || progress.canPairNextRound,
+  );
+  if (!blockedBracket) {
+    return { reason: state };
+  }
+  const { progress, groupId } = blockedBracket;
+  return { reason: progress.qualificationTie ? 'tie' : 'roundFinished', groupId };
+};

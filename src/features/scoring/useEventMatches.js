@@ -48,7 +48,12 @@ const useEventMatches = (eventId) => {
     [brackets, groups, scores],
   );
 
-  return { query, groups, rows, hasMissingGroups: brackets.includes(undefined) };
+  return {
+    query,
+    brackets: brackets.filter(Boolean),
+    rows,
+    hasMissingGroups: brackets.includes(undefined),
+  };
 };
 
 export default useEventMatches;

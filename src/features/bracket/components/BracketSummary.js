@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, SkeletonList, Stack } from '../../../components';
 import TableSummary from '../../groups/components/TableSummary';
-import { useListPlacingsQuery } from '../api';
 import { BracketProvider } from '../BracketContext';
 import { findChampion, isTableFormat } from '../rounds';
 import useEventRole from '../useEventRole';
@@ -20,8 +19,7 @@ const CompetitionSummary = ({ event }) => {
   const navigation = useNavigation();
   const eventId = event.id;
   const { canManage } = useEventRole(event);
-  const { query, bracket, groups, groupId, selectGroup } = useSelectedBracket(eventId);
-  const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
+  const { query, bracket, groups, groupId, selectGroup, placings } = useSelectedBracket(eventId);
 
   const openBracket = useCallback(
     (matchId) => navigation.navigate('Bracket', { eventId, groupId, matchId }),

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FloatingButton, IconButton, QueryState, Screen, ScrollBody } from '../../../components';
 import useLiveEvent from '../../events/useLiveEvent';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
-import { useListPlacingsQuery } from '../api';
 import BracketBody from '../components/BracketBody';
 import BracketMenu from '../components/BracketMenu';
 import BracketSkeleton from '../components/BracketSkeleton';
@@ -33,11 +32,10 @@ const BracketScreen = ({ navigation, route }) => {
   const eventQuery = useLiveEvent(eventId);
   const event = eventQuery.currentData;
   const { userId, isOrganizer, canManage } = useEventRole(event);
-  const { query, bracket, groups, groupId, selectGroup, nextMatch } = useSelectedBracket(
+  const { query, bracket, groups, groupId, selectGroup, placings, nextMatch } = useSelectedBracket(
     eventId,
     route.params.groupId,
   );
-  const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
   const shareResults = useShareResults(event, placings);
   const ownMatch = findOwnMatch(bracket, nextMatch, userId);
   const [focus, setFocus] = useState({ matchId, requestCount: 0 });
@@ -73,7 +71,6 @@ const BracketScreen = ({ navigation, route }) => {
 
   const toolbar = (
     <>
-      <ScoreQueueBanner />
       {placings.length > 0 && (
         <ChampionBanner
           placings={placings}
@@ -110,7 +107,7 @@ const BracketScreen = ({ navigation, route }) => {
       title={t(isTable ? 'bracket.standings' : 'bracket.title')}
       subtitle={event?.title}
       actions={actions}
-      hasOfflineBanner={false}
+      bannerComponent={ScoreQueueBanner}
       toolbar={toolbar}
       footer={
         canManage && bracket?.progress.canPairNextRound && <PairRoundButton bracket={bracket} />

@@ -33,6 +33,7 @@ const ManagementLinks = ({ event, dashboard: { counters, progress, nextStep } })
       route: ['Threads'],
       value: unreadCount > 0 ? t('dashboard.unread', { total: unreadCount }) : undefined,
     },
+    { name: 'organizers', icon: 'account-key-outline', route: ['Organizers', eventParams] },
     { name: 'analytics', icon: 'chart-line', route: ['Analytics'] },
     { name: 'eventPage', icon: 'card-text-outline', route: ['EventDetail', eventParams] },
   ];

@@ -4,6 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconTile, Row, StatusBadge, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { isTableFormat } from '../../bracket/rounds';
+
+const getFormatShortcut = (format) => {
+  if (format === 'meetup') {
+    return { name: 'tables', icon: 'table-furniture', routeName: 'Groups' };
+  }
+  return isTableFormat(format)
+    ? { name: 'standings', icon: 'table', routeName: 'Bracket' }
+    : { name: 'bracket', icon: 'tournament', routeName: 'Bracket' };
+};
 
 const ShortcutRow = ({ event, dashboard }) => {
   const { t } = useTranslation();
@@ -11,9 +21,7 @@ const ShortcutRow = ({ event, dashboard }) => {
   const shortcuts = [
     { name: 'checkIn', icon: 'qrcode-scan', routeName: 'CheckIn' },
     { name: 'players', icon: 'account-group', routeName: 'Participants' },
-    event.format === 'meetup'
-      ? { name: 'tables', icon: 'table-furniture', routeName: 'Groups' }
-      : { name: 'bracket', icon: 'tournament', routeName: 'Bracket' },
+    getFormatShortcut(event.format),
     {
       name: 'reports',
       icon: 'flag-outline',

@@ -8,6 +8,7 @@ import { spacing } from '../../../theme';
 import OrganizerOnlyScreen from '../../entries/components/OrganizerOnlyScreen';
 import EventActionsModal from '../../events/components/EventActionsModal';
 import { getEventTitle } from '../../events/labels';
+import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { useGetDashboardQuery } from '../api';
 import CounterRow from '../components/CounterRow';
 import DashboardSkeleton from '../components/DashboardSkeleton';
@@ -38,6 +39,7 @@ const Dashboard = ({ event }) => {
     <Screen
       title={t('dashboard.title')}
       subtitle={getEventTitle(event)}
+      bannerComponent={ScoreQueueBanner}
       actions={
         <IconButton
           icon="dots-horizontal"

@@ -12,7 +12,7 @@ import EventConfirmationModal, { CONFIRMED_ACTIONS } from './EventConfirmationMo
 import SaveTemplateModal from './SaveTemplateModal';
 
 /** An organizer's actions on `event`, which may be a list item. Keep it mounted while hidden. */
-const EventActionsModal = ({ event, isVisible, onClose, onDeleted }) => {
+const EventActionsModal = ({ event, isVisible, onClose, onPublished, onDeleted }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showError } = useToast();
@@ -35,7 +35,9 @@ const EventActionsModal = ({ event, isVisible, onClose, onDeleted }) => {
 
   const publishDraft = async () => {
     const { error } = await publishEvent({ eventId });
-    if (error?.code === 'invalid_input') {
+    if (!error) {
+      onPublished?.();
+    } else if (error.code === 'invalid_input') {
       openEditor({ eventId, fieldErrors: error.fields });
     }
   };

@@ -31,8 +31,10 @@ const TAB_COMPONENTS = {
 /** The scroll offset at which the cover's text reaches the top bar. */
 const COLLAPSE_OFFSET = 56;
 
+const BRACKET_TAB_NAMES = { meetup: 'tables', league: 'standings', swiss: 'standings' };
+
 const getTabLabel = (tab, event, t) =>
-  t(`events.detail.tabs.${tab === 'bracket' && event.format === 'meetup' ? 'tables' : tab}`);
+  t(`events.detail.tabs.${(tab === 'bracket' && BRACKET_TAB_NAMES[event.format]) || tab}`);
 
 const DetailSkeleton = () => (
   <Stack gap="lg" style={styles.skeleton}>

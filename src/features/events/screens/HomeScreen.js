@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FloatingButton, Screen, SegmentedControl } from '../../../components';
 import NextMatchCard from '../../bracket/components/NextMatchCard';
+import RunningEventList from '../../scoring/components/RunningEventList';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { eventList, useGetEventCountsQuery } from '../api';
 import EventList from '../components/EventList';
@@ -34,7 +35,7 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen
       isTab
-      hasOfflineBanner={false}
+      bannerComponent={ScoreQueueBanner}
       header={<HomeHeader />}
       floating={
         events.items.length > 0 && (
@@ -47,8 +48,8 @@ const HomeScreen = ({ navigation }) => {
         onRefresh={refreshEvents}
         header={
           <>
-            <ScoreQueueBanner />
             <NextMatchCard />
+            <RunningEventList />
             <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
           </>
         }

@@ -9,6 +9,7 @@ import {
   SectionLabel,
   SegmentedControl,
 } from '../../../components';
+import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { myEventList } from '../api';
 import AcceptInvitationModal from '../components/AcceptInvitationModal';
 import EventActionsModal from '../components/EventActionsModal';
@@ -64,6 +65,7 @@ const MyEventsScreen = ({ navigation, route }) => {
   return (
     <Screen
       isTab
+      bannerComponent={ScoreQueueBanner}
       title={t('common.tabs.myEvents')}
       actions={
         <>
@@ -117,6 +119,7 @@ const MyEventsScreen = ({ navigation, route }) => {
         <EventActionsModal
           event={selectedEvent}
           isVisible={openModal === 'actions'}
+          onPublished={() => navigation.setParams({ relation: 'hosting' })}
           onClose={closeModal}
         />
       )}

@@ -1,5 +1,6 @@
-import { myEventList, useGetEventQuery } from '../../events/api';
-import { isEventActive } from '../../events/eventRules';
+import { useGetDashboardQuery } from '../../dashboard/api';
+import { useGetEventQuery } from '../../events/api';
+import useRunningEvents from '../useRunningEvents';
 import EventBracketsSync from './EventBracketsSync';
 
 const MAX_SYNCED_EVENT_COUNT = 10;
@@ -8,15 +9,14 @@ const QUERY_OPTIONS = { pollingInterval: 0 };
 
 const HostedEventSync = ({ eventId }) => {
   useGetEventQuery({ eventId });
+  useGetDashboardQuery({ eventId });
   return <EventBracketsSync eventId={eventId} options={QUERY_OPTIONS} />;
 };
 
 /** Caches all that offline scoring needs for the events that the user is running, unasked. */
 const HostedEventsSync = () =>
-  myEventList
-    .useList({ relation: 'hosting' })
-    .items.filter((event) => isEventActive(event) && event.isGenerated)
-    .slice(0, MAX_SYNCED_EVENT_COUNT)
-    .map(({ id }) => <HostedEventSync key={id} eventId={id} />);
+  useRunningEvents(MAX_SYNCED_EVENT_COUNT).map(({ id }) => (
+    <HostedEventSync key={id} eventId={id} />
+  ));
 
 export default HostedEventsSync;

@@ -22,7 +22,7 @@ const useIsOverdue = (hasScores) => {
   return hasScores && isOverdue;
 };
 
-/** Replaces a screen's offline banner, and adds the state of the score queue. */
+/** A Screen's `bannerComponent` that adds the state of the score queue to the offline banner. */
 const ScoreQueueBanner = ({ style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

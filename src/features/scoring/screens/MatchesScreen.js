@@ -18,16 +18,11 @@ import { useGetEventQuery } from '../../events/api';
 import EventBracketsSync from '../components/EventBracketsSync';
 import MatchModal from '../components/MatchModal';
 import MatchRow from '../components/MatchRow';
+import NoMatchesState from '../components/NoMatchesState';
 import ScoreQueueBanner from '../components/ScoreQueueBanner';
 import { filterRowsByName, MATCH_STATE_FILTERS } from '../matchStates';
+import { isPlayable } from '../results';
 import useEventMatches from '../useEventMatches';
-
-const EMPTY_ICONS = {
-  ready: 'timer-sand',
-  live: 'bullhorn-outline',
-  disputed: 'handshake-outline',
-  done: 'scoreboard-outline',
-};
 
 const MatchesScreen = ({ navigation, route }) => {
   const { eventId, state: initialState } = route.params;
@@ -35,7 +30,7 @@ const MatchesScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const event = useGetEventQuery({ eventId }).currentData;
-  const { query, groups, rows, hasMissingGroups } = useEventMatches(eventId);
+  const { query, brackets, rows, hasMissingGroups } = useEventMatches(eventId);
   const [state, setState] = useState(initialState in MATCH_STATE_FILTERS ? initialState : 'ready');
   const [searchText, setSearchText] = useState('');
   const [selectedMatchId, setSelectedMatchId] = useState(null);
@@ -52,40 +47,36 @@ const MatchesScreen = ({ navigation, route }) => {
       count: query.currentData && listRowsInState(name).length,
     }));
 
-  const openBracket = () => navigation.navigate('Bracket', { eventId }, { pop: true });
+  const currentGroupId = rows.find(({ match }) => isPlayable(match))?.group.id;
+
+  const openBracket = (groupId = currentGroupId) =>
+    navigation.navigate('Bracket', { eventId, groupId }, { pop: true });
 
   const refreshBrackets = () => {
     dispatch(invalidateBrackets(eventId));
     return query.refetch();
   };
 
-  const renderEmptyState = () => {
-    if (searchText.trim()) {
-      return <EmptyState icon="magnify" title={t('scoring.list.noneFound')} />;
-    }
-    const emptyKey = groups.length === 0 ? 'notGenerated' : state;
-    return (
-      <EmptyState
-        icon={EMPTY_ICONS[emptyKey] ?? 'tournament'}
-        title={t(`scoring.list.empty.${emptyKey}.title`)}
-        message={t(`scoring.list.empty.${emptyKey}.message`)}
-        actionLabel={t('scoring.list.openBracket')}
-        onAction={openBracket}
-      />
-    );
-  };
+  const emptyState = searchText.trim() ? (
+    <EmptyState icon="magnify" title={t('scoring.list.noneFound')} />
+  ) : (
+    <NoMatchesState event={event} brackets={brackets} state={state} onOpenBracket={openBracket} />
+  );
 
   return (
     <Screen
       title={t('scoring.list.title')}
       subtitle={event?.title}
-      hasOfflineBanner={false}
+      bannerComponent={ScoreQueueBanner}
       actions={
-        <IconButton icon="tournament" label={t('scoring.list.openBracket')} onPress={openBracket} />
+        <IconButton
+          icon="tournament"
+          label={t('scoring.list.openBracket')}
+          onPress={() => openBracket()}
+        />
       }
       toolbar={
         <>
-          <ScoreQueueBanner />
           {hasMissingGroups && !isOnline && <Banner message={t('scoring.list.missingGroups')} />}
           <SearchField
             value={searchText}
@@ -108,7 +99,7 @@ const MatchesScreen = ({ navigation, route }) => {
         query={query}
         getItems={() => listRowsInState(state)}
         skeleton={<SkeletonList variant="block" height={128} count={4} />}
-        empty={renderEmptyState()}
+        empty={emptyState}
         onRefresh={refreshBrackets}
         renderItem={({ item: { match, group, competitorA, competitorB } }) => (
           <MatchRow {...{ match, group, competitorA, competitorB }} onPress={setSelectedMatchId} />

@@ -1,11 +1,13 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createFieldRules } from '../../../../api/formRules';
 import { constraints } from '../../../../api/generated/constraints';
 import useAction from '../../../../api/useAction';
-import { Button, Card, FormTextField } from '../../../../components';
+import { Button, Card, ChipGroup, FormTextField } from '../../../../components';
 import { useStartMatchMutation } from '../../api';
+import { listStations } from '../../stations';
+import useEventMatches from '../../useEventMatches';
 import ResultRows from '../ResultRows';
 
 const StartPanel = ({ match, competitorsBySide, onClose }) => {
@@ -15,6 +17,11 @@ const StartPanel = ({ match, competitorsBySide, onClose }) => {
     form,
     successMessage: t('scoring.start.success'),
   });
+  const { rows } = useEventMatches(match.eventId);
+  const { busyStations, freeStations } = listStations(
+    rows.filter(({ id }) => id !== match.id).map((row) => row.match),
+  );
+  const typedStation = useWatch({ control: form.control, name: 'station' }).trim();
 
   const handleSubmit = form.handleSubmit(async ({ station }) => {
     const body = { station: station.trim() || null };
@@ -33,11 +40,22 @@ const StartPanel = ({ match, competitorsBySide, onClose }) => {
         name="station"
         rules={createFieldRules(constraints.MatchStart.station)}
         label={t('scoring.start.station')}
-        hint={t('scoring.start.hint')}
+        hint={t(busyStations.includes(typedStation) ? 'scoring.start.busy' : 'scoring.start.hint')}
         icon="monitor"
         enterKeyHint="go"
         onSubmitEditing={handleSubmit}
       />
+      {freeStations.length > 0 && (
+        <ChipGroup
+          label={t('scoring.start.freeStations')}
+          options={freeStations.map((station) => ({
+            value: station,
+            label: t('scoring.start.stationName', { station }),
+          }))}
+          value={typedStation}
+          onChange={(station) => form.setValue('station', station)}
+        />
+      )}
       <Button
         icon="bullhorn-outline"
         label={t('scoring.start.submit')}
