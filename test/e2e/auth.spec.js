@@ -1,21 +1,11 @@
 import { PNG } from 'pngjs';
 
 import { expect, goOffline, restartApp, test } from './support';
+import { completeProfile, signInWithEmail } from './support/auth';
+import { getButton, pressButton } from './support/controls';
+import { receiveLink } from './support/navigation';
 
 const EMAIL = 'mika@example.com';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function signInWithEmail(page, stack) {
-  await page.getByLabel('Email').fill(' Mika@Example.com ');
-  await pressButton(page, 'Send code');
-  await page.getByLabel('Sign-in code').fill(await stack.mailbox.takeSignInCode(EMAIL));
-}
-
-async function completeProfile(page) {
-  await page.getByLabel('Display name').fill('Mika');
-  await pressButton(page, 'Continue');
-}
 
 /** Signs in at the provider, and returns the app link to which the server then redirects. */
 async function signInAtProvider(providerPage) {
@@ -28,10 +18,11 @@ async function signInAtProvider(providerPage) {
 test('a new user signs in by email and sees the empty Home', async ({ openApp, stack }) => {
   const page = await openApp(null);
 
-  await signInWithEmail(page, stack);
-  await completeProfile(page);
+  await signInWithEmail(page, stack, ' Mika@Example.com ');
+  await completeProfile(page, 'Mika');
 
   await expect(page.getByText('No events yet')).toBeVisible();
+  await expect(getButton(page, 'Create')).toBeVisible();
 });
 
 test('profile setup saves the avatar, games and language', async ({ factories, openApp }) => {
@@ -64,7 +55,7 @@ test('the provider signs in to the account of the same address', async ({ factor
   const providerPage = page.context().waitForEvent('page');
   await pressButton(page, 'Continue with Example ID');
   const link = await signInAtProvider(await providerPage);
-  await page.evaluate((url) => window.standIns.links.receiveUrl(url), link);
+  await receiveLink(page, link);
 
   await expect(page.getByText('Mika', { exact: true })).toBeVisible();
 });
@@ -75,10 +66,10 @@ test('a share link survives sign-in and profile setup', async ({ factories, open
   });
   const page = await openApp(null);
   await expect(page.getByLabel('Email')).toBeVisible();
-  await page.evaluate((url) => window.standIns.links.receiveUrl(url), event.shareUrl);
+  await receiveLink(page, event.shareUrl);
 
-  await signInWithEmail(page, stack);
-  await completeProfile(page);
+  await signInWithEmail(page, stack, EMAIL);
+  await completeProfile(page, 'Mika');
 
   await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
 });

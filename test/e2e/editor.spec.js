@@ -1,26 +1,11 @@
 import { expect, goOffline, test } from './support';
 import { pressButton } from './support/controls';
-
-async function openNextStep(page, stepNumber) {
-  await pressButton(page, 'Next');
-  await expect(page.getByText(`Step ${stepNumber} of 5`)).toBeVisible();
-}
+import { chooseOption, listHostedEvents, openNextStep } from './support/editor';
 
 async function openLastStep(page) {
   for (const stepNumber of [2, 3, 4, 5]) {
     await openNextStep(page, stepNumber);
   }
-}
-
-async function chooseOption(page, fieldLabel, optionLabel) {
-  await page.getByRole('button', { name: `${fieldLabel},` }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: optionLabel }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function getHostedEvents(organizer) {
-  const { items } = await organizer.api.get('/account/events?relation=hosting');
-  return Promise.all(items.map(({ id }) => organizer.api.get(`/events/${id}`)));
 }
 
 test('a draft of two steps is under Drafts and not in Search', async ({ factories, openApp }) => {
@@ -76,7 +61,7 @@ test('every step of the wizard reaches the published event', async ({ factories,
   await pressButton(page, 'Publish');
 
   await expect(page.getByRole('heading', { name: 'Harbour Cup' })).toBeVisible();
-  expect(await getHostedEvents(organizer)).toMatchObject([
+  expect(await listHostedEvents(organizer)).toMatchObject([
     {
       status: 'published',
       gameTitle: 'Harbour Tag',
@@ -171,7 +156,7 @@ test('a version conflict keeps the changes of both organizers', async ({ factori
   await pressButton(page, 'Save my changes');
 
   await expect(page.getByText('Changes saved')).toBeVisible();
-  expect(await getHostedEvents(organizer)).toMatchObject([
+  expect(await listHostedEvents(organizer)).toMatchObject([
     { title: 'Saturday Smash', rules: 'No items' },
   ]);
 });
@@ -191,7 +176,7 @@ test('an event is repeated in three taps from My events', async ({ factories, op
   await pressButton(page, 'Publish');
 
   await expect(page.getByRole('heading', { name: 'Fights #43' })).toBeVisible();
-  const [repeat] = await getHostedEvents(organizer);
+  const [repeat] = await listHostedEvents(organizer);
   expect(Date.parse(repeat.startAt) - Date.parse(event.startAt)).toBe(7 * 86_400_000);
 });
 

@@ -1,7 +1,7 @@
 import { expect, goOffline, test } from './support';
 import { getButton } from './support/controls';
+import { getOwnStatus } from './support/entries';
 
-const getOwnStatus = (page, status) => page.getByRole('status').getByText(status, { exact: true });
 const listEntries = async (organizer, event) =>
   (await organizer.api.get(`/events/${event.id}/entries`)).items;
 

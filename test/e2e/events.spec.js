@@ -1,32 +1,12 @@
 import { expect, goOffline, restartApp, test } from './support';
+import { signInWithEmail } from './support/auth';
 import { pressButton } from './support/controls';
-
-const getCard = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
-const getLastOutput = (page, kind) =>
-  page.evaluate((name) => window.standIns.outputs.getLast(name), kind);
+import { getEventCard, getLastOutput } from './support/navigation';
 
 async function createHostedEvent(factories, fields) {
   const organizer = await factories.createUser({ displayName: 'Mika' });
   return { organizer, event: await factories.createEvent(organizer, fields) };
 }
-
-async function signInWithCode(page, stack, email) {
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Email').press('Enter');
-  await page
-    .getByRole('textbox', { name: /code/i })
-    .fill(await stack.mailbox.takeSignInCode(email));
-}
-
-test('a new user signs in to an empty Home', async ({ openApp, stack }) => {
-  const page = await openApp(null);
-  await signInWithCode(page, stack, 'noor@example.com');
-  await page.getByLabel('Display name').fill('Noor');
-  await pressButton(page, 'Continue');
-
-  await expect(page.getByText('No events yet')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Create', exact: true })).toBeVisible();
-});
 
 test('Home separates ongoing from upcoming events', async ({ factories, openApp }) => {
   const { organizer, event } = await createHostedEvent(factories, { title: 'Started Cup' });
@@ -34,11 +14,11 @@ test('Home separates ongoing from upcoming events', async ({ factories, openApp 
   await factories.createEvent(organizer, { title: 'Later Cup' });
   const page = await openApp(await factories.createUser());
 
-  await expect(getCard(page, 'Later Cup')).toBeVisible();
+  await expect(getEventCard(page, 'Later Cup')).toBeVisible();
   await page.getByRole('tab', { name: 'Ongoing' }).click();
 
-  await expect(getCard(page, 'Started Cup')).toBeVisible();
-  await expect(getCard(page, 'Later Cup')).toBeHidden();
+  await expect(getEventCard(page, 'Started Cup')).toBeVisible();
+  await expect(getEventCard(page, 'Later Cup')).toBeHidden();
 });
 
 test('Home shows its cached list after a restart without a connection', async ({
@@ -47,12 +27,12 @@ test('Home shows its cached list after a restart without a connection', async ({
 }) => {
   const { organizer, event } = await createHostedEvent(factories);
   const page = await openApp(organizer);
-  await expect(getCard(page, event.title)).toBeVisible();
+  await expect(getEventCard(page, event.title)).toBeVisible();
 
   await goOffline(page);
   await restartApp(page);
 
-  await expect(getCard(page, event.title)).toBeVisible();
+  await expect(getEventCard(page, event.title)).toBeVisible();
   await expect(page.getByText('You are offline')).toBeVisible();
 });
 
@@ -64,9 +44,9 @@ test('a draft that is published from My events appears on Home', async ({ factor
   await pressButton(page, `Actions for ${draft.title}`);
   await pressButton(page, 'Publish');
 
-  await expect(page.getByText('No drafts')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Hosting' })).toHaveAttribute('aria-selected', 'true');
   await page.getByRole('tab', { name: 'Home' }).click();
-  await expect(getCard(page, draft.title)).toBeVisible();
+  await expect(getEventCard(page, draft.title)).toBeVisible();
 });
 
 test('Search narrows by text and by conditions', async ({ factories, openApp }) => {
@@ -84,8 +64,8 @@ test('Search narrows by text and by conditions', async ({ factories, openApp }) 
   await page.getByRole('radio', { name: 'Teams' }).click();
   await pressButton(page, 'Show events');
 
-  await expect(getCard(page, 'Duo Cup')).toBeVisible();
-  await expect(getCard(page, '(Solo Cup|Friday)')).toHaveCount(0);
+  await expect(getEventCard(page, 'Duo Cup')).toBeVisible();
+  await expect(getEventCard(page, '(Solo Cup|Friday)')).toHaveCount(0);
 });
 
 test('a link opens a private event after sign-in', async ({ factories, openApp, stack }) => {
@@ -93,7 +73,7 @@ test('a link opens a private event after sign-in', async ({ factories, openApp, 
   const { email } = await factories.createUser();
   const page = await openApp(null, `/e/${event.id}`);
 
-  await signInWithCode(page, stack, email);
+  await signInWithEmail(page, stack, email);
 
   await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { pressButton } from './support/controls';
 import {
   addCoOrganizer,
   createTournament,
@@ -9,8 +10,6 @@ import {
 } from './support/scoring';
 
 const FOUR_PLAYERS = PLAYER_NAMES.slice(0, 4);
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const fetchFirstMatch = async ({ fetchMatches }) => (await fetchMatches())[0];
 

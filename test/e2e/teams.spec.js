@@ -1,10 +1,6 @@
 import { expect, test } from './support';
 import { getButton } from './support/controls';
-
-async function openTeamChoice(page) {
-  await getButton(page, 'Apply').click();
-  await getButton(page, 'Create or join a team').click();
-}
+import { openTeamChoice } from './support/entries';
 
 test('a team forms by join code and is approved as a unit', async ({ factories, openApp }) => {
   const organizer = await factories.createUser();
