@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme';
+import { formatBadgeCount } from '../../utils/text';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 const ICON_COLORS = {
   default: 'text',
@@ -15,7 +14,6 @@ const ICON_COLORS = {
 
 const IconButton = ({ icon, variant = 'default', badgeCount = 0, style, ...touchableProps }) => {
   const styles = useStyles(createStyles);
-  const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount;
 
   return (
     <Touchable style={[styles.button, styles[variant], style]} {...touchableProps}>
@@ -28,7 +26,7 @@ const IconButton = ({ icon, variant = 'default', badgeCount = 0, style, ...touch
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
           >
-            {badgeText}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       )}

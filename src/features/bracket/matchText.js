@@ -1,9 +1,10 @@
 import moment from 'moment';
 
 import { formatDateTime, formatTime } from '../../utils/dates';
+import { getDisplayName } from '../../utils/displayName';
+import { joinDetails } from '../../utils/text';
 import { getMatchBadge } from '../scoring/components/MatchBadge';
-import { joinDetails } from '../scoring/descriptions';
-import { getCompetitorName, getGroupName, getMatchLabel } from './names';
+import { getGroupName, getMatchLabel } from './names';
 
 export const NO_SCORE = '–';
 
@@ -13,7 +14,7 @@ export const formatMatchTime = (scheduledAt) =>
     : formatDateTime(scheduledAt);
 
 export const getOwnAwareName = (competitor, isOwn, t) => {
-  const name = getCompetitorName(competitor, t);
+  const name = getDisplayName(competitor, t);
   return isOwn ? t('bracket.ownName', { name }) : name;
 };
 

@@ -3,6 +3,3 @@ export const getMatchLabel = ({ label, round }, t) => t(`bracket.matchLabels.${l
 /** Returns null for the implicit group of an event without groups. */
 export const getGroupName = ({ kind, name }, t) =>
   kind === 'main' ? null : t(`bracket.groupKinds.${kind}`, { name });
-
-export const getCompetitorName = (competitor, t) =>
-  competitor.isDeleted ? t('common.deletedUser') : competitor.displayName;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { getDisplayName } from '../../utils/displayName';
 import useShareEvent from '../events/useShareEvent';
-import { getCompetitorName } from './names';
 
 const SHARED_PLACING_LIMIT = 3;
 
@@ -13,7 +13,7 @@ const useShareResults = (event, placings) => {
   return () => {
     const lines = placings
       .filter(({ placing }) => placing <= SHARED_PLACING_LIMIT)
-      .map(({ placing, competitor }) => `${placing}. ${getCompetitorName(competitor, t)}`);
+      .map(({ placing, competitor }) => `${placing}. ${getDisplayName(competitor, t)}`);
     const heading = t(lines.length > 0 ? 'bracket.share.results' : 'bracket.share.live', {
       title: event.title,
     });

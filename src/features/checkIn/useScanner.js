@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 import { AccessibilityInfo, Vibration } from 'react-native';
 
+import { joinDetails } from '../../utils/text';
 import { getEntrantName } from '../entries/labels';
-import { joinDetails } from '../events/labels';
 import { useCheckInEntrantMutation } from './api';
 import { createScanFilter } from './createScanFilter';
 import describeOutcome from './describeOutcome';

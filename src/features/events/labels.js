@@ -12,8 +12,6 @@ const STATUS_TONES = {
 /** A draft may have no title. */
 export const getEventTitle = (event) => event.title || i18n.t('events.untitled');
 
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');
-
 /** A region or platform that is not a preset is displayed as the organizer wrote it. */
 export const formatRegion = (region) =>
   i18n.t(`events.regions.${region}`, { defaultValue: '' }) || region;

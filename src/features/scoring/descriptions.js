@@ -1,7 +1,7 @@
-import { getCompetitorName, getGroupName, getMatchLabel } from '../bracket/names';
+import { getDisplayName } from '../../utils/displayName';
+import { joinDetails } from '../../utils/text';
+import { getGroupName, getMatchLabel } from '../bracket/names';
 import { getWinner } from './results';
-
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');
 
 /** Returns `{A, B}`: the competitor on each side of `match`, or null while a side is empty. */
 export const getCompetitorsBySide = (match, competitors) => {
@@ -11,7 +11,7 @@ export const getCompetitorsBySide = (match, competitors) => {
 };
 
 export const getSideName = (competitor, t) =>
-  competitor ? getCompetitorName(competitor, t) : t('scoring.undecided');
+  competitor ? getDisplayName(competitor, t) : t('scoring.undecided');
 
 /** "Group A · Round 3" */
 export const describeStage = (match, group, t) =>

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, IconButton, OptionSheet } from '../../../components';
-import { getCompetitorName } from '../names';
+import { getDisplayName } from '../../../utils/displayName';
 
 const CompetitorSearch = ({ competitors, onSelect }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
   const createOption = (competitor) => {
-    const name = getCompetitorName(competitor, t);
+    const name = getDisplayName(competitor, t);
     return {
       value: competitor.entryId,
       label: name,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Row, StatusBadge, Text } from '../../../components';
 import { useStyles } from '../../../theme';
-import { joinDetails } from '../../scoring/descriptions';
+import { joinDetails, joinLabelParts } from '../../../utils/text';
 import { getOppositeSide } from '../../scoring/results';
 import {
   getStateBadge,
@@ -74,7 +74,7 @@ const MatchCard = ({
       <Card
         accessible
         role={match.isBye ? 'group' : 'button'}
-        aria-label={[description, badge?.label, caption].filter(Boolean).join(', ')}
+        aria-label={joinLabelParts([description, badge?.label, caption])}
         onPress={match.isBye ? undefined : () => onSelect(match.id)}
         isPadded={false}
         isHighlighted={hasCompetitor(match, ownEntryId)}

@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, Fill, Icon, Row, Text } from '../../../components';
 import { useStyles } from '../../../theme';
-import { joinDetails } from '../../scoring/descriptions';
+import { getDisplayName } from '../../../utils/displayName';
+import { joinDetails, joinLabelParts } from '../../../utils/text';
 import { getOppositeSide } from '../../scoring/results';
 import { useGetNextMatchesQuery } from '../api';
 import { formatMatchTime } from '../matchText';
-import { getCompetitorName, getMatchLabel } from '../names';
+import { getMatchLabel } from '../names';
 
 const getHeadline = ({ status, station, scheduledAt }, t) => {
   const parts =
@@ -25,7 +26,7 @@ const Contender = ({ competitor, name, align }) => {
   return (
     <Row style={[styles.contender, align === 'right' && styles.reversed]}>
       <Avatar
-        name={competitor && getCompetitorName(competitor, t)}
+        name={competitor && getDisplayName(competitor, t)}
         avatarUrl={competitor?.avatarUrl}
       />
       <Fill>
@@ -60,7 +61,7 @@ const NextMatchCard = ({ style }) => {
 
   const { match, mySide, eventTitle } = detail;
   const opponent = detail[`competitor${getOppositeSide(mySide)}`];
-  const opponentName = opponent ? getCompetitorName(opponent, t) : t('scoring.undecided');
+  const opponentName = opponent ? getDisplayName(opponent, t) : t('scoring.undecided');
   const headline = getHeadline(match, t);
   const roundName = getMatchLabel(match, t);
   const description = t('bracket.matchDescription', {
@@ -79,7 +80,7 @@ const NextMatchCard = ({ style }) => {
   return (
     <Card
       isPadded={false}
-      label={[headline, description, eventTitle].join(', ')}
+      label={joinLabelParts([headline, description, eventTitle])}
       onPress={openMatch}
       style={[styles.card, style]}
     >

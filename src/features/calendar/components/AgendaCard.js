@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Card, Fill, Icon, Row, Stack, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatDate, formatDateTime, formatTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import EventCover from '../../events/components/EventCover';
 import EventStatusBadge from '../../events/components/EventStatusBadge';
-import { joinDetails } from '../../events/labels';
 import { describeOverlaps } from '../describeOverlaps';
 
 const COVER_SIZE = 64;

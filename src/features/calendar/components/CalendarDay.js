@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { formatLongDate } from '../../../utils/dates';
+import { joinLabelParts } from '../../../utils/text';
 
 const MAX_DOT_COUNT = 3;
 const DOT_SIZE = 5;
@@ -37,11 +38,7 @@ const CalendarDay = ({ date, marking, state, onPress }) => {
   ];
 
   return (
-    <Touchable
-      label={label.filter(Boolean).join(', ')}
-      onPress={() => onPress(date)}
-      style={styles.target}
-    >
+    <Touchable label={joinLabelParts(label)} onPress={() => onPress(date)} style={styles.target}>
       <View
         style={[
           styles.tile,

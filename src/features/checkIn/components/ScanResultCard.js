@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Fill, Icon, IconTile, Row, Text } from '../../../components';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { getEntrantName } from '../../entries/labels';
-import { joinDetails } from '../../events/labels';
 
 const ScanPrompt = ({ isSending }) => {
   const { t } = useTranslation();

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../components';
 import { formatDateRange } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import { findGame } from '../../events/catalog';
 import EventCover from '../../events/components/EventCover';
-import { getEventTitle, joinDetails } from '../../events/labels';
+import { getEventTitle } from '../../events/labels';
 import useCatalog from '../../events/useCatalog';
 import { findStepIndex } from '../steps';
 

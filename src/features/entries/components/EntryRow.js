@@ -1,5 +1,5 @@
 import { Avatar, ListRow } from '../../../components';
-import { joinDetails } from '../../events/labels';
+import { joinDetails } from '../../../utils/text';
 import { getEntrantName, listEntrantRoles } from '../labels';
 
 /** `details` follow the entrant's roles in the subtitle. */

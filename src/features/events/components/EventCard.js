@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Fill, ProgressBar, Row, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
-import { getEventBadge, getEventTitle, joinDetails } from '../labels';
+import { joinDetails } from '../../../utils/text';
+import { getEventBadge, getEventTitle } from '../labels';
 import EventCover from './EventCover';
 import EventStatusBadge from './EventStatusBadge';
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FloatingButton, Screen, SegmentedControl } from '../../../components';
+import { formatBadgeCount } from '../../../utils/text';
 import NextMatchCard from '../../bracket/components/NextMatchCard';
 import RunningEventList from '../../scoring/components/RunningEventList';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
@@ -10,11 +11,7 @@ import EventList from '../components/EventList';
 import HomeHeader from '../components/HomeHeader';
 
 const STATUSES_BY_TAB = { ongoing: 'ongoing', upcoming: 'published' };
-const MAX_DISPLAYED_COUNT = 99;
 const PAGE_SIZE = 20;
-
-const formatCount = (count) =>
-  count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count || undefined;
 
 const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -26,7 +23,7 @@ const HomeScreen = ({ navigation }) => {
   const tabOptions = Object.keys(STATUSES_BY_TAB).map((value) => ({
     value,
     label: t(`events.home.tabs.${value}`),
-    count: formatCount(counts.data?.[value]),
+    count: formatBadgeCount(counts.data?.[value]) || undefined,
   }));
 
   const openEditor = () => navigation.navigate('EventEditor');

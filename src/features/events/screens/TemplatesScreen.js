@@ -13,9 +13,9 @@ import {
   Screen,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { useDeleteTemplateMutation, useListTemplatesQuery } from '../api';
 import EventCover from '../components/EventCover';
-import { joinDetails } from '../labels';
 
 const COVER_SIZE = 52;
 

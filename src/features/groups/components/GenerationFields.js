@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListGroup, ListRow, SwitchRow } from '../../../components';
-import { getCompetitorName } from '../../bracket/names';
+import { getDisplayName } from '../../../utils/displayName';
 import { isTableFormat } from '../../bracket/rounds';
 import { sortBySeeds } from '../generationOptions';
 import { listUnits } from '../groupRows';
@@ -22,7 +22,7 @@ const GenerationFields = ({ format, groups, choices, options, onChange }) => {
   const units = sortBySeeds(listUnits(groups), choices.seedEntryIds);
   const topSeeds = units
     .slice(0, PREVIEW_SEED_COUNT)
-    .map((unit, index) => `${index + 1}. ${getCompetitorName(unit, t)}`)
+    .map((unit, index) => `${index + 1}. ${getDisplayName(unit, t)}`)
     .join('  ');
 
   const renderSwitch = (name) => (

@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { spacing, useStyles } from '../../../theme';
-import { getCompetitorName } from '../../bracket/names';
+import { getDisplayName } from '../../../utils/displayName';
 import { listGroupRows } from '../groupRows';
 import { getSectionName } from '../names';
 import DragList from './DragList';
@@ -62,7 +62,7 @@ const GroupList = ({ groups, kind, isEditable, onMove, onOpenMenu }) => {
         <IconButton
           icon="swap-vertical"
           variant="plain"
-          label={t('groups.move.open', { name: getCompetitorName(row.member, t) })}
+          label={t('groups.move.open', { name: getDisplayName(row.member, t) })}
           onPress={() => onOpenMenu(row)}
         />
       )}

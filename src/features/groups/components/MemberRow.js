@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Fill, Icon, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { getDisplayName } from '../../../utils/displayName';
 import useCurrentUser from '../../auth/useCurrentUser';
 import { getOwnAwareName } from '../../bracket/matchText';
-import { getCompetitorName } from '../../bracket/names';
 
 /** A player or team in a seeded list. `children` are its trailing controls. */
 const MemberRow = ({ member, seed, isDraggable = false, style, children }) => {
@@ -20,7 +20,7 @@ const MemberRow = ({ member, seed, isDraggable = false, style, children }) => {
           {seed}
         </Text>
       )}
-      <Avatar name={getCompetitorName(member, t)} avatarUrl={member.avatarUrl} size={32} />
+      <Avatar name={getDisplayName(member, t)} avatarUrl={member.avatarUrl} size={32} />
       <Fill>
         <Text variant="bodyStrong" color={isOwn ? 'brandText' : 'text'} numberOfLines={1}>
           {getOwnAwareName(member, isOwn, t)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../components';
-import { getCompetitorName } from '../../bracket/names';
+import { getDisplayName } from '../../../utils/displayName';
 import { getSectionName } from '../names';
 
 const listActions = ({ key, group, index, memberCount }, groups, kind, onMove, t) => {
@@ -40,7 +40,7 @@ const MoveModal = ({ row, groups, kind, onMove, onClose }) => {
   return (
     <ActionSheet
       isVisible={Boolean(row)}
-      title={row && getCompetitorName(row.member, t)}
+      title={row && getDisplayName(row.member, t)}
       subtitle={row && getSectionName(row.group, kind, t)}
       actions={row ? listActions(row, groups, kind, onMove, t) : []}
       onClose={onClose}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ConfirmDialog, Icon, IconButton, Row } from '../../../components';
-import { getCompetitorName } from '../../bracket/names';
+import { getDisplayName } from '../../../utils/displayName';
 import { moveItem } from '../groupRows';
 import DragList from './DragList';
 import MemberRow from './MemberRow';
@@ -28,7 +28,7 @@ const OrderModal = ({
   const moveRow = (fromIndex, toIndex) => setMembers(moveItem(members, fromIndex, toIndex));
 
   const renderRow = ({ member, index }) => {
-    const name = getCompetitorName(member, t);
+    const name = getDisplayName(member, t);
 
     return (
       <MemberRow member={member} seed={index + 1} isDraggable>

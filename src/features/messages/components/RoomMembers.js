@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { Avatar, ListRow, PagedList, StatusBadge } from '../../../components';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { getDisplayName } from '../../../utils/displayName';
+import { joinDetails } from '../../../utils/text';
 import UserActionsModal from './UserActionsModal';
 
 const getMemberKey = (member) => member.entryId;
@@ -26,7 +27,7 @@ const RoomMembers = ({ room, query }) => {
     return (
       <ListRow
         title={name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         leading={<Avatar name={name} avatarUrl={user?.avatarUrl} />}
         trailing={isOwn && <StatusBadge tone="brand" label={t('common.you')} />}
         onPress={user && !isOwn ? () => setSelectedUser(user) : undefined}

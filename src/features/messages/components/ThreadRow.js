@@ -7,10 +7,10 @@ import { Avatar, Card, Fill, IconTile, Row, Text } from '../../../components';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { useStyles } from '../../../theme';
 import { getDisplayName } from '../../../utils/displayName';
+import { formatBadgeCount, joinLabelParts } from '../../../utils/text';
 import { formatActivityTime, getThreadTitle, ROOM_ICONS } from '../labels';
 
 const PICTURE_SIZE = 48;
-const MAX_BADGE_COUNT = 99;
 
 const getPreviewText = ({ kind, lastMessage }, { userId, isSenderMuted }, t) => {
   if (!lastMessage) {
@@ -40,7 +40,7 @@ const ThreadRow = ({ thread, isSenderMuted, onPress }) => {
 
   return (
     <Card
-      label={[title, event.title, unreadLabel, preview].filter(Boolean).join(', ')}
+      label={joinLabelParts([title, event.title, unreadLabel, preview])}
       onPress={() => onPress(thread)}
       style={styles.card}
     >
@@ -75,7 +75,7 @@ const ThreadRow = ({ thread, isSenderMuted, onPress }) => {
           {isUnread && (
             <View style={styles.badge}>
               <Text variant="captionStrong" color="onBrand">
-                {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+                {formatBadgeCount(unreadCount)}
               </Text>
             </View>
           )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Fill, IconTile, Row, Stack, Text } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/dates';
+import { joinLabelParts } from '../../../utils/text';
 import { describeNotification } from '../describeNotification';
 import { getKindOptions } from '../kinds';
 
@@ -17,7 +18,7 @@ const NotificationCard = ({ notification, onPress }) => {
 
   return (
     <Card
-      label={[isUnread && t('notifications.unread'), title, body, age].filter(Boolean).join(', ')}
+      label={joinLabelParts([isUnread && t('notifications.unread'), title, body, age])}
       onPress={() => onPress(notification)}
       style={styles.card}
     >

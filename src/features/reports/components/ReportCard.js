@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Fill, IconTile, Row, Stack, StatusBadge, Text } from '../../../components';
 import { formatRelativeTime } from '../../../utils/dates';
 import { getDisplayName } from '../../../utils/displayName';
+import { joinLabelParts } from '../../../utils/text';
 import { CATEGORY_ICONS, STATUS_TONES } from '../options';
 
 /** `source` names where the report comes from: its reporter or its event. */
@@ -18,7 +19,7 @@ const ReportCard = ({ report, source, onPress }) => {
     : t(`reports.statuses.${status}`);
 
   return (
-    <Card label={[title, subject, statusLabel, source, text].join(', ')} onPress={onPress}>
+    <Card label={joinLabelParts([title, subject, statusLabel, source, text])} onPress={onPress}>
       <Stack>
         <Row gap="md" align="flex-start">
           <IconTile icon={CATEGORY_ICONS[category]} />

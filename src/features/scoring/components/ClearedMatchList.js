@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListGroup, ListRow, Stack } from '../../../components';
-import { describePairing, describeResult, describeStage, joinDetails } from '../descriptions';
+import { joinDetails } from '../../../utils/text';
+import { describePairing, describeResult, describeStage } from '../descriptions';
 import { hasResult } from '../results';
 
 /** Lists the `clearMatches` of a `confirmation_required` response. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusBadge } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
-import { joinDetails } from '../descriptions';
+import { joinDetails } from '../../../utils/text';
 
 /** Returns the props of the most urgent status of `match`, or null. */
 export const getMatchBadge = (match, t) => {

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Row, Stack, Text } from '../../../components';
-import { describePairing, describeResult, describeStage, joinDetails } from '../descriptions';
+import { joinDetails } from '../../../utils/text';
+import { describePairing, describeResult, describeStage } from '../descriptions';
 import { hasResult } from '../results';
 import MatchBadge, { getMatchBadge } from './MatchBadge';
 import ResultRows from './ResultRows';

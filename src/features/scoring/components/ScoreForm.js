@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { constraints } from '../../../api/generated/constraints';
 import { Avatar, Button, Card, Fill, Row, Stepper, Text } from '../../../components';
 import { useStyles } from '../../../theme';
-import { describeResult, getSideName, joinDetails } from '../descriptions';
+import { joinDetails } from '../../../utils/text';
+import { describeResult, getSideName } from '../descriptions';
 import { getRequiredWins, getWinner, isPossibleScore, SIDES } from '../results';
 
 const MAX_SCORE = constraints.MatchResult.scoreA.maximum;

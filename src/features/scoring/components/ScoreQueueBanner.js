@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Banner, OfflineBanner } from '../../../components';
 import useIsOnline from '../../../store/useIsOnline';
-import { joinDetails } from '../descriptions';
+import { joinDetails } from '../../../utils/text';
 import { selectQueuedScores } from '../queue/scoreQueueSlice';
 
 // On a working connection a score is sent sooner, and the banner would only shift the layout.

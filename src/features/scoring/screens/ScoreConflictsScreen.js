@@ -14,9 +14,10 @@ import {
   Stack,
   Text,
 } from '../../../components';
+import { joinDetails } from '../../../utils/text';
 import { getMatchLabel } from '../../bracket/names';
 import RefusedScore from '../components/RefusedScore';
-import { describePairing, describeResult, joinDetails } from '../descriptions';
+import { describePairing, describeResult } from '../descriptions';
 import { getSyncStatuses } from '../queue/dependencies';
 import { discardScore } from '../queue/queueActions';
 import { selectQueuedScores } from '../queue/scoreQueueSlice';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Stack, Text } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
-import { joinDetails } from '../../scoring/descriptions';
+import { joinDetails } from '../../../utils/text';
 import { formatRate } from '../figures';
 
 /** A meetup has no matches to complete, so its row displays the attendance rate. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Fill, Row, Stack, StatusBadge, Text } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import { getDisplayName } from '../../../utils/displayName';
+import { joinDetails } from '../../../utils/text';
 import { getMatchLabel } from '../../bracket/names';
-import { joinDetails } from '../../scoring/descriptions';
 
 const OUTCOME_TONES = { win: 'success', draw: 'neutral', loss: 'error' };
 

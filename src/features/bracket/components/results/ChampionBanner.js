@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Fill, Icon, Text } from '../../../../components';
 import { useStyles } from '../../../../theme';
-import { getCompetitorName } from '../../names';
+import { getDisplayName } from '../../../../utils/displayName';
 import { findChampion } from '../../rounds';
 
 /** Without a single champion, the banner only announces the results. */
@@ -12,7 +12,7 @@ const ChampionBanner = ({ placings, onPress }) => {
   const styles = useStyles(createStyles);
   const champion = findChampion(placings);
   const caption = t(champion ? 'bracket.champion' : 'bracket.results.finished');
-  const title = champion ? getCompetitorName(champion, t) : t('bracket.results.title');
+  const title = champion ? getDisplayName(champion, t) : t('bracket.results.title');
 
   return (
     <Card accessible label={`${caption}, ${title}`} onPress={onPress} style={styles.banner}>

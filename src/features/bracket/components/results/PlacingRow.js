@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, Fill, Icon, StatusBadge, Text } from '../../../../components';
 import { getMedalColor, spacing, useTheme } from '../../../../theme';
+import { getDisplayName } from '../../../../utils/displayName';
 import { getOwnAwareName } from '../../matchText';
-import { getCompetitorName } from '../../names';
 
 const LAST_MEDAL_PLACING = 3;
 
@@ -24,7 +24,7 @@ const PlacingRow = ({ placing, competitor, isOwn }) => {
       <Text variant="subheading" align="center" style={styles.placing}>
         {placing}
       </Text>
-      <Avatar name={getCompetitorName(competitor, t)} avatarUrl={competitor.avatarUrl} size={36} />
+      <Avatar name={getDisplayName(competitor, t)} avatarUrl={competitor.avatarUrl} size={36} />
       <Fill>
         <Text variant="bodyStrong" numberOfLines={1}>
           {name}

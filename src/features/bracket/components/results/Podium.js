@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Icon, Row, Stack, Text } from '../../../../components';
 import { getMedalColor, useStyles, useTheme } from '../../../../theme';
-import { getCompetitorName } from '../../names';
+import { getDisplayName } from '../../../../utils/displayName';
 
 const STEP_HEIGHTS = [96, 68, 48];
 const DISPLAY_ORDER = [1, 0, 2];
@@ -15,7 +15,7 @@ const PodiumStep = ({ placings, height }) => {
   const styles = useStyles(createStyles);
   const [{ placing }] = placings;
   const medalColor = getMedalColor(colors, placing);
-  const names = placings.map(({ competitor }) => getCompetitorName(competitor, t));
+  const names = placings.map(({ competitor }) => getDisplayName(competitor, t));
   const avatarSize = placing === 1 ? 68 : 52 - 12 * (placings.length - 1);
 
   return (

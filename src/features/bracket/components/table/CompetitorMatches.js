@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Fill, StatusBadge, Text, Touchable } from '../../../../components';
 import { useStyles } from '../../../../theme';
+import { getDisplayName } from '../../../../utils/displayName';
+import { joinLabelParts } from '../../../../utils/text';
 import { getOppositeSide } from '../../../scoring/results';
 import { useBracket } from '../../BracketContext';
 import { getStateBadge, getMatchCaption, getScoreText } from '../../matchText';
-import { getCompetitorName, getMatchLabel } from '../../names';
+import { getMatchLabel } from '../../names';
 import { hasCompetitor, sortByNumber } from '../../rounds';
 
 const OUTCOME_TONES = { win: 'success', draw: 'neutral', loss: 'error' };
@@ -25,7 +27,7 @@ const MatchLine = ({ match, entryId }) => {
   const side = match.sideA === entryId ? 'A' : 'B';
   const getCompetitor = (matchSide) => competitorsById.get(match[`side${matchSide}`]);
   const opponent = getCompetitor(getOppositeSide(side));
-  const opponentName = opponent ? getCompetitorName(opponent, t) : t('scoring.bye');
+  const opponentName = opponent ? getDisplayName(opponent, t) : t('scoring.bye');
   const outcome = match.status === 'done' && getOutcome(match, side);
   const badge =
     getStateBadge(match, t) ??
@@ -41,7 +43,7 @@ const MatchLine = ({ match, entryId }) => {
   return (
     <Touchable
       role="button"
-      label={[roundName, opponentName, scoreText, badge?.label].filter(Boolean).join(', ')}
+      label={joinLabelParts([roundName, opponentName, scoreText, badge?.label])}
       onPress={() => onSelectMatch(match.id)}
       style={styles.line}
     >

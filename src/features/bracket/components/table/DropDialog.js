@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../../api/useAction';
 import { ConfirmDialog } from '../../../../components';
+import { getDisplayName } from '../../../../utils/displayName';
 import { useUpdateCompetitorMutation } from '../../../scoring/api';
-import { getCompetitorName } from '../../names';
 
 /** Open while `competitor` is set. */
 const DropDialog = ({ eventId, competitor, onClose }) => {
   const { t } = useTranslation();
-  const name = competitor ? getCompetitorName(competitor, t) : '';
+  const name = competitor ? getDisplayName(competitor, t) : '';
   const [updateCompetitor, { isLoading }] = useAction(useUpdateCompetitorMutation, {
     successMessage: t('bracket.drop.done', { name }),
   });

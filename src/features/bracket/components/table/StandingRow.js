@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Fill, Text, Touchable } from '../../../../components';
 import { useStyles } from '../../../../theme';
+import { getDisplayName } from '../../../../utils/displayName';
+import { joinLabelParts } from '../../../../utils/text';
 import { useBracket } from '../../BracketContext';
 import { getOwnAwareName } from '../../matchText';
-import { getCompetitorName } from '../../names';
 import useStandingColumns from './useStandingColumns';
 
 const DIFFERENCE_STYLES = {
@@ -59,9 +60,7 @@ const StandingRow = ({ standing, isLast, onPress, children }) => {
     <View style={[styles.container, isLast && styles.last]}>
       <Touchable
         role="button"
-        label={[description, note, isAdvancing && t('bracket.advancing')]
-          .filter(Boolean)
-          .join(', ')}
+        label={joinLabelParts([description, note, isAdvancing && t('bracket.advancing')])}
         aria-expanded={Boolean(children)}
         onPress={onPress}
         style={[styles.row, isOwn && styles.own]}
@@ -73,7 +72,7 @@ const StandingRow = ({ standing, isLast, onPress, children }) => {
           </Text>
           {!isCompact && (
             <Avatar
-              name={getCompetitorName(competitor, t)}
+              name={getDisplayName(competitor, t)}
               avatarUrl={competitor.avatarUrl}
               size={26}
               style={styles.avatar}

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Fill, Icon, Text } from '../../../../components';
 import { radii, spacing } from '../../../../theme';
+import { getDisplayName } from '../../../../utils/displayName';
 import { useBracket } from '../../BracketContext';
-import { getCompetitorName } from '../../names';
 import { getWinnerEntryId } from '../../rounds';
 import useMatchMetrics from '../../useMatchMetrics';
 
@@ -36,7 +36,7 @@ const WinnerCell = ({ match }) => {
           {t(isThirdPlace ? 'bracket.matchLabels.third_place' : titleKey)}
         </Text>
         <Text variant="label" color={winner ? 'text' : 'textSecondary'} numberOfLines={2}>
-          {winner ? getCompetitorName(winner, t) : t('scoring.undecided')}
+          {winner ? getDisplayName(winner, t) : t('scoring.undecided')}
         </Text>
       </Fill>
     </Card>

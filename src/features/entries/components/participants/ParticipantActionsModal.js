@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../../components';
+import { joinDetails } from '../../../../utils/text';
 import useCurrentUser from '../../../auth/useCurrentUser';
 import useManualCheckIn from '../../../checkIn/useManualCheckIn';
 import { isEventActive } from '../../../events/eventRules';
-import { joinDetails } from '../../../events/labels';
 import AssignTeamModal from '../../../teams/components/AssignTeamModal';
 import { hasAccount, isEntryOpen, isTeamEvent } from '../../entryRules';
 import { describeStatus, getEntrantName, listEntrantRoles } from '../../labels';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionHeader, Stack, Text } from '../../../../components';
+import { joinDetails } from '../../../../utils/text';
 import { FORMAT_ICONS } from '../../formats';
-import { formatPlatform, formatRegion, joinDetails } from '../../labels';
+import { formatPlatform, formatRegion } from '../../labels';
 
 const listFormatRows = (event, t) => [
   {

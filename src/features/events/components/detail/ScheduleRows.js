@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { formatDateRange, formatDateTime, formatTime } from '../../../../utils/dates';
-import { formatTimeZone, joinDetails } from '../../labels';
+import { joinDetails } from '../../../../utils/text';
+import { formatTimeZone } from '../../labels';
 
 const describeCheckIn = ({ effectiveCheckInOpensAt: opensAt, startAt }, t) =>
   t('events.detail.checkInOpens', {

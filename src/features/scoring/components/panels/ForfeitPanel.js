@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChipGroup, FieldFrame } from '../../../../components';
-import { describeResult, getSideName, joinDetails } from '../../descriptions';
+import { joinDetails } from '../../../../utils/text';
+import { describeResult, getSideName } from '../../descriptions';
 import { SIDES } from '../../results';
 
 const ForfeitPanel = ({ match, competitorsBySide, submitResult, isSaving }) => {

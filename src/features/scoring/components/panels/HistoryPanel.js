@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListGroup, ListRow, QueryState, SkeletonList } from '../../../../components';
 import { formatDateTime } from '../../../../utils/dates';
+import { joinDetails } from '../../../../utils/text';
 import { matchLog } from '../../api';
-import { getAuthorName, joinDetails } from '../../descriptions';
+import { getAuthorName } from '../../descriptions';
 
 const ACTION_ICONS = { entered: 'check', changed: 'pencil-outline', cleared: 'eraser' };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack, Text } from '../../../../components';
-import { joinDetails } from '../../descriptions';
+import { joinDetails } from '../../../../utils/text';
 import MatchBadge from '../MatchBadge';
 import ResultRows from '../ResultRows';
 
