@@ -43,6 +43,7 @@ export { default as TextField } from './inputs/TextField';
 export { default as ActionSheet } from './overlays/ActionSheet';
 export { default as BottomSheet } from './overlays/BottomSheet';
 export { default as ConfirmDialog } from './overlays/ConfirmDialog';
+export { default as DiscardDialog } from './overlays/DiscardDialog';
 export { default as OptionSheet } from './overlays/OptionSheet';
 export { default as OverlayProvider } from './overlays/OverlayProvider';
 export { useToast } from './overlays/useToast';

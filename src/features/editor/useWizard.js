@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { setFieldErrors } from '../../api/errors';
 import { useToast } from '../../components';
+import useExitGuard from '../../navigation/useExitGuard';
 import { findStepIndex, STEPS } from './steps';
 import useEventSaver from './useEventSaver';
-import useExitGuard from './useExitGuard';
 
 /** `fieldErrors` are those of a failed publication outside the editor. */
 const useWizard = ({ values, event, origin, initialStepIndex = 0, fieldErrors }) => {

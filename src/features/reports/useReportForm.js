@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import useAction from '../../api/useAction';
 import useIdempotencyKey from '../../api/useIdempotencyKey';
-import useExitGuard from '../editor/useExitGuard';
+import useExitGuard from '../../navigation/useExitGuard';
 import { useCreateReportMutation } from './api';
 
 /** The report form's state. It leaves the screen after a success and asks before any other exit. */

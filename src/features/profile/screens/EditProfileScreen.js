@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, Screen } from '../../../components';
+import { Button, DiscardDialog, Screen } from '../../../components';
+import useExitGuard from '../../../navigation/useExitGuard';
 import ProfileForm from '../../auth/components/ProfileForm';
 import useProfileForm from '../../auth/useProfileForm';
-import useExitGuard from '../../editor/useExitGuard';
 
 const EditProfileScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -21,14 +21,8 @@ const EditProfileScreen = ({ navigation }) => {
       }
     >
       <ProfileForm form={form} />
-      <ConfirmDialog
-        isDestructive
+      <DiscardDialog
         isVisible={exitGuard.isAsking}
-        icon="pencil-off-outline"
-        title={t('reports.discard.reviewTitle')}
-        message={t('reports.discard.message')}
-        confirmLabel={t('reports.discard.confirm')}
-        cancelLabel={t('reports.discard.cancel')}
         onConfirm={exitGuard.confirmExit}
         onClose={exitGuard.cancelExit}
       />

@@ -11,6 +11,7 @@ import useAction from '../../../api/useAction';
 import {
   BottomSheet,
   Button,
+  DiscardDialog,
   Divider,
   FormChoice,
   FormTextField,
@@ -20,7 +21,6 @@ import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { formatDateTime } from '../../../utils/dates';
 import { useUpdateReportMutation } from '../api';
 import { getStatusOptions } from '../options';
-import DiscardDialog from './DiscardDialog';
 import ReportDetails from './ReportDetails';
 
 const NOTE_RULES = createFieldRules(constraints.ReportChanges.organizerNote);
@@ -90,7 +90,6 @@ const ReviewModal = ({ report, onClosed }) => {
       )}
       <DiscardDialog
         isVisible={isDiscarding}
-        title={t('reports.discard.reviewTitle')}
         onConfirm={() => setIsVisible(false)}
         onClose={() => setIsDiscarding(false)}
       />

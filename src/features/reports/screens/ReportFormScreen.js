@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
-import { Button, FormChoice, FormTextField, Screen } from '../../../components';
+import { Button, DiscardDialog, FormChoice, FormTextField, Screen } from '../../../components';
 import { useGetEventQuery } from '../../events/api';
 import { useListReportTargetsQuery } from '../api';
-import DiscardDialog from '../components/DiscardDialog';
 import ImagesField from '../components/ImagesField';
 import RecipientNotice from '../components/RecipientNotice';
 import ReportedMessage from '../components/ReportedMessage';
@@ -61,7 +60,7 @@ const ReportFormScreen = ({ route }) => {
         })}
       />
       <ImagesField control={control} />
-      <DiscardDialog title={t('reports.discard.reportTitle')} {...discardDialogProps} />
+      <DiscardDialog title={t('reports.form.discardTitle')} {...discardDialogProps} />
     </Screen>
   );
 };
