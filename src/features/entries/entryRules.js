@@ -1,11 +1,7 @@
 import { includesSearchText } from '../../utils/searchText';
-import { OPEN_ENTRY_STATUSES, isEventActive } from '../events/eventRules';
+import { OPEN_ENTRY_STATUSES } from '../events/eventRules';
 
 export const isEntryOpen = (entry) => OPEN_ENTRY_STATUSES.includes(entry.status);
-
-export const isTeamEvent = (event) => event.teamSize > 1;
-
-export const acceptsApplications = (event) => isEventActive(event) && !event.isGenerated;
 
 export const hasAccount = (entry) => Boolean(entry.userId) && !entry.isDeleted;
 

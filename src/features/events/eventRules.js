@@ -8,3 +8,7 @@ export const isEventFull = (event) =>
   Boolean(event.maxParticipants) && event.approvedCount >= event.maxParticipants;
 
 export const hasOpenEntry = (event) => OPEN_ENTRY_STATUSES.includes(event.myEntry?.status);
+
+export const isTeamEvent = (event) => event.teamSize > 1;
+
+export const acceptsApplications = (event) => isEventActive(event) && !event.isGenerated;

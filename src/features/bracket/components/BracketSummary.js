@@ -3,10 +3,10 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, SkeletonList, Stack } from '../../../components';
+import useEventRole from '../../events/useEventRole';
 import TableSummary from '../../groups/components/TableSummary';
 import { BracketProvider } from '../BracketContext';
 import { findChampion, isTableFormat } from '../rounds';
-import useEventRole from '../useEventRole';
 import useSelectedBracket from '../useSelectedBracket';
 import BracketPreview from './BracketPreview';
 import GroupTabs from './GroupTabs';

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton, IconButton, QueryState, Screen, ScrollBody } from '../../../components';
+import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import BracketBody from '../components/BracketBody';
@@ -14,7 +15,6 @@ import ChampionBanner from '../components/results/ChampionBanner';
 import PairRoundButton from '../components/table/PairRoundButton';
 import QualificationTie from '../components/table/QualificationTie';
 import { findCurrentMatch, isTableFormat, isUnfinished } from '../rounds';
-import useEventRole from '../useEventRole';
 import useSelectedBracket from '../useSelectedBracket';
 import useShareResults from '../useShareResults';
 

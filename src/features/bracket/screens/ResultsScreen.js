@@ -11,13 +11,13 @@ import {
   SkeletonList,
   Stack,
 } from '../../../components';
+import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
 import { useListPlacingsQuery } from '../api';
 import ChampionBanner from '../components/results/ChampionBanner';
 import PlacingRow from '../components/results/PlacingRow';
 import Podium from '../components/results/Podium';
 import { findChampion } from '../rounds';
-import useEventRole from '../useEventRole';
 import useExportResults from '../useExportResults';
 import useShareResults from '../useShareResults';
 

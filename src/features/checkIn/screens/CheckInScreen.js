@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAllEntries } from '../../entries/api';
-import OrganizerOnlyScreen from '../../entries/components/OrganizerOnlyScreen';
 import { ENTRY_FILTERS } from '../../entries/entryRules';
+import OrganizerOnlyScreen from '../../events/components/OrganizerOnlyScreen';
 import NameSearchView from '../components/NameSearchView';
 import ScannerView from '../components/ScannerView';
 import useCameraPermission from '../useCameraPermission';

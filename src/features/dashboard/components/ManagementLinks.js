@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionLabel, Stack } from '../../../components';
-import { isTeamEvent } from '../../entries/entryRules';
+import { isTeamEvent } from '../../events/eventRules';
 import useUnreadMessageCount from '../../messages/useUnreadMessageCount';
 import ProgressCard from './ProgressCard';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryState, Screen, ScrollBody } from '../../../components';
 import { spacing } from '../../../theme';
-import OrganizerOnlyScreen from '../../entries/components/OrganizerOnlyScreen';
 import EventActionsModal from '../../events/components/EventActionsModal';
+import OrganizerOnlyScreen from '../../events/components/OrganizerOnlyScreen';
 import { getEventTitle } from '../../events/labels';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { useGetDashboardQuery } from '../api';

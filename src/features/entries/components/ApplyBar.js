@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Fill, Row } from '../../../components';
-import { isEventOrganizer } from '../../events/eventRules';
-import { acceptsApplications } from '../entryRules';
+import { acceptsApplications, isEventOrganizer } from '../../events/eventRules';
 import useApplication from '../useApplication';
 import ApplicationPrompts from './apply/ApplicationPrompts';
 import ApplyButton from './apply/ApplyButton';

@@ -8,9 +8,9 @@ import {
   SkeletonList,
   Stack,
 } from '../../../components';
+import { isTeamEvent } from '../../events/eventRules';
 import ApprovedTeamList from '../../teams/components/ApprovedTeamList';
 import { entryList } from '../api';
-import { isTeamEvent } from '../entryRules';
 import EntryStatusBadge from './EntryStatusBadge';
 import ProfileEntryRow from './ProfileEntryRow';
 

@@ -1,18 +1,24 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, IconButton, PagedList, Screen } from '../../../components';
-import { isEventActive } from '../../events/eventRules';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  useSelection,
+} from '../../../components';
+import OrganizerOnlyScreen from '../../events/components/OrganizerOnlyScreen';
+import { acceptsApplications, isEventActive, isTeamEvent } from '../../events/eventRules';
 import { useAllEntries } from '../api';
-import OrganizerOnlyScreen from '../components/OrganizerOnlyScreen';
 import AddGuestsModal from '../components/participants/AddGuestsModal';
 import ParticipantActionsModal from '../components/participants/ParticipantActionsModal';
 import ParticipantFilters from '../components/participants/ParticipantFilters';
 import ParticipantRow from '../components/participants/ParticipantRow';
 import ParticipantsMenu from '../components/participants/ParticipantsMenu';
-import { ENTRY_FILTERS, acceptsApplications, isTeamEvent, searchEntries } from '../entryRules';
+import { ENTRY_FILTERS, searchEntries } from '../entryRules';
 import useEntryDecisions from '../useEntryDecisions';
-import useSelection from '../useSelection';
 
 const Participants = ({ event, initialFilter }) => {
   const { t } = useTranslation();

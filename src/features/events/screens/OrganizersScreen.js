@@ -12,9 +12,9 @@ import {
   Text,
 } from '../../../components';
 import useCurrentUser from '../../auth/useCurrentUser';
-import OrganizerOnlyScreen from '../../entries/components/OrganizerOnlyScreen';
 import { useRemoveOrganizerMutation } from '../api';
 import AddOrganizerActions from '../components/AddOrganizerActions';
+import OrganizerOnlyScreen from '../components/OrganizerOnlyScreen';
 import OrganizerRow from '../components/OrganizerRow';
 
 const Organizers = ({ event, title }) => {

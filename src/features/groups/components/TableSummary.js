@@ -12,7 +12,7 @@ import {
   Stack,
 } from '../../../components';
 import { getOwnAwareName } from '../../bracket/matchText';
-import useEventRole from '../../bracket/useEventRole';
+import useEventRole from '../../events/useEventRole';
 import { getSectionName } from '../names';
 import useLiveGroups from '../useLiveGroups';
 

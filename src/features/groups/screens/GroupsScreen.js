@@ -10,7 +10,7 @@ import {
   Screen,
 } from '../../../components';
 import { isTableFormat } from '../../bracket/rounds';
-import useEventRole from '../../bracket/useEventRole';
+import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
 import GenerateModal from '../components/GenerateModal';
 import GroupList from '../components/GroupList';

@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconButton,
-  ListGroup,
-  ListRow,
-  Screen,
-  SectionLabel,
-  SkeletonList,
-  Stack,
-} from '../../../components';
+import { IconButton, ListRow, ListSection, Screen, SkeletonList } from '../../../components';
 import useCurrentUser from '../../auth/useCurrentUser';
 import useUnreadMessageCount from '../../messages/useUnreadMessageCount';
 import { useGetStatsQuery } from '../../stats/api';
@@ -68,10 +60,9 @@ const ProfileScreen = ({ navigation }) => {
       {statsQuery.isLoading && <SkeletonList variant="tile" count={3} />}
       {statsQuery.data && <StatsTiles stats={statsQuery.data} />}
       {Object.entries(LINK_ICONS_BY_SECTION).map(([sectionName, linkIcons]) => (
-        <Stack key={sectionName} gap="sm">
-          <SectionLabel>{t(`profile.sections.${sectionName}`)}</SectionLabel>
-          <ListGroup>{Object.entries(linkIcons).map(renderLink)}</ListGroup>
-        </Stack>
+        <ListSection key={sectionName} title={t(`profile.sections.${sectionName}`)}>
+          {Object.entries(linkIcons).map(renderLink)}
+        </ListSection>
       ))}
     </Screen>
   );

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ListRow, OptionRow } from '../../../components';
+import { ListRow, ListSection, OptionRow } from '../../../components';
 import { LANGUAGES } from '../../../i18n';
 import { selectThemePreference, themeSelected } from '../../../store/preferencesSlice';
 import useAccountSettings from '../useAccountSettings';
-import SettingsSection from './SettingsSection';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -18,7 +17,7 @@ const AppSection = () => {
   const { account, saveChanges } = useAccountSettings();
 
   return (
-    <SettingsSection title={t('settings.sections.app')}>
+    <ListSection title={t('settings.sections.app')}>
       <OptionRow
         icon="translate"
         title={t('settings.language')}
@@ -39,7 +38,7 @@ const AppSection = () => {
         subtitle={t('settings.notifications.subtitle')}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
-    </SettingsSection>
+    </ListSection>
   );
 };
 

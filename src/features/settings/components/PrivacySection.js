@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, OptionRow } from '../../../components';
+import { ListRow, ListSection, OptionRow } from '../../../components';
 import useAccountSettings from '../useAccountSettings';
-import SettingsSection from './SettingsSection';
 
 const VISIBILITY_ICONS = { public: 'earth', participants: 'account-group', hidden: 'lock' };
 const FIELD_ICONS = { games: 'gamepad-variant-outline', stats: 'chart-box-outline' };
@@ -20,7 +19,7 @@ const PrivacySection = () => {
   }));
 
   return (
-    <SettingsSection title={t('settings.sections.privacy')}>
+    <ListSection title={t('settings.sections.privacy')}>
       {Object.entries(FIELD_ICONS).map(([fieldName, icon]) => (
         <OptionRow
           key={fieldName}
@@ -45,7 +44,7 @@ const PrivacySection = () => {
         subtitle={t('settings.mutedUsersSubtitle')}
         onPress={() => navigation.navigate('MutedUsers')}
       />
-    </SettingsSection>
+    </ListSection>
   );
 };
 

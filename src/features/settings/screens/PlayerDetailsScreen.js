@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ChipGroup, FieldFrame, OptionRow, Screen, SelectField } from '../../../components';
+import {
+  Banner,
+  ChipGroup,
+  FieldFrame,
+  ListSection,
+  OptionRow,
+  Screen,
+  SelectField,
+} from '../../../components';
 import { findGame, includeOption } from '../../events/catalog';
 import useCatalog from '../../events/useCatalog';
-import SettingsSection from '../components/SettingsSection';
 import useAccountSettings from '../useAccountSettings';
 
 /** Edits the private values that entry conditions are checked against. */
@@ -53,9 +60,9 @@ const PlayerDetailsScreen = () => {
         />
       </FieldFrame>
       {Object.keys(account.ranks).length > 0 && (
-        <SettingsSection title={t('settings.playerDetails.ranks')}>
+        <ListSection title={t('settings.playerDetails.ranks')}>
           {Object.entries(account.ranks).map(renderRank)}
-        </SettingsSection>
+        </ListSection>
       )}
     </Screen>
   );

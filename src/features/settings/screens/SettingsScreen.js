@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Screen } from '../../../components';
+import { ListRow, ListSection, Screen } from '../../../components';
 import AppSection from '../components/AppSection';
 import PrivacySection from '../components/PrivacySection';
-import SettingsSection from '../components/SettingsSection';
 import SignOutRow from '../components/SignOutRow';
 
 const SettingsScreen = ({ navigation }) => {
@@ -11,7 +10,7 @@ const SettingsScreen = ({ navigation }) => {
 
   return (
     <Screen isScrollable title={t('settings.title')}>
-      <SettingsSection title={t('common.tabs.profile')}>
+      <ListSection title={t('common.tabs.profile')}>
         <ListRow
           icon="account-edit-outline"
           title={t('profile.edit.title')}
@@ -24,10 +23,10 @@ const SettingsScreen = ({ navigation }) => {
           subtitle={t('settings.playerDetails.subtitle')}
           onPress={() => navigation.navigate('PlayerDetails')}
         />
-      </SettingsSection>
+      </ListSection>
       <AppSection />
       <PrivacySection />
-      <SettingsSection title={t('settings.sections.account')}>
+      <ListSection title={t('settings.sections.account')}>
         <SignOutRow />
         <ListRow
           isDestructive
@@ -35,7 +34,7 @@ const SettingsScreen = ({ navigation }) => {
           title={t('settings.deletion.title')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
-      </SettingsSection>
+      </ListSection>
     </Screen>
   );
 };

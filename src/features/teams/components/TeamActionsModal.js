@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
 import { ActionSheet, ConfirmDialog } from '../../../components';
-import { acceptsApplications } from '../../entries/entryRules';
-import { isEventOrganizer } from '../../events/eventRules';
+import { acceptsApplications, isEventOrganizer } from '../../events/eventRules';
 import { useClearEntryTeamMutation } from '../api';
 import RenameTeamModal from './RenameTeamModal';
 

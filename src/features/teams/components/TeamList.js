@@ -8,13 +8,18 @@ import {
   Screen,
   SectionLabel,
   SkeletonList,
+  useSelection,
 } from '../../../components';
 import EntryRow from '../../entries/components/EntryRow';
 import ParticipantActionsModal from '../../entries/components/participants/ParticipantActionsModal';
-import { acceptsApplications, isTeamEvent } from '../../entries/entryRules';
 import { getEntrantName } from '../../entries/labels';
-import useSelection from '../../entries/useSelection';
-import { hasOpenEntry, isEventActive, isEventOrganizer } from '../../events/eventRules';
+import {
+  acceptsApplications,
+  hasOpenEntry,
+  isEventActive,
+  isEventOrganizer,
+  isTeamEvent,
+} from '../../events/eventRules';
 import { useListTeamsQuery } from '../api';
 import listTeamRows from '../listTeamRows';
 import AssignTeamModal from './AssignTeamModal';

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Text } from '../../../../components';
-import { isEventActive, isEventFull } from '../../../events/eventRules';
-import { acceptsApplications, isTeamEvent } from '../../entryRules';
+import {
+  acceptsApplications,
+  isEventActive,
+  isEventFull,
+  isTeamEvent,
+} from '../../../events/eventRules';
 
 const getHintName = (event) => {
   if (isEventFull(event)) {

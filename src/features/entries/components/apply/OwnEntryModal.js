@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../../api/useAction';
 import { ActionSheet, ConfirmDialog } from '../../../../components';
-import { isEventActive, isEventOrganizer } from '../../../events/eventRules';
+import { isEventActive, isEventOrganizer, isTeamEvent } from '../../../events/eventRules';
 import { useUpdateEntryMutation } from '../../api';
-import { isTeamEvent } from '../../entryRules';
 
 /** The actions on the current user's open entry. */
 const OwnEntryModal = ({ event, isVisible, onClose }) => {

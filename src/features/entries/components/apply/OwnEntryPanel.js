@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, Fill, IconButton, IconTile, Row, Text } from '../../../../components';
 import SelfCheckInButton from '../../../checkIn/components/SelfCheckInButton';
 import useTicket from '../../../checkIn/useTicket';
-import { isEventActive } from '../../../events/eventRules';
+import { acceptsApplications, isEventActive, isTeamEvent } from '../../../events/eventRules';
 import TeamChoiceModal from '../../../teams/components/TeamChoiceModal';
 import { useGetParticipationQuery } from '../../api';
-import { acceptsApplications, isEntryOpen, isTeamEvent } from '../../entryRules';
+import { isEntryOpen } from '../../entryRules';
 import { describeStatus } from '../../labels';
 import OwnEntryModal from './OwnEntryModal';
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../../api/useAction';
 import { BottomSheet, Button, useToast } from '../../../../components';
+import { isTeamEvent } from '../../../events/eventRules';
 import { useAddGuestsMutation } from '../../api';
-import { countNames, isTeamEvent, splitLines } from '../../entryRules';
+import { countNames, splitLines } from '../../entryRules';
 import GuestNamesField from '../GuestNamesField';
 
 /** The typed names stay when the sheet is closed, until they have been added. */

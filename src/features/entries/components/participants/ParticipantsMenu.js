@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../../api/useAction';
 import { ActionSheet, IconButton } from '../../../../components';
+import { isTeamEvent } from '../../../events/eventRules';
 import useOpenUrl from '../../../events/useOpenUrl';
 import { useCreateEntriesExportMutation } from '../../api';
-import { isTeamEvent } from '../../entryRules';
 
 const ParticipantsMenu = ({ event }) => {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import useCurrentUser from '../auth/useCurrentUser';
-import { isEventActive, isEventOrganizer } from '../events/eventRules';
+import { isEventActive, isEventOrganizer } from './eventRules';
 
 /** `canManage` is true for an organizer while the event's groups and matches can still change. */
 const useEventRole = (event) => {

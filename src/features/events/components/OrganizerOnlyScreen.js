@@ -1,7 +1,7 @@
 import { ErrorState, QueryState, Screen } from '../../../components';
 import { getVisibleData } from '../../../components/states/getVisibleData';
-import { isEventOrganizer } from '../../events/eventRules';
-import useLiveEvent from '../../events/useLiveEvent';
+import { isEventOrganizer } from '../eventRules';
+import useLiveEvent from '../useLiveEvent';
 
 const ORGANIZERS_ONLY_ERROR = { status: 403, code: 'organizers_only' };
 
