@@ -6,6 +6,7 @@ import { useToast } from '../../components';
 import { isProviderCallback } from '../../navigation/linkPaths';
 import useIncomingLinks from '../../navigation/useIncomingLinks';
 import { useServices } from '../../services/ServicesContext';
+import useOpenUrl from '../../services/useOpenUrl';
 import { useRuntime } from '../../store/RuntimeContext';
 import { useSignInWithProviderMutation, useStartProviderSignInMutation } from './api';
 
@@ -15,7 +16,8 @@ const VERIFIER_KEY = 'providerVerifier';
 /** Opens the provider in the browser, and signs in when the server's callback link arrives. */
 const useProviderSignIn = () => {
   const { i18n } = useTranslation();
-  const { links, storage } = useServices();
+  const { storage } = useServices();
+  const openUrl = useOpenUrl();
   const { session } = useRuntime();
   const { showError } = useToast();
   const [startAttempt, attemptState] = useAction(useStartProviderSignInMutation);
@@ -25,7 +27,7 @@ const useProviderSignIn = () => {
     const { data: attempt } = await startAttempt({ body: { language: i18n.language } });
     if (attempt) {
       await storage.setItem(VERIFIER_KEY, attempt.verifier);
-      await links.openUrl(attempt.authorizationUrl).catch(showError);
+      await openUrl(attempt.authorizationUrl);
     }
   };
 

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components';
-import { useServices } from '../../services/ServicesContext';
+import useSharing from '../../services/useSharing';
 import { formatDateTime } from '../../utils/dates';
 import { formatTimeZone } from './labels';
 
 /** `shareEvent` shares an invitation, or `text` (a result, for example) with the event's link. */
 const useShareEvent = (event) => {
   const { t } = useTranslation();
-  const { clipboard, share } = useServices();
-  const { showToast, showError } = useToast();
+  const { copyText, shareText } = useSharing();
 
   const describeEvent = () =>
     t('events.share.text', {
@@ -20,12 +18,9 @@ const useShareEvent = (event) => {
     });
 
   const shareEvent = (text = describeEvent()) =>
-    share.shareText({ title: event.title, text, url: event.shareUrl }).catch(showError);
+    shareText({ title: event.title, text, url: event.shareUrl });
 
-  const copyLink = async () => {
-    await clipboard.copyText(event.shareUrl);
-    showToast(t('events.share.copied'));
-  };
+  const copyLink = () => copyText(event.shareUrl, t('events.share.copied'));
 
   return { shareEvent, copyLink };
 };

@@ -1,24 +1,19 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, Row, Stack, useToast } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { Avatar, Button, Row, Stack } from '../../../components';
+import usePickImages from '../../../services/usePickImages';
 
 const AvatarField = ({ control }) => {
   const { t } = useTranslation();
-  const { images } = useServices();
-  const { showToast } = useToast();
+  const pickImages = usePickImages();
   const { field } = useController({ control, name: 'avatar' });
   const displayName = useWatch({ control, name: 'displayName' });
 
   const pickAvatar = async () => {
-    try {
-      const [image] = await images.pickImages({ limit: 1 });
-      if (image) {
-        field.onChange(image);
-      }
-    } catch {
-      showToast(t('common.fieldErrors.not_an_image'), { tone: 'error' });
+    const [image] = await pickImages(1);
+    if (image) {
+      field.onChange(image);
     }
   };
 

@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
+import useDownload from '../../../api/useDownload';
 import { ActionSheet, ConfirmDialog, IconButton } from '../../../components';
 import { useDiscardBracketMutation } from '../../groups/api';
 import GenerateModal from '../../groups/components/GenerateModal';
 import { hasResult } from '../../scoring/results';
-import useExportResults from '../useExportResults';
+import { useCreateResultsExportMutation } from '../api';
 
 /** The organizer's menu in the header of the Bracket screen. */
 const BracketMenu = ({ event, bracket, canManage, onShare }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openModal, setOpenModal] = useState(null);
-  const { exportResults } = useExportResults(event.id);
+  const [exportResults] = useDownload(useCreateResultsExportMutation);
   const [discardBracket, { isLoading }] = useAction(useDiscardBracketMutation, {
     successMessage: t('bracket.discard.done'),
   });
@@ -34,7 +35,11 @@ const BracketMenu = ({ event, bracket, canManage, onShare }) => {
       onPress: () => openScreen('Matches'),
     },
     { icon: 'share-variant', label: t('common.actions.share'), onPress: onShare },
-    { icon: 'file-delimited-outline', label: t('bracket.menu.export'), onPress: exportResults },
+    {
+      icon: 'file-delimited-outline',
+      label: t('bracket.menu.export'),
+      onPress: () => exportResults({ eventId: event.id }),
+    },
     {
       icon: 'account-group-outline',
       label: t('bracket.menu.groups'),

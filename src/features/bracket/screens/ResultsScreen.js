@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import useDownload from '../../../api/useDownload';
 import {
   Button,
   EmptyState,
@@ -13,12 +14,11 @@ import {
 } from '../../../components';
 import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
-import { useListPlacingsQuery } from '../api';
+import { useCreateResultsExportMutation, useListPlacingsQuery } from '../api';
 import ChampionBanner from '../components/results/ChampionBanner';
 import PlacingRow from '../components/results/PlacingRow';
 import Podium from '../components/results/Podium';
 import { findChampion } from '../rounds';
-import useExportResults from '../useExportResults';
 import useShareResults from '../useShareResults';
 
 const ResultsScreen = ({ route }) => {
@@ -29,7 +29,7 @@ const ResultsScreen = ({ route }) => {
   const query = useListPlacingsQuery({ eventId });
   const placings = query.currentData?.items ?? [];
   const shareResults = useShareResults(event, placings);
-  const { exportResults, isExporting } = useExportResults(eventId);
+  const [exportResults, { isLoading: isExporting }] = useDownload(useCreateResultsExportMutation);
   const hasResults = Boolean(event) && placings.length > 0;
 
   const header = findChampion(placings) && (
@@ -51,7 +51,7 @@ const ResultsScreen = ({ route }) => {
             icon="tray-arrow-down"
             label={t('bracket.menu.export')}
             disabled={isExporting}
-            onPress={exportResults}
+            onPress={() => exportResults({ eventId })}
           />
         )
       }

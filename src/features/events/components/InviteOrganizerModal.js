@@ -1,27 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Card, Text, useToast } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { BottomSheet, Button, Card, Text } from '../../../components';
+import useSharing from '../../../services/useSharing';
 import { formatDateTime } from '../../../utils/dates';
 import { getEventTitle } from '../labels';
 
 const InviteOrganizerModal = ({ event, invitation, isVisible, onClose }) => {
   const { t } = useTranslation();
-  const { clipboard, share } = useServices();
-  const { showToast, showError } = useToast();
+  const { copyText, shareText } = useSharing();
   const { code, expiresAt } = invitation;
   const title = getEventTitle(event);
 
   const shareCode = () =>
-    share
-      .shareText({ title, text: t('events.organizers.shareText', { title, code }) })
-      .catch(showError);
+    shareText({ title, text: t('events.organizers.shareText', { title, code }) });
 
-  const copyCode = async () => {
-    await clipboard.copyText(code);
-    showToast(t('events.organizers.codeCopied'));
-  };
+  const copyCode = () => copyText(code, t('events.organizers.codeCopied'));
 
   return (
     <BottomSheet

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, Fill, IconButton, Screen, Spinner } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
+import useOpenUrl from '../../../services/useOpenUrl';
 import { getHttpsHost } from '../urls';
-import useOpenUrl from '../useOpenUrl';
 
 const StreamScreen = ({ route }) => {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ActionSheet, useToast } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { ActionSheet } from '../../../components';
+import useSharing from '../../../services/useSharing';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { formatDateTime } from '../../../utils/dates';
 import { getDisplayName } from '../../../utils/displayName';
@@ -14,15 +14,11 @@ const MessageActionsModal = ({ message, eventId, buildMuteAction, onClose }) => 
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { clipboard } = useServices();
-  const { showToast } = useToast();
+  const { copyText } = useSharing();
   const userId = useSelector(selectCurrentUserId);
   const otherUser = message?.senderId === userId ? null : message?.sender;
 
-  const copyBody = async () => {
-    await clipboard.copyText(message.body);
-    showToast(t('messages.actions.copied'));
-  };
+  const copyBody = () => copyText(message.body, t('messages.actions.copied'));
 
   return (
     <ActionSheet

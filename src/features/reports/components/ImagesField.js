@@ -2,28 +2,21 @@ import { StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame, Icon, IconButton, Text, Touchable, useToast } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { FieldFrame, Icon, IconButton, Text, Touchable } from '../../../components';
+import usePickImages from '../../../services/usePickImages';
 import { spacing } from '../../../theme';
 import ImageRow, { MAX_IMAGE_COUNT } from './ImageRow';
 import ImageTile from './ImageTile';
 
 const ImagesField = ({ control }) => {
   const { t } = useTranslation();
-  const services = useServices();
-  const { showToast } = useToast();
+  const pickImages = usePickImages();
   const { field, fieldState } = useController({ control, name: 'images' });
   const images = field.value;
 
   const addImages = async () => {
-    try {
-      const pickedImages = await services.images.pickImages({
-        limit: MAX_IMAGE_COUNT - images.length,
-      });
-      field.onChange([...images, ...pickedImages].slice(0, MAX_IMAGE_COUNT));
-    } catch {
-      showToast(t('common.fieldErrors.not_an_image'), { tone: 'error' });
-    }
+    const pickedImages = await pickImages(MAX_IMAGE_COUNT - images.length);
+    field.onChange([...images, ...pickedImages].slice(0, MAX_IMAGE_COUNT));
   };
 
   return (

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Fill, IconButton, Row, Text, useToast } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { Fill, IconButton, Row, Text } from '../../../components';
+import useSharing from '../../../services/useSharing';
 import { useStyles } from '../../../theme';
 
 const formatJoinCode = (joinCode) => `${joinCode.slice(0, 4)}-${joinCode.slice(4)}`;
@@ -10,17 +10,13 @@ const formatJoinCode = (joinCode) => `${joinCode.slice(0, 4)}-${joinCode.slice(4
 const JoinCodePanel = ({ event, team }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { clipboard, share } = useServices();
-  const { showToast } = useToast();
+  const { copyText, shareText } = useSharing();
   const joinCode = formatJoinCode(team.joinCode);
 
-  const copyCode = async () => {
-    await clipboard.copyText(joinCode);
-    showToast(t('teams.codeCopied'));
-  };
+  const copyCode = () => copyText(joinCode, t('teams.codeCopied'));
 
   const shareCode = () =>
-    share.shareText({
+    shareText({
       title: event.title,
       text: t('teams.invitation', { teamName: team.name, eventTitle: event.title, joinCode }),
       url: event.shareUrl,

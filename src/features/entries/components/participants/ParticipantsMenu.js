@@ -2,26 +2,17 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import useAction from '../../../../api/useAction';
+import useDownload from '../../../../api/useDownload';
 import { ActionSheet, IconButton } from '../../../../components';
 import { isTeamEvent } from '../../../events/eventRules';
-import useOpenUrl from '../../../events/useOpenUrl';
 import { useCreateEntriesExportMutation } from '../../api';
 
 const ParticipantsMenu = ({ event }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
   const [isVisible, setIsVisible] = useState(false);
-  const [createExport] = useAction(useCreateEntriesExportMutation);
+  const [exportEntries] = useDownload(useCreateEntriesExportMutation);
   const eventId = event.id;
-
-  const exportEntries = async () => {
-    const { data } = await createExport({ eventId });
-    if (data) {
-      await openUrl(data.url);
-    }
-  };
 
   const actions = [
     isTeamEvent(event) && {
@@ -29,7 +20,11 @@ const ParticipantsMenu = ({ event }) => {
       icon: 'account-group-outline',
       onPress: () => navigation.navigate('Teams', { eventId }),
     },
-    { label: t('entries.participants.export'), icon: 'tray-arrow-down', onPress: exportEntries },
+    {
+      label: t('entries.participants.export'),
+      icon: 'tray-arrow-down',
+      onPress: () => exportEntries({ eventId }),
+    },
     {
       label: t('entries.blocks.title'),
       icon: 'cancel',

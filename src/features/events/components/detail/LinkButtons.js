@@ -3,17 +3,18 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import useDownload from '../../../../api/useDownload';
 import { ActionSheet, Button, Row } from '../../../../components';
-import useAddToCalendar from '../../../calendar/useAddToCalendar';
+import useOpenUrl from '../../../../services/useOpenUrl';
+import { useCreateCalendarLinkMutation } from '../../../calendar/api';
 import { hasOpenEntry, isEventActive } from '../../eventRules';
 import { getHttpsHost } from '../../urls';
-import useOpenUrl from '../../useOpenUrl';
 
 const LinkButtons = ({ event }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
-  const { addToCalendar, isLoading } = useAddToCalendar(event);
+  const [addToCalendar, { isLoading }] = useDownload(useCreateCalendarLinkMutation);
   const [isChoosingStream, setIsChoosingStream] = useState(false);
   const { streamUrls, chatServerUrl, myEntry } = event;
   const hasRoom = hasOpenEntry(event) && (myEntry.status === 'approved' || myEntry.teamId);
@@ -41,7 +42,7 @@ const LinkButtons = ({ event }) => {
       label: t('calendar.addToCalendar'),
       icon: 'calendar-plus',
       isLoading,
-      onPress: () => addToCalendar(),
+      onPress: () => addToCalendar({ eventId: event.id }),
     },
   ].filter(Boolean);
 

@@ -1,5 +1,5 @@
-import { useToast } from '../../components';
-import { useServices } from '../../services/ServicesContext';
+import { useToast } from '../components';
+import { useServices } from './ServicesContext';
 
 /** Returns a function that opens a URL outside the app, and shows an error when nothing can. */
 const useOpenUrl = () => {
