@@ -14,8 +14,21 @@ const enterCode = (code) => async (context) => {
   await context.page.getByLabel(context.t('auth.code.label')).fill(code);
 };
 
+// React throws when it renders an object as the title.
+async function causeRenderError({ page, t }) {
+  await page.route(
+    ({ pathname }) => pathname === '/events',
+    (route) => route.fulfill({ json: { items: [{ id: 'malformed', title: {} }] } }),
+  );
+  await page.getByRole('tab', { name: t('events.home.tabs.ongoing') }).click();
+  await page.getByText(t('common.crash.title')).waitFor();
+}
+
 defineScenarios('auth', {
-  seed: async (factories) => ({ newUser: await factories.signInUser('mika@example.com') }),
+  seed: async (factories) => ({
+    newUser: await factories.signInUser('mika@example.com'),
+    user: await factories.createUser(),
+  }),
   scenarios: [
     { name: 'sign-in', path: '/', states: ['content', 'offline'] },
     { name: 'code', path: '/', prepare: enterCode('481') },
@@ -28,6 +41,20 @@ defineScenarios('auth', {
         await page.getByLabel(t('auth.profile.displayName')).fill('Mika');
         await page.getByRole('button', { name: 'Street Fighter 6' }).click();
       },
+    },
+    {
+      name: 'account',
+      user: (data) => data.user,
+      path: '/',
+      states: ['loading', 'error'],
+      interceptsSession: true,
+    },
+    {
+      name: 'crash',
+      user: (data) => data.user,
+      path: '/',
+      prepare: causeRenderError,
+      allowsErrors: true,
     },
   ],
 });

@@ -50,8 +50,20 @@ defineScenarios('editor', {
     createStepScenario('games', '/editor', 1, ({ page, t }) =>
       page.getByText(t('editor.placeholders.game')).click(),
     ),
+    createStepScenario('templates', '/editor', 1, ({ page, t }) =>
+      page.getByText(t('editor.useTemplate')).click(),
+    ),
     createStepScenario('description', '/editor', 2),
     createStepScenario('schedule', getDraftPath, 3),
+    createStepScenario('schedule-picker', getDraftPath, 3, ({ page, t }) =>
+      page
+        .getByRole('button', { name: t('editor.fields.startAt') })
+        .first()
+        .click(),
+    ),
+    createStepScenario('schedule-time-zones', getDraftPath, 3, ({ page, t }) =>
+      page.getByRole('button', { name: t('editor.fields.timeZone') }).click(),
+    ),
     createStepScenario('entry', '/editor', 4),
     createStepScenario('entry-conditions', getDraftPath, 4, ({ page, t }) =>
       page.getByText(t('editor.fields.bestOf'), { exact: true }).scrollIntoViewIfNeeded(),
@@ -67,6 +79,17 @@ defineScenarios('editor', {
     createStepScenario('unsaved', '/editor', 1, async (context) => {
       await context.page.getByLabel(context.t('editor.fields.title')).fill('Blitz Open');
       await pressButton(context, 'common.actions.close');
+    }),
+    createStepScenario('conflict', getDraftPath, 1, async (context) => {
+      const { page, t } = context;
+      await page.route('**/events/*', (route) =>
+        route.request().method() === 'GET'
+          ? route.fallback()
+          : route.fulfill({ status: 409, json: { code: 'version_conflict' } }),
+      );
+      await page.getByLabel(t('editor.fields.title')).fill('Blitz Open');
+      await pressButton(context, 'editor.saveDraft');
+      await page.getByText(t('editor.conflict.title')).waitFor();
     }),
   ],
 });

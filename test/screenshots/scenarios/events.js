@@ -68,7 +68,7 @@ async function seedEvents(factories) {
     visibility: 'invite',
     password: 'sesame',
   });
-  await factories.createDraft(organizer, {
+  const draft = await factories.createDraft(organizer, {
     title: 'Spring Kart Cup',
     gameTitle: 'Mario Kart 8 Deluxe',
   });
@@ -76,7 +76,7 @@ async function seedEvents(factories) {
   await organizer.api.post('/templates', { ...event, name: 'Friday weekly' });
   await organizer.api.post('/templates', { ...meetup, name: 'Sunday meetup' });
   await organizer.api.post(`/events/${event.id}/organizers`, { userId: players[1].id });
-  return { organizer, visitor, player: players[0], event, fullEvent, inviteOnlyEvent };
+  return { organizer, visitor, player: players[0], event, fullEvent, inviteOnlyEvent, draft };
 }
 
 const getOrganizer = (data) => data.organizer;
@@ -121,6 +121,11 @@ defineScenarios('events', {
     createDetailScenario('detail-rules', getVisitor, selectTab('events.detail.tabs.rules')),
     createDetailScenario('detail-share', getVisitor, pressButtons('common.actions.share')),
     createDetailScenario('detail-streams', getVisitor, pressButtons('events.detail.watchLive')),
+    createDetailScenario('stream', getVisitor, async (context) => {
+      await pressButtons('events.detail.watchLive')(context);
+      await context.page.getByRole('dialog').getByText('stream.example.com').first().click();
+      await context.page.getByTestId('web-view').waitFor();
+    }),
     createDetailScenario('actions', getOrganizer, pressButtons('common.actions.more')),
     createDetailScenario(
       'cancel',
@@ -144,7 +149,28 @@ defineScenarios('events', {
       path: (data) => `/e/${data.inviteOnlyEvent.id}`,
       states: ['content'],
     },
+    {
+      name: 'detail-not-found',
+      user: getVisitor,
+      path: (data) => `/e/${data.draft.id}`,
+      states: ['content'],
+    },
     { name: 'templates', user: getOrganizer, path: '/templates', states: ALL_STATES },
+    {
+      name: 'templates-delete',
+      user: getOrganizer,
+      path: '/templates',
+      prepare: ({ page, t }) =>
+        page
+          .getByRole('button', { name: t('events.templates.delete', { name: 'Friday weekly' }) })
+          .click(),
+    },
+    {
+      name: 'organizers-pick',
+      user: getOrganizer,
+      path: getOrganizersPath,
+      prepare: pressButtons('events.organizers.pick'),
+    },
     { name: 'organizers', user: getOrganizer, path: getOrganizersPath },
     {
       name: 'organizers-code',

@@ -1,3 +1,4 @@
+import { goOffline } from '../../e2e/support';
 import { defineScenarios } from '../support';
 
 defineScenarios('notifications', {
@@ -27,6 +28,15 @@ defineScenarios('notifications', {
       user: (data) => data.player,
       path: '/notifications',
       states: ['content', 'loading', 'empty', 'error', 'offline'],
+    },
+    {
+      name: 'inbox-not-cached',
+      user: (data) => data.player,
+      path: '/',
+      prepare: async ({ page, t }) => {
+        await goOffline(page);
+        await page.getByRole('button', { name: t('notifications.title') }).click();
+      },
     },
   ],
 });

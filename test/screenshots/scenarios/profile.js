@@ -103,5 +103,11 @@ defineScenarios('profile', {
       states: WITHOUT_QUERY,
     },
     { name: 'delete-account', user: getPlayer, path: '/settings/delete-account' },
+    {
+      name: 'delete-account-confirmation',
+      user: getPlayer,
+      path: '/settings/delete-account',
+      prepare: pressButton('settings.deletion.action'),
+    },
   ],
 });

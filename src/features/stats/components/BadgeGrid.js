@@ -1,17 +1,23 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Row, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import BadgeProgress from './BadgeProgress';
 import BadgeRosette from './BadgeRosette';
 
+const STAGGER_MS = 60;
+
+// Reanimated skips an entering animation when the system reduces motion.
+const createEntrance = (index) => ZoomIn.delay(index * STAGGER_MS).springify();
+
 const BadgeGrid = ({ badges, onSelect }) => {
   const { t } = useTranslation();
 
   return (
     <Row gap={null} align="flex-start" wrap>
-      {badges.map((badge) => (
+      {badges.map((badge, index) => (
         <Touchable
           key={badge.code}
           label={t(`stats.badges.${badge.code}`)}
@@ -19,7 +25,9 @@ const BadgeGrid = ({ badges, onSelect }) => {
           style={styles.tile}
           onPress={() => onSelect(badge)}
         >
-          <BadgeRosette badge={badge} />
+          <Animated.View entering={badge.earnedAt ? createEntrance(index) : undefined}>
+            <BadgeRosette badge={badge} />
+          </Animated.View>
           <Text variant="label" align="center">
             {t(`stats.badges.${badge.code}`)}
           </Text>
