@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 
 import i18n from '../i18n';
+import { capitalizeText } from './text';
 
 // Each function takes a Date or an ISO 8601 string. Without `timeZone` it uses the device's.
 
@@ -20,8 +21,9 @@ export const formatShortDate = (value, timeZone) => formatDay(value, timeZone, '
 /** "Fri 15 Jan" */
 export const formatDate = (value, timeZone) => formatDay(value, timeZone, 'medium');
 
-/** "Friday 15 January" */
-export const formatLongDate = (value, timeZone) => formatDay(value, timeZone, 'long');
+/** "Friday 15 January". It starts a line, so it is capitalized in every language. */
+export const formatLongDate = (value, timeZone) =>
+  capitalizeText(formatDay(value, timeZone, 'long'));
 
 /** "19:00" */
 export const formatTime = (value, timeZone) => parseInZone(value, timeZone).format('HH:mm');

@@ -12,7 +12,7 @@ afterEach(() => jest.useRealTimers());
 test.each([
   ['en', 'Friday 15 January, 19:00 – 23:00'],
   ['ja', '1月15日 金曜日 19:00〜23:00'],
-  ['es', 'viernes 15 de enero, 19:00 – 23:00'],
+  ['es', 'Viernes 15 de enero, 19:00 – 23:00'],
 ])('a range within one day in %s', async (language, expectedText) => {
   await i18n.changeLanguage(language);
 

@@ -8,3 +8,5 @@ export const joinLabelParts = (parts) => parts.filter(Boolean).join(', ');
 
 export const formatBadgeCount = (count) =>
   count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count;
+
+export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -7,6 +7,7 @@ import Touchable from './Touchable';
 const CONTENT_COLORS = {
   primary: 'onBrand',
   secondary: 'text',
+  unavailable: 'text',
   text: 'brandText',
   danger: 'error',
 };
@@ -24,7 +25,9 @@ const Button = ({
 }) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const color = CONTENT_COLORS[variant];
+  // A translucent brand fill turns olive on the dark background.
+  const appearance = disabled && variant === 'primary' ? 'unavailable' : variant;
+  const color = CONTENT_COLORS[appearance];
   const isCompact = size === 'small' || variant === 'text';
 
   return (
@@ -32,7 +35,7 @@ const Button = ({
       label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      style={[styles.button, !isCompact && styles.large, styles[variant], style]}
+      style={[styles.button, !isCompact && styles.large, styles[appearance], style]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -65,6 +68,7 @@ const createStyles = ({ colors, fonts, radii, sizes, spacing }) =>
     large: { minHeight: sizes.button, borderRadius: radii.md },
     primary: { backgroundColor: colors.brand },
     secondary: { backgroundColor: colors.inset },
+    unavailable: { backgroundColor: colors.track },
     text: { paddingHorizontal: spacing.xs },
     danger: { backgroundColor: colors.errorTint },
     label: { flexShrink: 1 },

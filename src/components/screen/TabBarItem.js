@@ -6,6 +6,7 @@ import Text from '../basics/Text';
 import Touchable from '../basics/Touchable';
 
 const INACTIVE_OFFSET = 3;
+const LABEL_MIN_WIDTH = 50;
 const SPRING = { duration: 350, dampingRatio: 0.55 };
 
 const TabBarItem = ({ label, icon, isActive, onPress }) => {
@@ -27,7 +28,13 @@ const TabBarItem = ({ label, icon, isActive, onPress }) => {
         <Icon name={icon} size={24} color={color} />
       </Animated.View>
       <View style={[styles.indicator, isActive && styles.activeIndicator]} />
-      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="micro"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -36,7 +43,15 @@ const TabBarItem = ({ label, icon, isActive, onPress }) => {
 
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
-    item: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+    // Tabs share the width equally, except that a label wider than LABEL_MIN_WIDTH widens its tab.
+    item: {
+      flexGrow: 1,
+      flexShrink: 1,
+      alignItems: 'center',
+      gap: spacing.xxs,
+      paddingVertical: spacing.sm,
+    },
+    label: { minWidth: LABEL_MIN_WIDTH, textAlign: 'center' },
     indicator: { width: 18, height: 3, borderRadius: radii.pill },
     activeIndicator: { backgroundColor: colors.brand },
   });

@@ -9,6 +9,7 @@ import Text from '../basics/Text';
 const HALO_SIZE = 140;
 const SHORT_SCREEN_HALO_SIZE = 96;
 const SHORT_SCREEN_HEIGHT = 700;
+const MESSAGE_MAX_WIDTH = 290;
 const TILE_RATIO = 0.66;
 
 const EmptyState = ({
@@ -45,7 +46,12 @@ const EmptyState = ({
           {title}
         </Text>
         {Boolean(message) && (
-          <Text variant={isCompact ? 'bodySmall' : 'body'} color="textSecondary" align="center">
+          <Text
+            variant={isCompact ? 'bodySmall' : 'body'}
+            color="textSecondary"
+            align="center"
+            style={styles.message}
+          >
             {message}
           </Text>
         )}
@@ -74,6 +80,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       backgroundColor: colors.brandTint,
     },
     tile: { transform: [{ rotate: '-8deg' }] },
+    message: { maxWidth: MESSAGE_MAX_WIDTH },
     action: { paddingHorizontal: spacing.xxl },
   });
 

@@ -26,6 +26,13 @@ const renderCard = (key) => (
   </View>
 );
 
+const renderField = (key) => (
+  <View key={key} style={styles.field}>
+    <View style={styles.subtitle} />
+    <View style={styles.input} />
+  </View>
+);
+
 const renderBlock = (key, height = 120) => (
   <View key={key} style={{ height, borderRadius: radii.md }} />
 );
@@ -36,8 +43,14 @@ const renderTile = (key, height = 76) => (
   </View>
 );
 
-const RENDERERS = { row: renderRow, card: renderCard, block: renderBlock, tile: renderTile };
-const DEFAULT_COUNTS = { row: 7, card: 4, block: 3, tile: 3 };
+const RENDERERS = {
+  row: renderRow,
+  card: renderCard,
+  field: renderField,
+  block: renderBlock,
+  tile: renderTile,
+};
+const DEFAULT_COUNTS = { row: 7, card: 4, field: 3, block: 3, tile: 3 };
 
 const SkeletonList = ({
   variant = 'row',
@@ -74,6 +87,8 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: spacing.sm },
   title: { width: '70%', height: 16 },
   subtitle: { width: '40%', height: 12 },
+  field: { gap: spacing.sm, paddingTop: spacing.sm },
+  input: { height: sizes.input, borderRadius: radii.input },
   bar: { height: 6 },
 });
 

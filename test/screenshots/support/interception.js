@@ -28,21 +28,25 @@ function replaceLanguage(body, language) {
   return body.language ? { ...body, language } : body;
 }
 
-/**
- * Makes the API answer as `state` and `language` require. The session's requests succeed in every
- * state, unless `interceptsSession` is set.
- */
-export const interceptApi = (page, { state, language, interceptsSession }) =>
+const isSessionRequest = (request) => SESSION_PATH_PATTERN.test(new URL(request.url()).pathname);
+
+/** A state applies to each GET, and to the session's requests only with `interceptsSession`. */
+export const isAffectedByState = (request, { interceptsSession = false }) =>
+  isSessionRequest(request) ? interceptsSession : request.method() === 'GET';
+
+/** Makes the API answer as the `state` and `language` of `options` require. */
+export const interceptApi = (page, options) =>
   page.route(
     ({ pathname }) => !pathname.startsWith('/__dev/'),
     (route, request) => {
       if (!isApiRequest(request)) {
         return route.fallback();
       }
-      if (!interceptsSession && SESSION_PATH_PATTERN.test(new URL(request.url()).pathname)) {
-        return rewriteJsonResponse(route, (body) => replaceLanguage(body, language));
+      if (options.state in STATE_HANDLERS && isAffectedByState(request, options)) {
+        return STATE_HANDLERS[options.state](route);
       }
-      const handleState = request.method() === 'GET' && STATE_HANDLERS[state];
-      return handleState ? handleState(route) : route.fallback();
+      return isSessionRequest(request)
+        ? rewriteJsonResponse(route, (body) => replaceLanguage(body, options.language))
+        : route.fallback();
     },
   );

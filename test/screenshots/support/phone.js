@@ -1,5 +1,5 @@
 import { createStorageState, listReportedErrors } from '../../e2e/support/appPage';
-import { interceptApi } from './interception';
+import { interceptApi, isAffectedByState } from './interception';
 import { watchActivity } from './settling';
 import { PHONES } from './variants';
 
@@ -45,7 +45,9 @@ export async function createPhone({ browser, origin, language, scale }) {
       await replaceLocalStorage(page, localStorage);
       await interceptApi(page, { state, language, interceptsSession });
       pageErrors = [];
-      activity.reset({ allowsPendingRequests: state === 'loading' });
+      activity.reset(
+        (request) => state === 'loading' && isAffectedByState(request, { interceptsSession }),
+      );
       await page.goto(path);
       await page.locator('#root > *').first().waitFor({ state: 'attached' });
     },

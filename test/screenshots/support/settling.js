@@ -15,15 +15,15 @@ export const waitForIdleFrame = (page) =>
 
 /**
  * Tracks a page's requests. `waitUntilSettled` waits until they have paused and the app has
- * rendered. After `reset({ allowsPendingRequests: true })`, GETs that never end do not count.
+ * rendered. `reset(predicate)` names the requests that never end, which do not count.
  */
 export function watchActivity(page) {
   const pendingRequests = new Set();
-  let ignoresGetRequests = false;
+  let isUnanswered = () => false;
   let lastActivityTime = Date.now();
 
   const recordStart = (request) => {
-    if (isApiRequest(request) && !(ignoresGetRequests && request.method() === 'GET')) {
+    if (isApiRequest(request) && !isUnanswered(request)) {
       pendingRequests.add(request);
     }
     lastActivityTime = Date.now();
@@ -38,9 +38,9 @@ export function watchActivity(page) {
     pendingRequests.size === 0 && Date.now() - lastActivityTime > QUIET_PERIOD_MS;
 
   return {
-    reset({ allowsPendingRequests }) {
+    reset(predicate) {
       pendingRequests.clear();
-      ignoresGetRequests = allowsPendingRequests;
+      isUnanswered = predicate;
     },
 
     async waitUntilSettled() {

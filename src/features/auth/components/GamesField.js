@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
 import { Chip, IconButton, Row, Stack, TextField } from '../../../components';
+import { spacing } from '../../../theme';
 import useCatalog from '../../events/useCatalog';
 import { appendGame, listSuggestions } from '../games';
 
@@ -47,7 +48,7 @@ const GamesField = ({ control }) => {
           />
         }
       />
-      <Row wrap style={styles.chips}>
+      <Row wrap gap={null} style={styles.chips}>
         {games.value.map((title) => (
           <Chip
             key={title}
@@ -64,6 +65,6 @@ const GamesField = ({ control }) => {
   );
 };
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
 
 export default GamesField;

@@ -62,7 +62,8 @@ const SignInCodeScreen = ({ route }) => {
         <Text role="heading" variant="display">
           {t('auth.code.title')}
         </Text>
-        <Text color="textSecondary">{t('auth.code.message', { email })}</Text>
+        <Text color="textSecondary">{t('auth.code.message')}</Text>
+        <Text variant="bodyStrong">{email}</Text>
       </Stack>
       <CodeField value={field.value} error={fieldState.error?.message} onChange={handleChange} />
       {remainingSeconds > 0 ? (

@@ -6,6 +6,7 @@ import { Calendar } from 'react-native-calendars';
 
 import { Fill, IconButton, Row, Stack, Text } from '../../../components';
 import { sizes, spacing } from '../../../theme';
+import { capitalizeText } from '../../../utils/text';
 import { DAY_FORMAT, summarizeMonth } from '../schedule';
 import CalendarDay from './CalendarDay';
 
@@ -51,7 +52,7 @@ const MonthView = ({ events, selectedDay, onSelectDay }) => {
       <Row>
         <Fill>
           <Text role="heading" aria-live="polite" variant="heading">
-            {moment(firstDay).format(t('calendar.monthPattern'))}
+            {capitalizeText(moment(firstDay).format(t('calendar.monthPattern')))}
           </Text>
         </Fill>
         <IconButton

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ErrorState, Screen, SkeletonList } from '../../../components';
 import { getVisibleData } from '../../../components/states/getVisibleData';
@@ -37,6 +38,7 @@ const createWizardProps = ({ eventId, sourceEventId, templateId }, source, timeZ
 
 /** Starts the wizard once, from a fresh response when there is a connection. */
 const WizardLoader = ({ params }) => {
+  const { t } = useTranslation();
   const { locale } = useServices();
   const { templateId, fieldErrors } = params;
   const eventId = params.eventId ?? params.sourceEventId;
@@ -59,11 +61,15 @@ const WizardLoader = ({ params }) => {
     return null;
   }
   return (
-    <Screen isScrollable leading="close">
+    <Screen
+      isScrollable
+      leading="close"
+      title={t(params.eventId ? 'events.actions.edit' : 'editor.newEvent')}
+    >
       {isSettled ? (
         <ErrorState error={query.error ?? NOT_AN_ORGANIZER_ERROR} onRetry={query.refetch} />
       ) : (
-        <SkeletonList variant="block" count={4} height={64} />
+        <SkeletonList variant="field" />
       )}
     </Screen>
   );

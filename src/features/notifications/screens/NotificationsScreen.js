@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
-import { EmptyState, IconButton, PagedList, Screen, SkeletonList } from '../../../components';
+import { EmptyState, IconButton, PagedList, Screen } from '../../../components';
 import {
   notificationList,
   useGetUnreadNotificationCountQuery,
@@ -9,8 +9,6 @@ import {
 } from '../api';
 import NotificationCard from '../components/NotificationCard';
 import useOpenNotification from '../useOpenNotification';
-
-const SKELETON_CARD_HEIGHT = 88;
 
 const NotificationsScreen = () => {
   const { t } = useTranslation();
@@ -39,7 +37,6 @@ const NotificationsScreen = () => {
       <PagedList
         query={query}
         gap="sm"
-        skeleton={<SkeletonList variant="block" count={6} height={SKELETON_CARD_HEIGHT} />}
         renderItem={({ item }) => (
           <NotificationCard notification={item} onPress={openNotification} />
         )}
