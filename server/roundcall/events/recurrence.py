@@ -31,3 +31,16 @@ def get_next_start(
     )
     starts = (local_start.astimezone(UTC) for local_start in local_starts)
     return next(start for start in starts if start > after)
+
+
+def move_anchor(
+    anchor_at: datetime, time_zone: str, old_start_at: datetime, new_start_at: datetime
+) -> datetime:
+    """Return the anchor after an occurrence moved. A new time alone keeps the series' day."""
+    local_anchor, old_start, new_start = (
+        timestamp.astimezone(ZoneInfo(time_zone))
+        for timestamp in (anchor_at, old_start_at, new_start_at)
+    )
+    if old_start.date() != new_start.date():
+        return new_start_at
+    return datetime.combine(local_anchor.date(), new_start.timetz()).astimezone(UTC)

@@ -12,6 +12,7 @@ from tests.support.entries import (
     set_status,
 )
 from tests.support.factories import create_entry, create_event, create_guest_entries
+from tests.support.matches import save_result
 
 
 def generate_bracket(organizer, event):
@@ -30,14 +31,7 @@ def list_competitor_names(organizer, event):
 def play_first_match(organizer, event):
     """Side A wins."""
     match = next(match for match in get_bracket(organizer, event)["matches"] if match["sideB"])
-    body = {
-        "scoreA": 2,
-        "scoreB": 0,
-        "version": match["version"],
-        "expectedSideA": match["sideA"],
-        "expectedSideB": match["sideB"],
-    }
-    return organizer.put(f"/matches/{match['id']}", body).json
+    return save_result(organizer, match, scoreA=2, scoreB=0).json
 
 
 @pytest.fixture

@@ -198,3 +198,16 @@ def test_two_withdrawals_and_an_approval_promote_the_oldest_once_each(organizer,
         ["entry_promoted"],
         [],
     ]
+
+
+def test_two_withdrawals_and_an_approval_keep_the_approved_count_exact(organizer, player, outsider):
+    event = create_event(organizer, max_participants=2)
+    withdrawals = [
+        partial(set_status, user, create_entry(event, user).id, "withdrawn")
+        for user in (player, outsider)
+    ]
+    (pending_entry,) = create_guest_entries(event, 1, status=PENDING)
+
+    run_concurrently([*withdrawals, partial(set_status, organizer, pending_entry.id, "approved")])
+
+    assert len(list_entries(organizer, event, status="approved")) == event.approved_count == 1

@@ -61,6 +61,26 @@ def test_monthly_series_clamps_and_returns_to_the_31st(organizer, set_time):
     assert list_local_starts()[1:] == ["2027-02-28 19:00", "2027-03-31 19:00"]
 
 
+def test_new_time_of_a_clamped_occurrence_keeps_the_31st(organizer, set_time):
+    create_series(organizer, "2027-01-31 19:00", Recurrence.MONTHLY)
+    start_last_occurrence(set_time)
+    edit_event(organizer, list_occurrences()[-1], startAt="2027-02-28T20:00:00-05:00")
+
+    start_last_occurrence(set_time)
+
+    assert list_local_starts()[1:] == ["2027-02-28 20:00", "2027-03-31 20:00"]
+
+
+def test_new_date_of_an_occurrence_moves_the_series(organizer, set_time):
+    create_series(organizer, "2027-01-31 19:00", Recurrence.MONTHLY)
+    start_last_occurrence(set_time)
+    edit_event(organizer, list_occurrences()[-1], startAt="2027-02-27T19:00:00-05:00")
+
+    start_last_occurrence(set_time)
+
+    assert list_local_starts()[1:] == ["2027-02-27 19:00", "2027-03-27 19:00"]
+
+
 def test_next_occurrence_waits_for_the_start(organizer, set_time):
     event = create_series(organizer, "2027-03-07 19:00")
     set_time(event.start_at - timedelta(seconds=1))

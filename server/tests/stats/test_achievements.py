@@ -1,5 +1,5 @@
 from tests.support.factories import create_entry, create_event, create_guest_entries
-from tests.support.stats import generate_duel, play_duel, save_result
+from tests.support.stats import confirm_result, generate_duel, play_duel
 
 
 def get_achievements(client):
@@ -42,7 +42,7 @@ def test_guests_are_not_counted(organizer, player):
     create_entry(event, player)
     create_guest_entries(event, 1)
     (match,) = organizer.post(f"/events/{event.id}/bracket", {}).json["matches"]
-    save_result(organizer, match, scoreA=1, scoreB=0)
+    confirm_result(organizer, match, scoreA=1, scoreB=0)
 
     assert get_achievements(organizer)["counters"]["participantsHosted"] == 1
 
@@ -80,7 +80,7 @@ def test_correction_moves_the_title_to_the_new_champion(organizer, player, oppon
     _, match = play_duel(organizer, player, opponent)
     select_title(player, "championships_1")
 
-    save_result(organizer, match, scoreA=0, scoreB=2)
+    confirm_result(organizer, match, scoreA=0, scoreB=2)
 
     assert player.get("/account").json["titleCode"] is None
     assert "championships_1" in list_earned_codes(opponent)

@@ -5,7 +5,7 @@ from roundcall.core.database import db
 from roundcall.entries.models import Entry
 from roundcall.events.models import EventFormat, EventStatus
 from tests.support.factories import create_event, create_guest_entries
-from tests.support.stats import generate_duel, play_duel, save_result
+from tests.support.stats import confirm_result, generate_duel, play_duel
 
 
 def get_analytics(client):
@@ -40,7 +40,7 @@ def test_entry_that_never_checked_in_does_not_complete(organizer, player, oppone
 
 def test_entry_that_forfeited_its_last_match_does_not_complete(organizer, player, opponent):
     _, match = generate_duel(organizer, player, opponent)
-    save_result(organizer, match, forfeitSide="B")
+    confirm_result(organizer, match, forfeitSide="B")
     check_in_everyone()
 
     assert get_analytics(organizer)["completionRate"] == 0.5

@@ -3,7 +3,7 @@ import pytest
 from roundcall.core.database import db
 from roundcall.events.models import EventStatus
 from tests.support.factories import create_entry, create_event, create_guest_entries
-from tests.support.stats import generate_duel, play_duel, play_league_duel, save_result
+from tests.support.stats import confirm_result, generate_duel, play_duel, play_league_duel
 
 
 def get_stats(client, *field_names):
@@ -60,7 +60,7 @@ def test_bye_counts_for_nothing(organizer, player):
 def test_corrected_result_counts_once(organizer, player, opponent):
     _, match = play_duel(organizer, player, opponent)
 
-    save_result(organizer, match, scoreA=0, scoreB=2)
+    confirm_result(organizer, match, scoreA=0, scoreB=2)
 
     assert get_stats(player, "wins", "losses", "points", "averagePlacing") == (0, 1, 0, 2)
 

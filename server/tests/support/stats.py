@@ -2,6 +2,7 @@
 
 from roundcall.events.models import EventFormat
 from tests.support.factories import create_entry, create_event
+from tests.support.matches import save_result
 
 
 def generate_duel(organizer, first_user, second_user, **event_columns):
@@ -14,23 +15,17 @@ def generate_duel(organizer, first_user, second_user, **event_columns):
     return event, match
 
 
-def save_result(organizer, match, **result):
-    expectation = {
-        "version": match["version"],
-        "expectedSideA": match["sideA"],
-        "expectedSideB": match["sideB"],
-        "clearMatchIds": [],
-    }
-    response = organizer.put(f"/matches/{match['id']}", expectation | result)
+def confirm_result(organizer, match, **result):
+    response = save_result(organizer, match, clearMatchIds=[], **result)
     assert response.status_code == 200, response.json
     return response.json
 
 
 def play_duel(organizer, winner, loser, **event_columns):
     event, match = generate_duel(organizer, winner, loser, **event_columns)
-    return event, save_result(organizer, match, scoreA=2, scoreB=1)
+    return event, confirm_result(organizer, match, scoreA=2, scoreB=1)
 
 
 def play_league_duel(organizer, first_user, second_user, **result):
     _, match = generate_duel(organizer, first_user, second_user, format=EventFormat.LEAGUE)
-    save_result(organizer, match, **result)
+    confirm_result(organizer, match, **result)

@@ -19,6 +19,7 @@ from roundcall.events.locking import lock_event
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
 from roundcall.events.operations.templates import get_template
 from roundcall.events.permissions import EventAccess, require_event_access
+from roundcall.events.recurrence import move_anchor
 from roundcall.events.settings import SCHEDULE_NAMES
 from roundcall.events.validation import find_lock_errors, find_publication_errors
 from roundcall.notifications.models import NotificationKind
@@ -96,6 +97,7 @@ def edit_published_event(event: Event, changes: dict[str, Any]) -> None:
         apply_changes(event, changes)
         return
     require_active_event(event)
+    old_start_at = event.start_at
     has_started = event.current_status == EventStatus.ONGOING
     errors = find_lock_errors(event, changes)
     # A flush of an invalid value would violate a constraint before the error is reported.
@@ -109,8 +111,12 @@ def edit_published_event(event: Event, changes: dict[str, Any]) -> None:
     if "start_at" in changes:
         # `current_status` makes it ongoing again if the new start has passed.
         event.status = EventStatus.PUBLISHED
-    if changes.keys() & {"start_at", "time_zone", "recurrence"}:
+    if changes.keys() & {"time_zone", "recurrence"}:
         event.series_anchor_at = None
+    elif "start_at" in changes and event.series_anchor_at and old_start_at:
+        event.series_anchor_at = move_anchor(
+            event.series_anchor_at, event.time_zone, old_start_at, changes["start_at"]
+        )
     if changes.keys() & RESCHEDULING_NAMES:
         notify_entrants(event, NotificationKind.EVENT_RESCHEDULED)
     if "max_participants" in changes:
