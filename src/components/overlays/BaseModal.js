@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useId, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ModalLayerContext } from './modalLayer';
 import PresentedModal from './PresentedModal';
 
@@ -6,7 +8,9 @@ import PresentedModal from './PresentedModal';
 const BaseModal = ({ isVisible, onHidden, children, ...modalProps }) => {
   const id = useId();
   const { isOpen, presentedId, latestRequestedId, dispatch } = useContext(ModalLayerContext);
-  const isRequested = Boolean(isVisible) && isOpen;
+  // A link or a notification can open another screen, which the modal would otherwise cover.
+  const isScreenFocused = useIsFocused();
+  const isRequested = Boolean(isVisible) && isOpen && isScreenFocused;
 
   // The exit animation shows the last visible content, even if the owner has cleared its data.
   const [visibleChildren, setVisibleChildren] = useState(null);
@@ -18,6 +22,7 @@ const BaseModal = ({ isVisible, onHidden, children, ...modalProps }) => {
     if (!isRequested) {
       return undefined;
     }
+    Keyboard.dismiss();
     dispatch({ type: 'requested', id });
     return () => dispatch({ type: 'withdrawn', id });
   }, [dispatch, id, isRequested]);

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useStyles } from '../../theme';
 import Button from '../basics/Button';
@@ -6,6 +6,7 @@ import IconTile from '../basics/IconTile';
 import { Stack } from '../basics/layout';
 import Text from '../basics/Text';
 import BaseModal from './BaseModal';
+import ModalScrollView from './ModalScrollView';
 
 /** `alternativeAction` holds the Button props of a third choice, between confirm and cancel. */
 const ConfirmDialog = ({
@@ -36,7 +37,7 @@ const ConfirmDialog = ({
       onHidden={onHidden}
     >
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ModalScrollView contentContainerStyle={styles.content}>
           <Stack gap="sm" align="center">
             {Boolean(icon) && (
               <IconTile
@@ -71,7 +72,7 @@ const ConfirmDialog = ({
               onPress={onClose}
             />
           </Stack>
-        </ScrollView>
+        </ModalScrollView>
       </View>
     </BaseModal>
   );

@@ -8,6 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useTheme } from '../../theme';
 import { ModalLayerContext, useModalLayer } from './modalLayer';
 import ToastHost from './ToastHost';
+import { useDismissalProps } from './useDismissalProps';
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 180;
@@ -18,6 +19,7 @@ const PresentedModal = ({ isOpen, placement, label, onClose, onHidden, children 
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const layer = useModalLayer(isOpen);
+  const dismissalProps = useDismissalProps(onHidden);
   const isSliding = placement === 'bottom' && !isMotionReduced;
 
   // The modal always mounts visible, because only a visible modal reports `onModalHide`,
@@ -36,7 +38,7 @@ const PresentedModal = ({ isOpen, placement, label, onClose, onHidden, children 
       aria-label={label}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...dismissalProps}
       animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
       animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={ENTER_DURATION_MS}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { spacing, useStyles } from '../../theme';
 import IconButton from '../basics/IconButton';
 import { Fill, Row, Stack } from '../basics/layout';
 import Text from '../basics/Text';
+import ModalScrollView from './ModalScrollView';
 
 const DISMISS_DISTANCE = 80;
 
@@ -66,13 +67,9 @@ const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, c
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.body}
-        >
+        <ModalScrollView style={styles.scroll} contentContainerStyle={styles.body}>
           {children}
-        </ScrollView>
+        </ModalScrollView>
       ) : (
         <Fill style={styles.body}>{children}</Fill>
       )}

@@ -3,7 +3,7 @@ import { createContext, useMemo, useReducer } from 'react';
 /**
  * iOS presents one modal per view controller and ignores a presentation that starts
  * while another modal is closing. A layer represents one presenter: the app's root
- * or an open modal. It presents the most recent request and waits for `onModalHide`
+ * or an open modal. It presents the most recent request and waits for its dismissal
  * before it presents another.
  */
 export const ModalLayerContext = createContext(null);

@@ -1,12 +1,15 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
-import { renderWithProviders } from '../../../test/support/render';
+import { renderApp, renderWithProviders } from '../../../test/support/render';
 import { ActionSheet, BottomSheet, Button, ConfirmDialog, Text, useToast } from '..';
 
 const listVisibleModals = () =>
   screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+
+// Each failed attempt formats the received value, which takes seconds for a React element.
+const waitForAllModalsToClose = () => waitFor(() => expect(listVisibleModals().length).toBe(0));
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -73,7 +76,7 @@ test('closing a sheet also closes its nested dialog', async () => {
 
   await pressButton('Confirm');
 
-  await waitFor(() => expect(listVisibleModals()).toHaveLength(0));
+  await waitForAllModalsToClose();
 });
 
 test("Android's back button closes a sheet", async () => {
@@ -81,7 +84,7 @@ test("Android's back button closes a sheet", async () => {
 
   fireEvent(listVisibleModals()[0], 'requestClose');
 
-  await waitFor(() => expect(screen.queryByText('Sheet title')).toBeNull());
+  await waitForAllModalsToClose();
 });
 
 test('a closing sheet keeps its last content', async () => {
@@ -121,4 +124,21 @@ test('an action sheet runs the chosen action after it has closed', async () => {
 
   expect(handleShare).not.toHaveBeenCalled();
   await waitFor(() => expect(handleShare).toHaveBeenCalledTimes(1));
+});
+
+test('a sheet closes the keyboard of the screen below it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await renderWithProviders(<SheetWithDialog />);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a sheet does not cover the screen that a link opens', async () => {
+  const { controls } = await renderApp({ path: '/search' });
+  await pressButton('Filters');
+
+  await act(async () => controls.links.receiveUrl('roundcall://unsent-scores'));
+
+  await waitForAllModalsToClose();
 });

@@ -22,6 +22,7 @@ const OrderModal = ({
 }) => {
   const { t } = useTranslation();
   const [members, setMembers] = useState(competitors);
+  const [isVisible, setIsVisible] = useState(true);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isChanged = members.some(({ entryId }, index) => entryId !== competitors[index]?.entryId);
   const rows = members.map((member, index) => ({ key: member.entryId, member, index }));
@@ -53,11 +54,12 @@ const OrderModal = ({
 
   return (
     <BottomSheet
-      isVisible
+      isVisible={isVisible}
       isScrollable={false}
       title={title}
       subtitle={subtitle}
-      onClose={isChanged ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={() => (isChanged ? setIsConfirmingDiscard(true) : setIsVisible(false))}
+      onHidden={onClose}
       footer={
         <Button
           label={t('groups.order.save')}
@@ -76,7 +78,7 @@ const OrderModal = ({
         isDestructive
         title={t('groups.order.discardTitle')}
         confirmLabel={t('bracket.discard.confirm')}
-        onConfirm={onClose}
+        onConfirm={() => setIsVisible(false)}
         onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
