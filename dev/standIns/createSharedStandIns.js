@@ -48,6 +48,7 @@ export const createSharedStandIns = ({
         setUserId: (userId) => setState({ crashReportUserId: userId }),
         reportError: (error) => setState({ reportedErrors: [...getState().reportedErrors, error] }),
       },
+      appearance: { setTheme: (theme) => recordOutput('theme', theme) },
       clipboard: { copyText: (text) => recordOutput('copied', text) },
       share: { shareText: (content) => recordOutput('shared', content) },
       links: {

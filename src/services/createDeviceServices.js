@@ -5,6 +5,7 @@ import LinearGradient from 'react-native-linear-gradient';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import Skeleton from 'react-native-skeleton-placeholder';
 
+import { appearance } from './device/appearance';
 import { parseApiUrl } from './device/buildSettings';
 import { createCamera } from './device/camera';
 import CodeScanner from './device/components/CodeScanner';
@@ -31,6 +32,7 @@ export const createDeviceServices = () => {
       getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
       getTimeZone,
     },
+    appearance,
     clipboard: { copyText: async (text) => Clipboard.setString(text) },
     share,
     links,

@@ -8,7 +8,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 
 import { OverlayProvider } from '../components';
 import useLanguageSync from '../i18n/useLanguageSync';
-import { ServicesContext } from '../services/ServicesContext';
+import { ServicesContext, useServices } from '../services/ServicesContext';
 import { createRuntime } from './createRuntime';
 import { selectThemePreference } from './preferencesSlice';
 import { RuntimeContext } from './RuntimeContext';
@@ -16,7 +16,12 @@ import { ThemeProvider } from '../theme';
 
 const InterfaceProviders = ({ children }) => {
   const themePreference = useSelector(selectThemePreference);
+  const { appearance } = useServices();
   useLanguageSync();
+
+  useEffect(() => {
+    appearance.setTheme(themePreference);
+  }, [appearance, themePreference]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -8,5 +8,5 @@ export {
 export { radii, sizes, spacing } from './metrics';
 export { default as ThemeProvider, useTheme } from './ThemeProvider';
 export { createNavigationTheme } from './themes';
-export { fonts, typography } from './typography';
+export { fonts, MAX_FONT_SCALE, typography } from './typography';
 export { useStyles } from './useStyles';

@@ -7,6 +7,9 @@ export const fonts = {
   extraBold: 'Outfit-ExtraBold',
 };
 
+/** The largest multiple of its size to which text follows the system setting. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },

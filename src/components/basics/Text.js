@@ -1,7 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../../theme';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 
 const Text = ({ variant = 'body', color = 'text', align, style, ...textProps }) => {
   const { colors, typography } = useTheme();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { useStyles, useTheme } from '../../theme';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { MAX_FONT_SCALE, useStyles, useTheme } from '../../theme';
 import FieldFrame from './FieldFrame';
 import InputBox from './InputBox';
 
@@ -42,7 +42,9 @@ const TextField = ({
           multiline={multiline}
           readOnly={disabled}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.brand}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // Android would paint this color opaquely behind the selected text.
+          selectionColor={Platform.select({ ios: colors.brandText })}
           cursorColor={colors.brandText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={handleFocus}

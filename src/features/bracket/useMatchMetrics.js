@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes } from '../../theme';
+import { MAX_FONT_SCALE, sizes } from '../../theme';
 
-const MAX_FONT_SCALE = 2;
 const CAPTION_HEIGHT = 26;
 const SIDE_HEIGHT = 38;
 

@@ -3,13 +3,7 @@ import { Camera } from 'react-native-vision-camera';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { createCamera } from './camera';
 
-jest.mock('react-native-vision-camera', () => ({
-  Camera: {
-    getAvailableCameraDevices: jest.fn(),
-    getCameraPermissionStatus: jest.fn(),
-    requestCameraPermission: jest.fn(),
-  },
-}));
+jest.mock('react-native-vision-camera', () => require('../../../test/support/visionCameraMock'));
 
 let storage;
 
