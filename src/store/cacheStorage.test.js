@@ -79,3 +79,58 @@ test('a query whose write failed is written again', async () => {
 
   expect((await readQueries()).list.data).toEqual([2]);
 });
+
+describe('with a large stored query', () => {
+  const matches = Array.from({ length: 500 }, (_, number) => ({ number, score: null }));
+  const buildBracket = (scoredCount) => ({
+    bracket: buildQuery({
+      matches: matches.map((match) =>
+        match.number < scoredCount ? { ...match, score: 2 } : match,
+      ),
+    }),
+  });
+  let cache;
+
+  beforeEach(async () => {
+    cache = createCache();
+    await cache.writeQueries(buildBracket(0));
+  });
+
+  test('a change to one row writes only a short patch', async () => {
+    const setItem = jest.spyOn(cache.storage, 'setItem').mockClear();
+    await cache.writeQueries(buildBracket(1));
+
+    expect(setItem.mock.calls.map(([, text]) => text).join('').length).toBeLessThan(100);
+  });
+
+  test('consecutive small changes are all restored', async () => {
+    await cache.writeQueries(buildBracket(1));
+    await cache.writeQueries(buildBracket(2));
+
+    expect(await cache.readQueries()).toEqual(buildBracket(2));
+  });
+
+  test('a small change after a restart keeps the earlier ones', async () => {
+    await cache.writeQueries(buildBracket(1));
+    const restartedCache = createCacheStorage(cache.storage);
+    await restartedCache.getItem();
+    await restartedCache.setItem('', buildState(buildBracket(2)));
+
+    expect(await cache.readQueries()).toEqual(buildBracket(2));
+  });
+
+  test('a large change discards the earlier patch', async () => {
+    await cache.writeQueries(buildBracket(1));
+    const queries = { bracket: buildQuery({ matches: matches.slice(1) }) };
+    await cache.writeQueries(queries);
+
+    expect(await cache.readQueries()).toEqual(queries);
+  });
+
+  test('removing the query removes its patch', async () => {
+    await cache.writeQueries(buildBracket(1));
+    await cache.writeQueries({});
+
+    expect(await cache.storage.getItem('cache:patch:bracket')).toBeNull();
+  });
+});
