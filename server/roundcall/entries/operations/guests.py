@@ -32,6 +32,8 @@ def parse_guest_names(
             field_path, code, f"Line {line_number}: {message}", line=line_number, **parameters
         )
 
+    if not lines:
+        return []
     open_entries = units.find_entries(event, Entry.status.in_(OPEN_ENTRY_STATUSES))
     entrant_keys = {normalize_search_text(entry.display_name) for entry in open_entries}
     line_numbers_by_key: dict[str, int] = {}

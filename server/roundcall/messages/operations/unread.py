@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from roundcall.core.database import db
@@ -21,10 +21,13 @@ READ_SEQUENCE = (
     .correlate(Thread, MEMBERSHIPS)
     .scalar_subquery()
 )
+# A scalar subquery probes the index. For EXISTS, PostgreSQL hashes all mutes again for each thread.
 IS_SENDER_MUTED = (
-    exists()
+    select(Mute.user_id)
     .where(Mute.user_id == MEMBERSHIPS.c.user_id, Mute.muted_user_id == Message.sender_id)
     .correlate(Message, MEMBERSHIPS)
+    .scalar_subquery()
+    .is_not(None)
 )
 # The unread count of one row of MEMBERSHIPS. GREATEST ignores the null of a missing read mark.
 UNREAD_COUNT = (

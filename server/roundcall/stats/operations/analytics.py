@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, case, exists, func, select
 
 from roundcall.core.database import db
 from roundcall.entries.models import Entry, EntryStatus
@@ -28,6 +28,17 @@ HAS_PLAYED_LAST_MATCH = (
     .limit(1)
     .scalar_subquery()
 )
+# Entries with a bye, a forfeit or a void match. Only for these few is the last match looked up.
+IRREGULAR_ENTRY_IDS = (
+    select(CompetitorMember.entry_id)
+    .join(Match, CompetitorMember.competitor_id.in_([Match.competitor_a_id, Match.competitor_b_id]))
+    .where(Match.event_id == Event.id, Match.score_a.is_(None))
+    .correlate(Event)
+)
+IS_FINISHER = case(
+    (Entry.id.in_(IRREGULAR_ENTRY_IDS), HAS_PLAYED_LAST_MATCH),
+    else_=exists().where(CompetitorMember.entry_id == Entry.id),
+)
 CHECKED_IN_COUNT = select(func.count(Entry.id)).where(
     Entry.event_id == Event.id,
     Entry.status == EntryStatus.APPROVED,
@@ -42,7 +53,7 @@ EVENT_QUERY = (
         Event.time_zone,
         Event.approved_count,
         CHECKED_IN_COUNT.label("checked_in_count"),
-        CHECKED_IN_COUNT.where(HAS_PLAYED_LAST_MATCH).label("finisher_count"),
+        CHECKED_IN_COUNT.where(IS_FINISHER).label("finisher_count"),
     )
     .join(EventOrganizer, EventOrganizer.event_id == Event.id)
     .where(
