@@ -1,7 +1,7 @@
 import { myEventList } from '../events/api';
 import { isEventActive } from '../events/eventRules';
 
-/** Returns the unfinished events with matches that the user organizes, the earliest first. */
+/** Returns the unfinished events with matches that the user organizes. */
 const useRunningEvents = (maxCount) =>
   myEventList
     .useList({ relation: 'hosting' })

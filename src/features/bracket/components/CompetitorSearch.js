@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, IconButton, OptionSheet } from '../../../components';
 import { getDisplayName } from '../../../utils/displayName';
 
-const CompetitorSearch = ({ competitors, onSelect }) => {
+const CompetitorSearch = ({ competitors, hasTeams, onSelect }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const title = t(hasTeams ? 'bracket.findTeam' : 'bracket.findPlayer');
 
   const createOption = (competitor) => {
     const name = getDisplayName(competitor, t);
@@ -20,11 +21,11 @@ const CompetitorSearch = ({ competitors, onSelect }) => {
 
   return (
     <>
-      <IconButton icon="magnify" label={t('bracket.findPlayer')} onPress={() => setIsOpen(true)} />
+      <IconButton icon="magnify" label={title} onPress={() => setIsOpen(true)} />
       <OptionSheet
         isVisible={isOpen}
         isSearchable
-        title={t('bracket.findPlayer')}
+        title={title}
         options={isOpen ? competitors.map(createOption) : []}
         onChange={onSelect}
         onClose={() => setIsOpen(false)}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FloatingButton, IconButton, QueryState, Screen, ScrollBody } from '../../../components';
+import { isTeamEvent } from '../../events/eventRules';
 import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
@@ -59,6 +60,7 @@ const BracketScreen = ({ navigation, route }) => {
     <>
       <CompetitorSearch
         competitors={bracket.competitors}
+        hasTeams={isTeamEvent(event)}
         onSelect={(entryId) => requestFocus({ entryId })}
       />
       {isOrganizer ? (

@@ -54,12 +54,13 @@ const Participants = ({ event, initialFilter }) => {
 
   const addGuests = () => setIsAddingGuests(true);
 
+  const emptyReason = filter === 'pending' && !searchText ? 'noPending' : 'noMatch';
   const empty = list.items.length ? (
     <EmptyState
       isCompact
       icon="account-search-outline"
-      title={t('entries.participants.noMatchTitle')}
-      message={t('entries.participants.noMatchMessage')}
+      title={t(`entries.participants.${emptyReason}Title`)}
+      message={t(`entries.participants.${emptyReason}Message`)}
     />
   ) : (
     <EmptyState

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
-import { BottomSheet, Button, QueryState, SkeletonList, Text } from '../../../components';
+import { Banner, BottomSheet, Button, QueryState, SkeletonList, Text } from '../../../components';
 import { useGenerateBracketMutation, useListGroupsQuery } from '../api';
 import { getGenerationOptions, INITIAL_CHOICES } from '../generationOptions';
 import GenerationFields from './GenerationFields';
@@ -41,6 +41,9 @@ const GenerateModal = ({ event, isVisible, onClose, onGenerated }) => {
       footer={footer}
       onClose={onClose}
     >
+      {event.pendingCount > 0 && (
+        <Banner message={t('groups.generate.pending', { count: event.pendingCount })} />
+      )}
       <QueryState query={query} skeleton={<SkeletonList variant="block" height={56} />}>
         {(groups) => (
           <GenerationFields

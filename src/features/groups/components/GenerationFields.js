@@ -45,6 +45,7 @@ const GenerationFields = ({ format, groups, choices, options, onChange }) => {
         <Banner tone="neutral" message={t('groups.generate.groupSeeding')} />
       ) : (
         <SeedOrderField
+          label={t('groups.seeding')}
           seedOrders={SEED_ORDERS}
           value={choices.seedOrder}
           onChange={(seedOrder) => onChange({ seedOrder })}

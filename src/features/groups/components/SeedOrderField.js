@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, SegmentedControl } from '../../../components';
 
-const SeedOrderField = ({ seedOrders, value, onChange }) => {
+const SeedOrderField = ({ label, seedOrders, value, onChange }) => {
   const { t } = useTranslation();
 
   return (
-    <FieldFrame label={t('groups.seeding')}>
+    <FieldFrame label={label}>
       <SegmentedControl
         role="radiogroup"
-        label={t('groups.seeding')}
+        label={label}
         options={seedOrders.map((seedOrder) => ({
           value: seedOrder,
           label: t(`groups.seedOrders.${seedOrder}`),

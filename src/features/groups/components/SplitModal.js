@@ -63,6 +63,7 @@ const SplitModal = ({ eventId, groups, kind, isVisible, onClose }) => {
         />
       )}
       <SeedOrderField
+        label={t(kind === 'table' ? 'groups.seating' : 'groups.seeding')}
         seedOrders={['registration', 'random']}
         value={seedOrder}
         onChange={setSeedOrder}

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, Screen, SegmentedControl, Tabs } from '../../../components';
 import { getVisibleData } from '../../../components/states/getVisibleData';
-import { useSocketEvent, useSocketRoom } from '../../../services/socketHooks';
-import { useListRoomsQuery } from '../api';
 import Chat from '../components/Chat';
 import ChatSkeleton from '../components/ChatSkeleton';
 import Composer from '../components/Composer';
@@ -12,16 +10,7 @@ import OpenEventButton from '../components/OpenEventButton';
 import RoomMatches from '../components/RoomMatches';
 import RoomMembers from '../components/RoomMembers';
 import { getThreadTitle } from '../labels';
-
-const useLiveRooms = (eventId) => {
-  const query = useListRoomsQuery({ eventId });
-  const refetchOnChange = (update) => update.eventId === eventId && query.refetch();
-
-  useSocketRoom(`event:${eventId}`);
-  useSocketEvent('groups:updated', refetchOnChange);
-  useSocketEvent('bracket:reset', refetchOnChange);
-  return query;
-};
+import useLiveRooms from '../useLiveRooms';
 
 /** The user's team room and group room in an event. `threadId` selects one of the two. */
 const RoomScreen = ({ navigation, route }) => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import useAction from '../../../../api/useAction';
 import { ActionSheet, ConfirmDialog } from '../../../../components';
 import { isEventActive, isEventOrganizer, isTeamEvent } from '../../../events/eventRules';
+import useRoomAction from '../../../messages/useRoomAction';
 import { useUpdateEntryMutation } from '../../api';
 
 /** The actions on the current user's open entry. */
@@ -16,6 +17,7 @@ const OwnEntryModal = ({ event, isVisible, onClose }) => {
     successMessage: t('entries.withdrawal.done'),
   });
   const { id: eventId, myEntry: entry } = event;
+  const roomAction = useRoomAction(event);
   const isCompeting = event.isGenerated && entry.status === 'approved';
 
   const withdrawEntry = async () => {
@@ -29,11 +31,7 @@ const OwnEntryModal = ({ event, isVisible, onClose }) => {
       icon: 'account-group-outline',
       onPress: () => navigation.navigate('Teams', { eventId }),
     },
-    (entry.teamId || entry.status === 'approved') && {
-      label: t('entries.own.room'),
-      icon: 'forum-outline',
-      onPress: () => navigation.navigate('Room', { eventId }),
-    },
+    roomAction,
     !isEventOrganizer(event) && {
       label: t('entries.own.messageOrganizer'),
       icon: 'message-text-outline',

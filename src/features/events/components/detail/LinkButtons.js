@@ -7,7 +7,8 @@ import useDownload from '../../../../api/useDownload';
 import { ActionSheet, Button, Row } from '../../../../components';
 import useOpenUrl from '../../../../services/useOpenUrl';
 import { useCreateCalendarLinkMutation } from '../../../calendar/api';
-import { hasOpenEntry, isEventActive } from '../../eventRules';
+import useRoomAction from '../../../messages/useRoomAction';
+import { isEventActive } from '../../eventRules';
 import { getHttpsHost } from '../../urls';
 
 const LinkButtons = ({ event }) => {
@@ -16,8 +17,8 @@ const LinkButtons = ({ event }) => {
   const openUrl = useOpenUrl();
   const [addToCalendar, { isLoading }] = useDownload(useCreateCalendarLinkMutation);
   const [isChoosingStream, setIsChoosingStream] = useState(false);
-  const { streamUrls, chatServerUrl, myEntry } = event;
-  const hasRoom = hasOpenEntry(event) && (myEntry.status === 'approved' || myEntry.teamId);
+  const { streamUrls, chatServerUrl } = event;
+  const roomAction = useRoomAction(event);
 
   const openStream = (url) => navigation.navigate('Stream', { url });
 
@@ -33,11 +34,7 @@ const LinkButtons = ({ event }) => {
       icon: 'forum-outline',
       onPress: () => openUrl(chatServerUrl),
     },
-    hasRoom && {
-      label: myEntry.teamId ? t('events.detail.teamRoom') : t('events.detail.groupRoom'),
-      icon: 'account-group-outline',
-      onPress: () => navigation.navigate('Room', { eventId: event.id }),
-    },
+    roomAction,
     isEventActive(event) && {
       label: t('calendar.addToCalendar'),
       icon: 'calendar-plus',
