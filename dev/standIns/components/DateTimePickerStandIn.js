@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { Calendar, LocaleConfig } from 'react-native-calendars';
 
 const { DATE: DATE_FORMAT, TIME: TIME_FORMAT } = moment.HTML5_FMT;
 const BRAND_COLOR = '#FFCC00';
@@ -20,10 +20,22 @@ const createCalendarTheme = (palette) => ({
   textSectionTitleColor: palette.muted,
   selectedDayBackgroundColor: BRAND_COLOR,
   selectedDayTextColor: '#000000',
+  weekVerticalMargin: 3,
   textDayFontFamily: 'Outfit-Medium',
   textDayHeaderFontFamily: 'Outfit-Medium',
   textMonthFontFamily: 'Outfit-Bold',
 });
+
+// The calendar reads its month and day names from a global configuration.
+const applyCalendarLocale = () => {
+  LocaleConfig.locales[moment.locale()] = {
+    monthNames: moment.months(),
+    monthNamesShort: moment.monthsShort(),
+    dayNames: moment.weekdays(),
+    dayNamesShort: moment.weekdaysShort(),
+  };
+  LocaleConfig.defaultLocale = moment.locale();
+};
 
 const DateTimePickerStandIn = ({
   mode,
@@ -43,6 +55,7 @@ const DateTimePickerStandIn = ({
   const [time, setTime] = useState(formatInZone(value, TIME_FORMAT));
   const palette = PALETTES[colorScheme];
   const styles = createStyles(palette);
+  applyCalendarLocale();
 
   const renderInput = (label, type, text, setText) => (
     <input
@@ -62,7 +75,10 @@ const DateTimePickerStandIn = ({
           <Text style={styles.title}>{title}</Text>
           {mode !== 'time' && (
             <Calendar
+              key={colorScheme}
               hideExtraDays
+              firstDay={moment.localeData().firstDayOfWeek()}
+              monthFormat={moment.locale() === 'ja' ? 'yyyy年M月' : 'MMMM yyyy'}
               initialDate={date}
               minDate={formatInZone(minimumDate, DATE_FORMAT)}
               maxDate={formatInZone(maximumDate, DATE_FORMAT)}
@@ -103,7 +119,8 @@ const createStyles = (palette) =>
     sheet: {
       gap: 12,
       padding: 16,
-      paddingVertical: 24,
+      paddingTop: 24,
+      paddingBottom: 'calc(16px + env(safe-area-inset-bottom))',
       borderTopLeftRadius: 24,
       borderTopRightRadius: 24,
       backgroundColor: palette.card,

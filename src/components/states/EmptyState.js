@@ -27,10 +27,11 @@ const EmptyState = ({
   const styles = useStyles(createStyles);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const haloSize = isShortScreen ? SHORT_SCREEN_HALO_SIZE : HALO_SIZE;
+  const titleVariant = isShortScreen ? 'heading' : 'title';
 
   return (
     <Stack
-      gap={isCompact || isShortScreen ? 'md' : 'xl'}
+      gap={isCompact || isShortScreen ? 'lg' : 'xl'}
       align="center"
       style={[styles.state, style]}
     >
@@ -42,7 +43,7 @@ const EmptyState = ({
         </View>
       )}
       <Stack gap={isCompact ? 'xs' : 'sm'} align="center">
-        <Text role="heading" variant={isCompact ? 'subheading' : 'title'} align="center">
+        <Text role="heading" variant={isCompact ? 'subheading' : titleVariant} align="center">
           {title}
         </Text>
         {Boolean(message) && (

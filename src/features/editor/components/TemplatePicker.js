@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, OptionSheet } from '../../../components';
+import { sizes } from '../../../theme';
 import { useListTemplatesQuery } from '../../events/api';
+import EventCover from '../../events/components/EventCover';
 
 const TemplatePicker = () => {
   const { t } = useTranslation();
@@ -27,10 +29,11 @@ const TemplatePicker = () => {
           onClose={() => setIsOpen(false)}
           onHidden={() => templateId && navigation.setParams({ templateId })}
           title={t('events.templates.title')}
-          options={templates.map(({ id, name, snapshot }) => ({
-            value: id,
-            label: name,
-            description: snapshot.gameTitle,
+          options={templates.map((template) => ({
+            value: template.id,
+            label: template.name,
+            description: template.snapshot.gameTitle,
+            leading: <EventCover event={template} size={sizes.iconTile} />,
           }))}
           value={templateId}
           onChange={setTemplateId}

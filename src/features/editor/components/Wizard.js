@@ -13,6 +13,7 @@ import {
   Stack,
   Text,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import { LAST_STEP_INDEX, STEPS } from '../steps';
 import useWizard from '../useWizard';
 import BasicsStep from './steps/BasicsStep';
@@ -91,7 +92,7 @@ const Wizard = ({ inheritsPassword = false, ...wizardOptions }) => {
         }
         footer={<WizardFooter wizard={wizard} />}
       >
-        <Stack gap="xxs">
+        <Stack gap="xxs" style={styles.heading}>
           <Text variant="caption" color="textSecondary">
             {stepCounter}
           </Text>
@@ -148,6 +149,7 @@ const Wizard = ({ inheritsPassword = false, ...wizardOptions }) => {
 };
 
 const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm },
   backButton: { flex: 1 },
   mainButton: { flex: 2 },
 });

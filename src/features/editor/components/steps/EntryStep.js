@@ -6,7 +6,7 @@ import {
   FormNumberField,
   FormSwitch,
   ListGroup,
-  SectionLabel,
+  SectionHeader,
 } from '../../../../components';
 import { FORMAT_ICONS } from '../../../events/formats';
 import { isPlacingPrize } from '../../../events/labels';
@@ -68,15 +68,15 @@ const EntryStep = ({ lockedFields }) => {
           subtitle={t('events.rules.autoApproval')}
         />
       </ListGroup>
-      <SectionLabel>{t('events.rules.entry')}</SectionLabel>
+      <SectionHeader title={t('events.rules.entry')} />
       <ConditionFields />
       {format !== 'meetup' && (
         <>
-          <SectionLabel>{t('editor.sections.matches')}</SectionLabel>
+          <SectionHeader title={t('editor.sections.matches')} />
           <MatchFields isLocked={lockedFields.includes('bestOf')} />
         </>
       )}
-      <SectionLabel>{t('events.detail.prizes')}</SectionLabel>
+      <SectionHeader title={t('events.detail.prizes')} />
       <TextListField
         name="rewards"
         constraint={EVENT_CONSTRAINTS.rewards}

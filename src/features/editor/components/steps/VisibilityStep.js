@@ -8,7 +8,7 @@ import {
   FormTextField,
   ListGroup,
   ListRow,
-  SectionLabel,
+  SectionHeader,
 } from '../../../../components';
 import SaveTemplateModal from '../../../events/components/SaveTemplateModal';
 import { EVENT_CONSTRAINTS, FIELD_RULES } from '../../fieldRules';
@@ -68,7 +68,7 @@ const VisibilityStep = ({ lockedFields, hasPassword, onOpenStep }) => {
           />
         </ListGroup>
       )}
-      <SectionLabel>{t('editor.sections.links')}</SectionLabel>
+      <SectionHeader title={t('editor.sections.links')} />
       <FormTextField
         control={control}
         name="chatServerUrl"
