@@ -1,4 +1,4 @@
-import { defineScenarios } from '../support';
+import { defineScenarios, loadStressData } from '../support';
 import { createBusyEvent, createEntrants } from '../support/entrants';
 
 const createScannerScenario = (name, options) => ({
@@ -25,7 +25,12 @@ async function resetTicket({ users, entries }) {
 defineScenarios('checkIn', {
   seed: async (factories) => {
     const users = await createEntrants(factories);
-    return { users, ...(await createBusyEvent(factories, users)) };
+    const onlineEvent = await factories.createEvent(users.mika, {
+      startAt: factories.addHoursToNow(0.9),
+    });
+    await factories.addApprovedEntry(users.mika, onlineEvent, users.renji);
+    const stress = await loadStressData(factories);
+    return { users, onlineEvent, stress, ...(await createBusyEvent(factories, users)) };
   },
   scenarios: [
     {
@@ -33,6 +38,18 @@ defineScenarios('checkIn', {
       user: (data) => data.users.renji,
       path: (data) => `/e/${data.event.id}/ticket`,
       states: ['content', 'empty', 'loading', 'error', 'offline'],
+    },
+    {
+      name: 'ticket-online',
+      user: (data) => data.users.renji,
+      path: (data) => `/e/${data.onlineEvent.id}/ticket`,
+      states: ['content'],
+    },
+    {
+      name: 'ticket-long-names',
+      user: (data) => data.stress.player,
+      path: (data) => `/e/${data.stress.event.id}/ticket`,
+      states: ['content'],
     },
     createScannerScenario('scanner'),
     createScannerScenario('scanner-success', { prepare: scanValue(resetTicket) }),

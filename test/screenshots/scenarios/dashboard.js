@@ -1,4 +1,4 @@
-import { defineScenarios } from '../support';
+import { defineScenarios, loadStressData } from '../support';
 import { createBusyEvent, createEntrants } from '../support/entrants';
 
 async function seedDashboards(factories) {
@@ -13,7 +13,7 @@ async function seedDashboards(factories) {
   await factories.addGuests(mika, running, 8);
   await factories.generateBracket(mika, running);
   await factories.playMatches(mika, running, { count: 3 });
-  return { mika, events: { busy, fresh, running } };
+  return { mika, events: { busy, fresh, running }, stress: await loadStressData(factories) };
 }
 
 const createScenario = (name, options) => ({
@@ -27,6 +27,17 @@ defineScenarios('dashboard', {
   seed: seedDashboards,
   scenarios: [
     createScenario('busy'),
+    createScenario('busy', {
+      name: 'busy-bottom',
+      prepare: ({ page, t }) =>
+        page.getByText(t('dashboard.links.eventPage')).scrollIntoViewIfNeeded(),
+    }),
+    {
+      name: 'full-size',
+      user: (data) => data.stress.organizer,
+      path: (data) => `/e/${data.stress.event.id}/dashboard`,
+      states: ['content'],
+    },
     createScenario('fresh', { states: ['content'] }),
     createScenario('running', { states: ['content'] }),
   ],

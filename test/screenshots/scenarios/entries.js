@@ -1,4 +1,4 @@
-import { defineScenarios } from '../support';
+import { defineScenarios, loadStressData } from '../support';
 import { createBusyEvent, createEntrants, pressButtons } from '../support/entrants';
 
 const pressApply = pressButtons('entries.apply.action');
@@ -17,7 +17,11 @@ async function seedEntries(factories) {
   const conditions = { ranks, minRank: 'Gold', region: 'EU', platform: 'PC' };
   const ranked = await factories.createEvent(mika, { conditions });
   await mika.api.post('/blocks', { blockedUserId: otto.id });
-  return { users, events: { busy: event, full, online, invite, ranked } };
+  const stress = await loadStressData(factories);
+  return {
+    users: { ...users, stressOrganizer: stress.organizer },
+    events: { busy: event, full, online, invite, ranked, stress: stress.event },
+  };
 }
 
 const createScenario = (name, userName, eventName, suffix, options) => ({
@@ -42,6 +46,12 @@ defineScenarios('entries', {
     createDetailScenario('apply-waitlisted', 'jun', 'full'),
     createDetailScenario('apply-approved-online', 'renji', 'online'),
     createDetailScenario('apply-options', 'renji', 'busy', pressButtons('entries.own.options')),
+    createDetailScenario(
+      'apply-withdraw',
+      'renji',
+      'busy',
+      pressButtons('entries.own.options', 'entries.withdrawal.action'),
+    ),
     createDetailScenario('apply-password', 'ada', 'invite', pressApply),
     createDetailScenario('apply-profile-values', 'ada', 'ranked', pressApply),
     createDetailScenario('apply-not-eligible', 'otto', 'full', pressApply),
@@ -50,6 +60,11 @@ defineScenarios('entries', {
     ),
     createParticipantsScenario('participants', {
       states: ['content', 'empty', 'loading', 'error', 'offline'],
+    }),
+    createScenario('participants-full-size', 'stressOrganizer', 'stress', '/participants'),
+    createScenario('participants-forbidden', 'renji', 'busy', '/participants'),
+    createParticipantsScenario('participants-menu', {
+      prepare: pressButtons('common.actions.more'),
     }),
     createParticipantsScenario('participants-actions', { prepare: pressButtons('Renji') }),
     createParticipantsScenario('participants-block', {

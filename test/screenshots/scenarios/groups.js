@@ -15,8 +15,12 @@ const seed = async (factories) => {
 
   const partial = await createEvent('Spring League', 'league', 3);
   await factories.addGuests(organizer, partial, ['Priya']);
+  const started = await createEvent('Autumn League', 'league', 2);
+  await factories.generateBracket(organizer, started);
+  await factories.playMatches(organizer, started, { count: 1 });
   return {
     organizer,
+    started,
     partial,
     ungrouped: await createEvent('Friday Night Fights', 'single_elim'),
     league: await createEvent('Winter Cup', 'league', 2),
@@ -37,8 +41,9 @@ defineScenarios('groups', {
   seed,
   scenarios: [
     createScenario('list', 'partial'),
-    createScenario('none', 'ungrouped'),
-    createScenario('tables', 'meetup'),
+    { ...createScenario('none', 'ungrouped'), states: ['content'] },
+    { ...createScenario('tables', 'meetup'), states: ['content'] },
+    { ...createScenario('locked', 'started'), states: ['content'] },
     createScenario('split', 'ungrouped', ({ page, t }) =>
       clickButton(page, t('groups.group.split')),
     ),

@@ -1,6 +1,6 @@
 import { goOffline, goOnline } from '../../e2e/support';
 import { addCoOrganizer } from '../../e2e/support/scoring';
-import { defineScenarios } from '../support';
+import { defineScenarios, loadStressData } from '../support';
 
 const GUEST_NAMES = ['Night Owls', 'Noor', 'Tomo', 'Maximiliana Oyelaran', 'Kai', 'Redline'];
 
@@ -29,7 +29,8 @@ async function seedTournament(factories) {
   await factories.generateBracket(organizer, finishedEvent);
   await factories.playMatches(organizer, finishedEvent);
   const coOrganizer = await addCoOrganizer(factories, { organizer, event }, 'Jun');
-  return { organizer, coOrganizer, player, opponent, event, finishedEvent };
+  const stress = await loadStressData(factories);
+  return { organizer, coOrganizer, player, opponent, event, finishedEvent, stress };
 }
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
@@ -73,6 +74,11 @@ const finishedMatchesScreen = {
   path: (data) => `/e/${data.finishedEvent.id}/matches?state=done`,
 };
 
+const fullSizeMatchesScreen = {
+  user: (data) => data.stress.organizer,
+  path: (data) => `/e/${data.stress.event.id}/matches`,
+};
+
 /** Opens the first match, then presses the buttons whose translation keys are `labelKeys`. */
 const openPanel =
   (...labelKeys) =>
@@ -102,6 +108,15 @@ defineScenarios('scoring', {
       prepare: async ({ page }) => {
         await openMatch(page, /^Tomo/);
         await page.getByRole('dialog').getByRole('textbox').last().fill('2');
+      },
+    },
+    { name: 'matches-full-size', ...fullSizeMatchesScreen, states: ['content'] },
+    {
+      name: 'score-long-names',
+      ...fullSizeMatchesScreen,
+      prepare: async ({ page }) => {
+        await openMatch(page, /^Maximiliano/);
+        await page.getByRole('dialog').getByRole('textbox').first().fill('999');
       },
     },
     { name: 'score-reported', ...matchesScreen, prepare: openReportedMatch },

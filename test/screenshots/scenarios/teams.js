@@ -27,11 +27,25 @@ const createScenario = (name, userName, options) => ({
   ...options,
 });
 
+const pressTeamOptions =
+  (...keys) =>
+  async ({ page, t }) => {
+    await page
+      .getByRole('button', { name: t('teams.options', { teamName: 'Night Owls' }) })
+      .click();
+    await pressButtons(...keys)({ page, t });
+  };
+
 defineScenarios('teams', {
   seed: seedTeams,
   scenarios: [
-    createScenario('organizer', 'mika'),
+    createScenario('organizer', 'mika', {
+      states: ['content', 'empty', 'loading', 'error', 'offline'],
+    }),
     createScenario('captain', 'renji', { states: ['content'] }),
+    createScenario('options', 'renji', { prepare: pressTeamOptions() }),
+    createScenario('rename', 'renji', { prepare: pressTeamOptions('teams.rename') }),
+    createScenario('leave', 'renji', { prepare: pressTeamOptions('teams.leave.action') }),
     createScenario('create', 'mika', { prepare: pressButtons('teams.create.title') }),
     createScenario('choice', 'jun', { prepare: pressButtons('teams.choice.open') }),
     createScenario('assign', 'mika', {
