@@ -56,17 +56,16 @@ export const getStateBadge = (match, t) =>
   match.status === 'void' ? null : getMatchBadge({ ...match, station: null, scheduledAt: null }, t);
 
 const getStateText = (match, t) => {
-  const isReset = match.label === 'grand_final_reset';
   if (match.status === 'void') {
-    return t(isReset ? 'bracket.states.notNeeded' : 'scoring.notPlayed');
+    return t('scoring.notPlayed');
   }
   if (match.status !== 'scheduled' || match.report) {
     return null;
   }
   if (match.sideA && match.sideB) {
-    return t('scoring.states.ready');
+    return t('bracket.states.ready');
   }
-  return isReset ? t('bracket.states.ifNeeded') : null;
+  return match.label === 'grand_final_reset' ? t('bracket.states.ifNeeded') : null;
 };
 
 /** Returns the line above a match card, such as "Ready · 21:15" or "Station 4". */

@@ -12,10 +12,18 @@ export const hasCompetitor = ({ sideA, sideB }, entryId) =>
 export const sortByNumber = (matches) =>
   [...matches].sort((first, second) => first.number - second.number);
 
-/** Returns `[{key, section, round, label, matches}]` in playing order, without the third-place match. */
+export const isUnneededReset = ({ label, status }) =>
+  label === 'grand_final_reset' && status === 'void';
+
+const belongsToRound = (match) => match.section !== 'third_place' && !isUnneededReset(match);
+
+/**
+ * Returns `[{key, section, round, label, matches}]` in playing order, without the third-place match
+ * and an unneeded reset.
+ */
 export const listRounds = (matches) => {
   const roundsByKey = new Map();
-  for (const match of sortByNumber(matches).filter(({ section }) => section !== 'third_place')) {
+  for (const match of sortByNumber(matches).filter(belongsToRound)) {
     const { section, round, label } = match;
     const key = `${section}:${round}`;
     if (!roundsByKey.has(key)) {

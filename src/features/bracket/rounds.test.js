@@ -36,6 +36,19 @@ test('the third-place match follows the final', () => {
   ]);
 });
 
+test('a reset that is not needed has no round', () => {
+  const { matches } = buildEliminationBracket(2);
+  matches.push({
+    number: 2,
+    section: 'grand_final',
+    round: 2,
+    label: 'grand_final_reset',
+    status: 'void',
+  });
+
+  expect(listRounds(matches)).toHaveLength(1);
+});
+
 test('the current round is the first with an unfinished match', () => {
   const matches = buildEliminationBracket(8).matches.map((match) =>
     match.round === 1 ? { ...match, status: 'done' } : match,

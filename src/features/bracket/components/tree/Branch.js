@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Fill } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { useBracket } from '../../BracketContext';
-import { getWinnerEntryId, hasCompetitor, listWinnerSourceIds } from '../../rounds';
+import {
+  getWinnerEntryId,
+  hasCompetitor,
+  isUnneededReset,
+  listWinnerSourceIds,
+} from '../../rounds';
 import useMatchMetrics from '../../useMatchMetrics';
 import BracketMatch from '../BracketMatch';
 import { Connector, CONNECTOR_WIDTH, EdgeConnector } from './Connector';
@@ -14,9 +19,7 @@ const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
   const { ownEntryId } = useBracket();
   const { matchHeight, cardCenter } = useMatchMetrics();
   const slotHeight = matchHeight + gap;
-  // When the grand final's reset is not needed, the tree ends at the grand final.
-  const isLast =
-    !nextMatch || (nextMatch.label === 'grand_final_reset' && nextMatch.status === 'void');
+  const isLast = !nextMatch || isUnneededReset(nextMatch);
   const nextTop = ((matches.length - 1) * slotHeight) / 2;
   const getCenter = (index) => index * slotHeight + cardCenter;
   const isOwnWin = (match) => getWinnerEntryId(match) === ownEntryId;

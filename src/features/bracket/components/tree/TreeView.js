@@ -42,7 +42,7 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
       .key,
     matchId: focusedMatchId,
   }));
-  const round = rounds.find(({ key }) => key === selection.roundKey) ?? rounds[0];
+  const round = rounds.find(({ key }) => key === selection.roundKey) ?? rounds.at(-1);
   const branches = useMemo(() => listBranches(round, bracket.matches), [round, bracket.matches]);
   const gap = round.matches.length <= MAX_SPACIOUS_MATCH_COUNT ? spacing.xxxl : spacing.sm;
   const sections = [...new Set(rounds.map(({ section }) => section))];

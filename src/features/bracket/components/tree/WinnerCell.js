@@ -11,14 +11,9 @@ import useMatchMetrics from '../../useMatchMetrics';
 /** The end of the tree: the winner of `match`, which is a final or the third-place match. */
 const WinnerCell = ({ match }) => {
   const { t } = useTranslation();
-  const { bracket, competitorsById, matchesById } = useBracket();
+  const { bracket, competitorsById } = useBracket();
   const { captionHeight, cardHeight } = useMatchMetrics();
-  // A reset that was not needed leaves the title with the grand final's winner.
-  const decidingMatch =
-    match.label === 'grand_final_reset' && match.status === 'void'
-      ? matchesById.get(match.sourceB.matchId)
-      : match;
-  const winner = competitorsById.get(getWinnerEntryId(decidingMatch));
+  const winner = competitorsById.get(getWinnerEntryId(match));
   const isThirdPlace = match.section === 'third_place';
   const isGroup = bracket.groups.find(({ id }) => id === bracket.groupId).kind === 'group';
   const titleKey = isGroup ? 'bracket.groupWinner' : 'bracket.champion';
