@@ -1,29 +1,77 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
-import { Avatar, Card, Icon, Row, Stack, Text } from '../../../components';
+import { Avatar, Card, Row, SkeletonBlock, Stack, Text } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
-import { formatDate, formatTime } from '../../../utils/dates';
 import EntryStatusBadge from '../../entries/components/EntryStatusBadge';
 import EventCover from '../../events/components/EventCover';
+import TicketDetails from './TicketDetails';
 
 const CODE_SIZE = 184;
+const CODE_PADDING = 24;
+const COVER_HEIGHT = 132;
+// In a shorter window the details follow the code, so that it can be scanned without scrolling.
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+export const TicketCardSkeleton = () => {
+  const styles = useStyles(createStyles);
+  const codeSize = CODE_SIZE + 2 * CODE_PADDING;
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <SkeletonBlock height={COVER_HEIGHT} radius={0} />
+      <Stack gap="xl" style={styles.body}>
+        <SkeletonBlock height={40} />
+        <SkeletonBlock width={codeSize} height={codeSize} style={styles.centered} />
+        <SkeletonBlock width="50%" height={24} style={styles.centered} />
+      </Stack>
+    </Card>
+  );
+};
 
 const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const schedule = {
-    date: formatDate(event.startAt),
-    checkIn: formatTime(checkInOpensAt),
-    start: formatTime(event.startAt),
-  };
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const details = <TicketDetails event={event} checkInOpensAt={checkInOpensAt} />;
+
+  const code = (
+    <Stack gap="lg">
+      <View
+        accessible
+        role="img"
+        aria-label={t('checkIn.ticket.code')}
+        accessibilityIgnoresInvertColors
+        style={styles.code}
+      >
+        <QRCode
+          value={entry.checkInToken}
+          size={CODE_SIZE}
+          color={colors.black}
+          backgroundColor={colors.white}
+        />
+      </View>
+      <Row justify="center">
+        <Avatar name={entry.displayName} avatarUrl={entry.avatarUrl} size={32} />
+        <Text variant="subheading" numberOfLines={2} style={styles.name}>
+          {entry.displayName}
+        </Text>
+        <EntryStatusBadge entry={entry} />
+      </Row>
+      {Boolean(entry.teamName) && (
+        <Text variant="label" color="textSecondary" align="center">
+          {entry.teamName}
+        </Text>
+      )}
+    </Stack>
+  );
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <EventCover event={event} style={styles.cover}>
+      <EventCover event={event} style={[styles.cover, isWindowTall && styles.tallCover]}>
         <Text variant="label" color="onCover">
           {event.gameTitle}
         </Text>
@@ -32,24 +80,7 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
         </Text>
       </EventCover>
       <Stack gap="lg" style={styles.body}>
-        <Row wrap justify="space-between">
-          {Object.entries(schedule).map(([name, value]) => (
-            <View key={name} accessible>
-              <Text variant="caption" color="textSecondary">
-                {t(`checkIn.ticket.schedule.${name}`)}
-              </Text>
-              <Text variant="bodyStrong">{value}</Text>
-            </View>
-          ))}
-        </Row>
-        {event.isOnsite && Boolean(event.venue) && (
-          <Row gap="xs">
-            <Icon name="map-marker-outline" size={16} color="textSecondary" />
-            <Text variant="bodySmall" color="textSecondary" style={styles.shrinking}>
-              {event.venue}
-            </Text>
-          </Row>
-        )}
+        {isWindowTall ? details : code}
         <Svg aria-hidden width="100%" height={2}>
           <Line
             x2="100%"
@@ -60,32 +91,7 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
             strokeDasharray="6"
           />
         </Svg>
-        <View
-          accessible
-          role="img"
-          aria-label={t('checkIn.ticket.code')}
-          accessibilityIgnoresInvertColors
-          style={styles.code}
-        >
-          <QRCode
-            value={entry.checkInToken}
-            size={CODE_SIZE}
-            color={colors.black}
-            backgroundColor={colors.white}
-          />
-        </View>
-        <Row wrap justify="center">
-          <Avatar name={entry.displayName} avatarUrl={entry.avatarUrl} size={32} />
-          <Text variant="subheading" style={styles.shrinking}>
-            {entry.displayName}
-          </Text>
-          <EntryStatusBadge entry={entry} />
-        </Row>
-        {Boolean(entry.teamName) && (
-          <Text variant="label" color="textSecondary" align="center">
-            {entry.teamName}
-          </Text>
-        )}
+        {isWindowTall ? code : details}
       </Stack>
     </Card>
   );
@@ -94,16 +100,18 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     card: { alignSelf: 'center', width: '100%', maxWidth: 336, borderRadius: radii.lg },
-    cover: { minHeight: 132, justifyContent: 'flex-end', padding: spacing.xl },
+    cover: { justifyContent: 'flex-end', padding: spacing.xl },
+    tallCover: { minHeight: COVER_HEIGHT },
     body: { padding: spacing.xl },
     // The white padding is the quiet zone that a scanner needs.
     code: {
       alignSelf: 'center',
-      padding: spacing.xxl,
+      padding: CODE_PADDING,
       borderRadius: radii.md,
       backgroundColor: colors.white,
     },
-    shrinking: { flexShrink: 1 },
+    centered: { alignSelf: 'center' },
+    name: { flexShrink: 1 },
   });
 
 export default TicketCard;

@@ -1,16 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  QueryState,
-  Screen,
-  ScrollBody,
-  SkeletonList,
-  Text,
-} from '../../../components';
+import { EmptyState, QueryState, Screen, ScrollBody, Text } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
 import SelfCheckInButton from '../components/SelfCheckInButton';
-import TicketCard from '../components/TicketCard';
+import TicketCard, { TicketCardSkeleton } from '../components/TicketCard';
 import useTicket from '../useTicket';
 
 const getHintName = ({ entry, event }, windowState) => {
@@ -36,7 +29,11 @@ const TicketScreen = ({ route, navigation }) => {
     </ScrollBody>
   );
 
-  const skeleton = <SkeletonList variant="block" count={1} height={520} isPadded />;
+  const skeleton = (
+    <ScrollBody>
+      <TicketCardSkeleton />
+    </ScrollBody>
+  );
   const empty = (
     <EmptyState
       icon="ticket-confirmation"
