@@ -42,3 +42,43 @@ test('says so while the connection is lost', async ({ factories, page, stack }) 
 
   await expect(page.getByText('Connection lost')).toBeHidden(UPDATE_TIMEOUT);
 });
+
+test.describe('on a TV', () => {
+  test.use({ viewport: { width: 1920, height: 1080 }, reducedMotion: 'reduce' });
+
+  const PAGE_DURATION_MS = 12_000;
+
+  /** Opens a first round of two pages, and returns its first and last match. */
+  const openLargeRound = async ({ factories, page, stack }) => {
+    const organizer = await factories.createUser();
+    const event = await factories.createEvent(organizer, {
+      hasPublicResults: true,
+      maxParticipants: 128,
+    });
+    await factories.addGuests(organizer, event, 128);
+    await factories.generateBracket(organizer, event);
+    await page.clock.install();
+    await page.goto(`${stack.apiUrl}/e/${event.id}`);
+    return { firstMatch: page.locator('.match').first(), lastMatch: page.locator('.match').last() };
+  };
+
+  test('pages through a large round and starts again', async ({ factories, page, stack }) => {
+    const { firstMatch, lastMatch } = await openLargeRound({ factories, page, stack });
+    await expect(lastMatch).not.toBeInViewport();
+
+    await page.clock.fastForward(PAGE_DURATION_MS);
+    await expect(lastMatch).toBeInViewport({ ratio: 0.9 });
+    await page.clock.fastForward(PAGE_DURATION_MS);
+
+    await expect(firstMatch).toBeInViewport();
+  });
+
+  test('does not page while somebody uses it', async ({ factories, page, stack }) => {
+    const { firstMatch } = await openLargeRound({ factories, page, stack });
+
+    await page.mouse.move(400, 400);
+    await page.clock.fastForward(PAGE_DURATION_MS);
+
+    await expect(firstMatch).toBeInViewport();
+  });
+});

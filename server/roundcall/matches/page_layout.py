@@ -1,25 +1,29 @@
 """Arranges a bracket's JSON for the public results page."""
 
 from collections.abc import Sequence
-from itertools import dropwhile
+from itertools import takewhile
 from typing import NamedTuple
 
 from roundcall.formats.types import ELIMINATION_FORMATS
 from roundcall.matches.competitors import Payload
 
-# A finished round with more matches than this is left out, so that the current rounds fit a screen.
-MAX_FINISHED_ROUND_SIZE = 8
-MAX_FINISHED_LOSERS_ROUND_SIZE = 4
+# A round with more matches than this does not fit a screen as a column of the tree.
+MAX_TREE_ROUND_SIZE = 8
+MAX_LOSERS_TREE_ROUND_SIZE = 4
 
 Round = list[Payload]
 
 
 class BracketLayout(NamedTuple):
-    """`trees` maps a section to its rounds. A league or Swiss group has `current_round` instead."""
+    """`trees` maps a section to its rounds, and `grids` has the rounds too large for a tree.
+
+    A league or Swiss group has `current_round` instead of both.
+    """
 
     bracket: Payload
     group: Payload
     competitors: dict[str, Payload]
+    grids: list[Round]
     trees: dict[str, list[Round]]
     current_round: Round
     has_hidden_rounds: bool
@@ -32,13 +36,10 @@ def arrange_bracket(bracket: Payload, shows_all_rounds: bool) -> BracketLayout:
     if bracket["format"] not in ELIMINATION_FORMATS:
         rounds = rounds_by_section["main"]
         current_round = next((matches for matches in rounds if not is_done(matches)), rounds[-1])
-        return BracketLayout(bracket, group, competitors, {}, current_round, False)
+        return BracketLayout(bracket, group, competitors, [], {}, current_round, False)
 
-    trees = {
-        section: rounds if shows_all_rounds else drop_early_rounds(section, rounds)
-        for section, rounds in rounds_by_section.items()
-    }
-    return BracketLayout(bracket, group, competitors, trees, [], trees != rounds_by_section)
+    grids, trees = ([], rounds_by_section) if shows_all_rounds else split_rounds(rounds_by_section)
+    return BracketLayout(bracket, group, competitors, grids, trees, [], trees != rounds_by_section)
 
 
 def group_rounds(matches: Sequence[Payload]) -> dict[str, list[Round]]:
@@ -56,9 +57,38 @@ def group_rounds(matches: Sequence[Payload]) -> dict[str, list[Round]]:
     return sections
 
 
-def drop_early_rounds(section: str, rounds: list[Round]) -> list[Round]:
-    max_size = MAX_FINISHED_LOSERS_ROUND_SIZE if section == "losers" else MAX_FINISHED_ROUND_SIZE
-    return list(dropwhile(lambda matches: len(matches) > max_size and is_done(matches), rounds))
+def split_rounds(
+    rounds_by_section: dict[str, list[Round]],
+) -> tuple[list[Round], dict[str, list[Round]]]:
+    """Return the large rounds in progress as grids, and each section's other rounds as a tree."""
+    grids: list[Round] = []
+    trees: dict[str, list[Round]] = {}
+    for section, rounds in rounds_by_section.items():
+        large_rounds = list_large_rounds(section, rounds)
+        grids += [list_pairings(matches) for matches in large_rounds if not is_done(matches)]
+        trees[section] = rounds[len(large_rounds) :]
+    grids = [matches for matches in grids if matches]
+    if grids:
+        trees = {section: rounds for section, rounds in trees.items() if has_competitors(rounds)}
+    return grids, trees
+
+
+def list_large_rounds(section: str, rounds: list[Round]) -> list[Round]:
+    max_size = MAX_LOSERS_TREE_ROUND_SIZE if section == "losers" else MAX_TREE_ROUND_SIZE
+    return list(takewhile(lambda matches: len(matches) > max_size, rounds))
+
+
+def list_pairings(matches: Round) -> Round:
+    """Return the matches that have a competitor and are not byes."""
+    return [match for match in matches if has_competitor(match) and not match["isBye"]]
+
+
+def has_competitors(rounds: list[Round]) -> bool:
+    return any(has_competitor(match) for matches in rounds for match in matches)
+
+
+def has_competitor(match: Payload) -> bool:
+    return bool(match["sideA"] or match["sideB"])
 
 
 def is_done(matches: Round) -> bool:

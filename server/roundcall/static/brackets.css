@@ -28,7 +28,7 @@
   flex: 1;
 }
 .seed {
-  min-width: 1rem;
+  min-width: 1.3rem;
   color: var(--secondary);
   font-size: 0.75rem;
   font-weight: 400;
@@ -188,11 +188,21 @@ th.name {
   display: grid;
   flex: 2 1 12rem;
   min-width: 0;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 10.5rem), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 12.5rem), 1fr));
   gap: 0.7rem;
 }
 .fixtures h3 {
   grid-column: 1 / -1;
+}
+.grid h3 {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  padding: 0.5rem 0;
+  background: var(--background);
+}
+.grid .fixtures {
+  padding-top: 0.6rem;
 }
 .multiple .fixtures {
   flex-grow: 1;
@@ -207,11 +217,17 @@ th.name {
     margin-inline: -1rem;
     padding-inline: 1rem;
   }
+  /* Two rounds fill the width, so that both show their scores. */
   .round {
-    flex-basis: 12rem;
+    flex-basis: min(12rem, 50vw - 1.75rem);
   }
 }
-/* A TV cannot scroll, so the third-place match moves into the free space below the final. */
+@media (min-width: 900px) {
+  .round {
+    flex-basis: 7.5rem;
+  }
+}
+/* The third-place match moves into the free space below the final, so that a TV needs one page. */
 @media (min-width: 1400px) and (min-height: 700px) {
   .brackets:not(.multiple) .trees {
     position: relative;

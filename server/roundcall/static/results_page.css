@@ -1,15 +1,3 @@
-@font-face {
-  font-family: Outfit;
-  src: url(fonts/Outfit-Regular.ttf);
-  font-display: swap;
-}
-@font-face {
-  font-family: Outfit;
-  font-weight: 700;
-  src: url(fonts/Outfit-Bold.ttf);
-  font-display: swap;
-}
-
 /* Every size is in rem, and the root size follows the screen's width, from a phone to a TV. */
 :root {
   --background: #fff;
@@ -95,7 +83,7 @@ h3 {
 #offline-notice {
   position: sticky;
   top: 0;
-  z-index: 2;
+  z-index: 3;
   padding: 0.6rem;
   background: var(--brand);
   color: #000;
@@ -211,6 +199,8 @@ footer a {
   justify-items: center;
   gap: 0.5rem;
   text-align: center;
+  text-wrap: balance;
+  word-break: auto-phrase;
 }
 .empty svg {
   width: 5rem;
@@ -219,6 +209,22 @@ footer a {
   border-radius: 1.5rem;
   background: var(--brand);
   rotate: -8deg;
+}
+/* On a wide screen only .brackets scrolls, which auto_paging.js does by itself on a TV. */
+@media (min-width: 900px) and (min-height: 500px) and (orientation: landscape) {
+  main {
+    gap: 0.75rem;
+    height: 100vh;
+    padding-bottom: 0.5rem;
+  }
+  .brackets {
+    overflow-y: auto;
+  }
+  @media (prefers-reduced-motion: no-preference) {
+    .brackets {
+      scroll-behavior: smooth;
+    }
+  }
 }
 /* The app link works only on a phone or tablet. */
 @media (min-width: 1400px) {

@@ -2,15 +2,19 @@
 
 const POLL_INTERVAL_MS = 5000;
 const REQUEST_TIMEOUT_MS = 15000;
+const SCROLL_CONTAINERS = '.brackets, .tree';
 
-/** Replaces the content and keeps each tree's horizontal scroll position. */
+/** Replaces the content and keeps the position of each scroll container. */
 const replaceContent = (content, newContent) => {
   const offsets = new Map(
-    [...content.querySelectorAll('.tree')].map((tree) => [tree.id, tree.scrollLeft]),
+    [...content.querySelectorAll(SCROLL_CONTAINERS)].map(({ id, scrollLeft, scrollTop }) => [
+      id,
+      { left: scrollLeft, top: scrollTop },
+    ]),
   );
   content.replaceWith(newContent);
-  newContent.querySelectorAll('.tree').forEach((tree) => {
-    tree.scrollLeft = offsets.get(tree.id) ?? 0;
+  newContent.querySelectorAll(SCROLL_CONTAINERS).forEach((container) => {
+    container.scrollTo({ ...offsets.get(container.id), behavior: 'instant' });
   });
 };
 

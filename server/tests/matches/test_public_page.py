@@ -70,6 +70,20 @@ def test_large_finished_round_is_shown_on_request_only(organizer, get_page):
     assert "Guest 17" in get_page(tournament, "?rounds=all").text
 
 
+def test_large_round_in_progress_lists_its_pairings_without_byes(organizer, get_page):
+    page = get_page(create_public_tournament(organizer, 17).generate()).text
+
+    assert "Guest 17" in page
+    assert "Bye" not in page
+
+
+def test_rounds_that_nobody_has_reached_are_left_out_of_a_large_tree(organizer, get_page):
+    page = get_page(create_public_tournament(organizer, 32).generate()).text
+
+    assert "Guest 32" in page
+    assert "Final" not in page
+
+
 def test_asset_route_serves_nothing_outside_its_directory(anonymous):
     assert anonymous.get("/static/results_page.js").status_code == 200
     assert anonymous.get("/static/../application.py").status_code == 404

@@ -1,4 +1,4 @@
-const AXE_PATH = require.resolve('axe-core/axe.min.js');
+export const AXE_PATH = require.resolve('axe-core/axe.min.js');
 
 // The rules that carry over to a phone: names and contrast. The rest concern web documents.
 const RULES = [

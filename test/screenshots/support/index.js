@@ -3,19 +3,10 @@ import { ROOT_DIRECTORY } from '../../../dev/stack/settings';
 import { expect, goOffline, sharedDataTest as test } from '../../e2e/support';
 import { listAccessibilityViolations } from './accessibility';
 import { createPhone } from './phone';
+import { isSelected, selection, sizes, themes } from './selection';
 import { waitForIdleFrame } from './settling';
 import { createTranslator } from './translator';
-import { DIMENSIONS, listPageVariants } from './variants';
-
-const selection = JSON.parse(process.env.SCREENSHOT_SELECTION);
-const themes = selection.theme ?? DIMENSIONS.theme;
-const sizes = selection.size ?? DIMENSIONS.size;
-
-const isSelected = (feature, name) =>
-  selection.filters.length === 0 ||
-  selection.filters.some(
-    (filter) => filter.feature === feature && name.startsWith(filter.namePrefix),
-  );
+import { listPageVariants } from './variants';
 
 const resolveValue = (value, data) => (typeof value === 'function' ? value(data) : value);
 

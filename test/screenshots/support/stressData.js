@@ -1,13 +1,13 @@
 const MAX_PARTICIPANTS = 512;
 // 60 and 20 characters: the longest title and display names that the server accepts.
-const LONG_TITLE = 'International Winter Masters Championship: Grand Finals 2027';
+export const LONG_TITLE = 'International Winter Masters Championship: Grand Finals 2027';
 const LONG_NAMES = [
   'Maximiliano Wolfgang',
   'WWWWWWWWWWWWWWWWWWWW',
   '寿限無寿限無五劫の擦り切れ海砂利水魚の水',
 ];
 
-const listGuestNames = (count) =>
+export const listGuestNames = (count) =>
   Array.from({ length: count }, (_, index) => {
     const suffix = ` ${index + 1}`;
     return LONG_NAMES[index % LONG_NAMES.length].slice(0, -suffix.length) + suffix;

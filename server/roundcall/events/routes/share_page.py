@@ -16,7 +16,9 @@ blueprint = Blueprint("share_page", __name__)
 
 HTML_RESPONSE = {"schema": {"type": "string"}, "content_type": "text/html"}
 PAGE_HEADERS = {
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'self' 'unsafe-inline'; font-src 'self'"
+    ),
     # The address of a private event is its secret.
     "Referrer-Policy": "no-referrer",
 }

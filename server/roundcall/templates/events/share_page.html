@@ -10,6 +10,7 @@
 {% else %}
 <title>Roundcall</title>
 {% endif %}
+<link rel="stylesheet" href="/static/fonts.css">
 <style>
   :root { --background: #f5f7fa; --card: #fff; --text: #111; --secondary: #5f6368; --border: #e5e7eb; }
   @media (prefers-color-scheme: dark) {
@@ -23,12 +24,12 @@
   }
   main { overflow: hidden; border: 1px solid var(--border); border-radius: 20px; background: var(--card); }
   header { display: grid; align-content: end; gap: 8px; min-height: 220px; padding: 20px; color: #fff; }
-  h1 { font-size: 28px; line-height: 1.15; }
+  h1 { font-size: 28px; line-height: 1.15; word-break: auto-phrase; }
   section, dl { display: grid; gap: 16px; }
   section { padding: 20px; }
   dt, .note, footer { color: var(--secondary); font-size: 14px; }
   dd { font-weight: 600; }
-  footer { text-align: center; }
+  footer { text-align: center; text-wrap: balance; }
   .chips { display: flex; flex-wrap: wrap; gap: 6px; }
   .chips span { padding: 4px 12px; border-radius: 99px; background: rgb(0 0 0 / 45%); font-size: 12px; font-weight: 600; }
   .description { white-space: pre-line; }

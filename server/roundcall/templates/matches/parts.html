@@ -38,7 +38,7 @@
 <div class="match {{ match.status }} {{ 'bye' if match.isBye }}">
   {% if match.status == "live" %}
   <p class="badge">
-    {{- translate("events.status_ongoing") }}
+    {{- translate("matches.live") }}
     {%- if match.station %} · {{ translate("matches.station", station=match.station) if match.station.isdigit() else match.station }}{% endif -%}
   </p>
   {% endif %}
@@ -50,6 +50,12 @@
 {% macro render_trees(layout) %}
 <section class="trees">
   {% if layout.group.name %}<h2>{{ translate("matches.group", name=layout.group.name) }}</h2>{% endif %}
+  {% for matches in layout.grids %}
+  <div class="grid">
+    <h3>{{ render_round_name(matches[0]) }}</h3>
+    <div class="fixtures">{% for match in matches %}{{ render_match(layout, match) }}{% endfor %}</div>
+  </div>
+  {% endfor %}
   {% for section, rounds in layout.trees.items() %}
   <div class="tree {{ section }}" id="tree-{{ layout.group.id }}-{{ section }}" tabindex="0">
     {% for matches in rounds %}

@@ -7,9 +7,11 @@
 <meta name="color-scheme" content="light dark">
 <title>{{ share.title }} · Roundcall</title>
 {% include "events/social_preview.html" %}
+<link rel="stylesheet" href="/static/fonts.css">
 <link rel="stylesheet" href="/static/results_page.css">
 <link rel="stylesheet" href="/static/brackets.css">
 <script src="/static/results_page.js" defer></script>
+<script src="/static/auto_paging.js" defer></script>
 </head>
 <body>
 <p id="offline-notice" role="status" hidden>{{ translate("matches.offline") }}</p>
@@ -47,9 +49,9 @@
   </nav>
   {% endif %}
 
-  <div class="brackets {{ 'multiple' if layouts | length > 1 }}">
+  <div class="brackets {{ 'multiple' if layouts | length > 1 }}" id="brackets" tabindex="0">
     {% for layout in layouts %}
-    {{ parts.render_trees(layout) if layout.trees else parts.render_table(layout) }}
+    {{ parts.render_table(layout) if layout.current_round else parts.render_trees(layout) }}
     {% else %}
     <section class="empty">
       {{ parts.render_trophy() }}
