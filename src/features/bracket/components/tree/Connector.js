@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useStyles } from '../../../../theme';
@@ -6,7 +7,7 @@ export const CONNECTOR_WIDTH = 24;
 const LINE_WIDTH = 2;
 
 /** An elbow line across the gap between two columns, from `startY` on the left to `endY` on the right. */
-export const Connector = ({ startY, endY, isHighlighted }) => {
+export const Connector = memo(({ startY, endY, isHighlighted }) => {
   const styles = useStyles(createStyles);
   const lineStyle = [styles.line, isHighlighted && styles.highlighted];
   const top = Math.min(startY, endY);
@@ -20,14 +21,14 @@ export const Connector = ({ startY, endY, isHighlighted }) => {
       <View style={[lineStyle, styles.end, { top: endY }]} />
     </>
   );
-};
+});
 
 /** A line across the gutter at the `edge` 'left' or 'right', toward a round that is off screen. */
-export const EdgeConnector = ({ edge, top, isHighlighted }) => {
+export const EdgeConnector = memo(({ edge, top, isHighlighted }) => {
   const styles = useStyles(createStyles);
 
   return <View style={[styles.line, isHighlighted && styles.highlighted, styles[edge], { top }]} />;
-};
+});
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
