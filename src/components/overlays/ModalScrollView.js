@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 import { spacing } from '../../theme';
+import { IsInScrollViewContext } from '../screen/IsInScrollViewContext';
 
 /** Leaves room for the field's error or hint. */
 const INPUT_CLEARANCE = spacing.xxxl;
@@ -30,18 +31,20 @@ const ModalScrollView = (scrollProps) => {
   }, []);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => {
-        viewportRef.current.height = nativeEvent.layout.height;
-      }}
-      onScroll={({ nativeEvent }) => {
-        viewportRef.current.offset = nativeEvent.contentOffset.y;
-      }}
-      scrollEventThrottle={16}
-      {...scrollProps}
-    />
+    <IsInScrollViewContext value>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => {
+          viewportRef.current.height = nativeEvent.layout.height;
+        }}
+        onScroll={({ nativeEvent }) => {
+          viewportRef.current.offset = nativeEvent.contentOffset.y;
+        }}
+        scrollEventThrottle={16}
+        {...scrollProps}
+      />
+    </IsInScrollViewContext>
   );
 };
 

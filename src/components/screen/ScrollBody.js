@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../theme';
 import { BottomClearanceContext } from './BottomClearanceContext';
+import { IsInScrollViewContext } from './IsInScrollViewContext';
 import { useRefreshControl } from './useRefreshControl';
 
 /** Distance in dp from the caret to the keyboard: a footer plus the field's error text. */
@@ -13,18 +14,20 @@ const ScrollBody = ({ onRefresh, scrollRef, contentStyle, ...scrollProps }) => {
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <KeyboardAwareScrollView
-      ref={scrollRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: bottomClearance + spacing.xxl },
-        contentStyle,
-      ]}
-      {...scrollProps}
-    />
+    <IsInScrollViewContext value>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottomClearance + spacing.xxl },
+          contentStyle,
+        ]}
+        {...scrollProps}
+      />
+    </IsInScrollViewContext>
   );
 };
 

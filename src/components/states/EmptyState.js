@@ -1,10 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContext } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../../theme';
 import Button from '../basics/Button';
 import IconTile from '../basics/IconTile';
 import { Stack } from '../basics/layout';
 import Logo from '../basics/Logo';
 import Text from '../basics/Text';
+import { BottomClearanceContext } from '../screen/BottomClearanceContext';
+import { IsInScrollViewContext } from '../screen/IsInScrollViewContext';
 
 const HALO_SIZE = 140;
 const SHORT_SCREEN_HALO_SIZE = 96;
@@ -25,11 +28,13 @@ const EmptyState = ({
   children,
 }) => {
   const styles = useStyles(createStyles);
+  const isInScrollView = useContext(IsInScrollViewContext);
+  const bottomClearance = useContext(BottomClearanceContext);
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const haloSize = isShortScreen ? SHORT_SCREEN_HALO_SIZE : HALO_SIZE;
   const titleVariant = isShortScreen ? 'heading' : 'title';
 
-  return (
+  const content = (
     <Stack
       gap={isCompact || isShortScreen ? 'lg' : 'xl'}
       align="center"
@@ -69,10 +74,23 @@ const EmptyState = ({
       {children}
     </Stack>
   );
+
+  // With large text, a full-size state can be taller than the screen, which would hide its action.
+  return isCompact || isInScrollView ? (
+    content
+  ) : (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, { paddingBottom: bottomClearance }]}
+    >
+      {content}
+    </ScrollView>
+  );
 };
 
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
+    scrollContent: { flexGrow: 1 },
     state: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
     halo: {
       alignItems: 'center',
