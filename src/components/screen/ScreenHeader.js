@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../theme';
 import { Fill, Row } from '../basics/layout';
 import Text from '../basics/Text';
 import BackButton from './BackButton';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 const ScreenHeader = ({
   title,
@@ -15,6 +17,8 @@ const ScreenHeader = ({
   style,
 }) => {
   const { t } = useTranslation();
+  const pushedVariant =
+    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'subheading' : 'heading';
 
   return (
     <Row gap="md" style={[styles.header, style]}>
@@ -27,7 +31,11 @@ const ScreenHeader = ({
       )}
       <Fill>
         {Boolean(title) && (
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : pushedVariant}
+            numberOfLines={subtitle ? 1 : 2}
+          >
             {title}
           </Text>
         )}

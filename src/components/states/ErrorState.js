@@ -2,11 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import useIsOnline from '../../store/useIsOnline';
 import EmptyState from './EmptyState';
+import { isAccessLost } from './getVisibleData';
 
 const ErrorState = ({ error, onRetry, ...stateProps }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
+  if (isAccessLost(error)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title={t('components.unavailable')}
+        message={getErrorMessage(error)}
+        {...stateProps}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={isOnline ? 'alert-circle-outline' : 'cloud-off-outline'}

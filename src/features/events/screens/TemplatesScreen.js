@@ -85,7 +85,7 @@ const TemplatesScreen = ({ navigation }) => {
         isVisible={isConfirming}
         isDestructive
         icon="trash-can-outline"
-        title={t('events.templates.delete', { name: selectedTemplate?.name })}
+        title={t('events.templates.deleteTitle', { name: selectedTemplate?.name })}
         message={t('events.templates.deleteMessage')}
         confirmLabel={t('common.actions.delete')}
         isLoading={isLoading}

@@ -32,13 +32,15 @@ const CapacityCard = ({ event, onPress }) => {
         <Row gap="md">
           {entrants.length > 0 && <AvatarStack people={entrants} />}
           <Fill>
-            <Text variant="label">{capacity}</Text>
+            <Row gap="xs" justify="space-between" wrap>
+              <Text variant="label">{capacity}</Text>
+              {isEventActive(event) && (
+                <Text variant="captionStrong" color="brandText">
+                  {describeAvailability(event, t)}
+                </Text>
+              )}
+            </Row>
           </Fill>
-          {isEventActive(event) && (
-            <Text variant="captionStrong" color="brandText">
-              {describeAvailability(event, t)}
-            </Text>
-          )}
         </Row>
         <ProgressBar value={approvedCount} max={maxParticipants} label={capacity} />
       </Stack>

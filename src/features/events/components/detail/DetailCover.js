@@ -26,7 +26,7 @@ const DetailCover = ({ event }) => {
       event={event}
       style={[styles.cover, { minHeight: COVER_HEIGHT + top, paddingTop: top + TOP_BAR_HEIGHT }]}
     >
-      <Row gap="xs" wrap>
+      <Row gap="xs" wrap style={styles.badges}>
         {event.status === 'ongoing' && (
           <StatusBadge tone="live" label={t('events.statuses.ongoing')} style={styles.liveBadge} />
         )}
@@ -43,6 +43,7 @@ const DetailCover = ({ event }) => {
 
 const styles = StyleSheet.create({
   cover: { justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.gutter },
+  badges: { marginTop: spacing.md },
   liveBadge: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
