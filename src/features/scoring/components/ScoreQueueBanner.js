@@ -12,7 +12,8 @@ import { selectQueuedScores } from '../queue/scoreQueueSlice';
 const SENDING_GRACE_MS = 2000;
 
 const useIsOverdue = (hasScores) => {
-  const [isOverdue, setIsOverdue] = useState(false);
+  // A screen that opens with unsent scores shows the banner at once, so its content does not move.
+  const [isOverdue, setIsOverdue] = useState(hasScores);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsOverdue(hasScores), hasScores ? SENDING_GRACE_MS : 0);
