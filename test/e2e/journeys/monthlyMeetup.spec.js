@@ -2,7 +2,7 @@ import { expect, test } from '../support';
 import { pressButton, pressRadio, toggleSwitch } from '../support/controls';
 import { chooseStart, chooseVenue, listHostedEvents, publishWithWizard } from '../support/editor';
 import { addGuests, getOwnStatus } from '../support/entries';
-import { getEventCard, openDashboardStep, openTab } from '../support/navigation';
+import { getEventCard, goBack, openDashboardStep, openTab } from '../support/navigation';
 
 const TITLE = 'Card Night';
 const WORKER_TIMEOUT = { timeout: 60_000 };
@@ -63,9 +63,7 @@ test('a monthly meetup seats its guests and publishes its next date', async ({
   });
 
   await test.step('the next date is published when the meetup starts', async () => {
-    await pressButton(organizerPage, 'Back');
-    await pressButton(organizerPage, 'Back');
-    await pressButton(organizerPage, 'Back');
+    await goBack(organizerPage, 3);
     await openTab(organizerPage, 'My events');
     await factories.moveEventStart(event, factories.addHoursToNow(-0.1));
     await expect(getEventCard(organizerPage, TITLE)).toHaveCount(2, WORKER_TIMEOUT);

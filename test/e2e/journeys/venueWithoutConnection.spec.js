@@ -1,6 +1,6 @@
 import { expect, goOffline, goOnline, restartApp, test } from '../support';
 import { pressButton } from '../support/controls';
-import { getEventCard, openDashboardStep, openTab } from '../support/navigation';
+import { getEventCard, goBack, openDashboardStep, openTab } from '../support/navigation';
 import { addCoOrganizer, createTournament, PLAYER_NAMES, scoreMatch } from '../support/scoring';
 
 const API_PATTERN = /\/(auth|account|events?|matches|notifications|threads|socket\.io)\b/;
@@ -42,8 +42,7 @@ for (const { name, startOutage, endOutage } of OUTAGES) {
       await getEventCard(page, event.title).click();
       await openDashboardStep(page, 'Next: enter scores');
       await scoreMatch(page, { name: /^Bo vs Cy/ });
-      await pressButton(page, 'Back');
-      await pressButton(page, 'Back');
+      await goBack(page, 2);
       await openTab(page, 'Home');
     });
 

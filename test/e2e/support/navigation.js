@@ -1,5 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { pressButton } from './controls';
+
+export async function goBack(page, screenCount) {
+  for (let index = 0; index < screenCount; index += 1) {
+    await pressButton(page, 'Back');
+  }
+}
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export const getEventCard = (page, title) =>
