@@ -1,36 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errors';
-import { Banner, Button, Card, Stack, Text } from '../../../components';
-import { useStyles } from '../../../theme';
-import { formatTime } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
-import { getAuthorName } from '../descriptions';
+import { Banner, Button, Stack } from '../../../components';
 import { discardScore, overrideRefusal } from '../queue/queueActions';
 import { hasResult, hasSameSides } from '../results';
 import useQueueAction from '../useQueueAction';
+import AuthoredResult from './AuthoredResult';
 import ClearedMatchList from './ClearedMatchList';
-import ResultRows from './ResultRows';
+import SavedResult from './SavedResult';
 
-const AuthoredResult = ({ caption, time, ...rowProps }) => {
-  const styles = useStyles(createStyles);
-
-  return (
-    <Card style={styles.result}>
-      <Stack gap="sm">
-        <Text variant="captionStrong" color="textSecondary">
-          {joinDetails([caption, time && formatTime(time)])}
-        </Text>
-        <ResultRows {...rowProps} />
-      </Stack>
-    </Card>
-  );
-};
-
-/** Returns the explanation and button labels for the refusal. Some refusals have no override. */
+/** Returns the explanation and button labels for the refusal. */
 const describeRefusal = (score, t) => {
-  const { refusal, competitorsBySide } = score;
+  const { refusal } = score;
   const discardLabel = t('scoring.conflict.discard');
 
   if (refusal.code === 'confirmation_required') {
@@ -45,23 +26,17 @@ const describeRefusal = (score, t) => {
     return { explanation, discardLabel, overrideLabel: t('common.actions.retry') };
   }
   if (!hasSameSides(refusal.match, score)) {
-    const explanation = <Banner tone="error" message={t('scoring.conflict.otherSides')} />;
-    return { explanation, discardLabel };
+    const explanation = (
+      <>
+        <Banner tone="error" message={t('scoring.conflict.otherSides')} />
+        {hasResult(refusal.match) && <SavedResult score={score} />}
+      </>
+    );
+    // A retry succeeds once a correction of an earlier match has restored the sides.
+    return { explanation, discardLabel, overrideLabel: t('common.actions.retry') };
   }
-
-  const name = getAuthorName(refusal.author, t);
-  const caption = hasResult(refusal.match)
-    ? t('scoring.conflict.savedBy', { name })
-    : t('scoring.conflict.clearedBy', { name });
   return {
-    explanation: (
-      <AuthoredResult
-        caption={refusal.author ? caption : t('scoring.conflict.saved')}
-        time={refusal.changedAt}
-        competitorsBySide={competitorsBySide}
-        result={refusal.match}
-      />
-    ),
+    explanation: <SavedResult score={score} />,
     discardLabel: t('scoring.conflict.keep'),
     overrideLabel: t('scoring.conflict.replace'),
   };
@@ -89,9 +64,7 @@ const RefusedScore = ({ score, onSettled }) => {
       />
       {explanation}
       <Stack gap="sm">
-        {Boolean(overrideLabel) && (
-          <Button label={overrideLabel} onPress={() => settleScore(overrideRefusal(score))} />
-        )}
+        <Button label={overrideLabel} onPress={() => settleScore(overrideRefusal(score))} />
         <Button
           variant="secondary"
           label={discardLabel}
@@ -101,7 +74,5 @@ const RefusedScore = ({ score, onSettled }) => {
     </Stack>
   );
 };
-
-const createStyles = ({ spacing }) => StyleSheet.create({ result: { padding: spacing.md } });
 
 export default RefusedScore;

@@ -1,4 +1,3 @@
-import { isConnectionError } from '../../../api/errors';
 import { selectIsOnline } from '../../../store/connectionSlice';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { refreshStaleBrackets, scoringApi } from '../api';
@@ -11,8 +10,9 @@ const MAX_RETRY_DELAY_MS = 15000;
 // 401 signs the user out; the score is sent after the same user signs in again.
 const TRANSIENT_STATUSES = [401, 408, 429];
 
-const isRefusal = (error) =>
-  !isConnectionError(error) && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status);
+// An `http_error` comes from a proxy, so the server has not judged the score.
+const isRefusal = ({ status, code }) =>
+  status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status) && code !== 'http_error';
 
 const buildRequestBody = ({ result, version, sideA, sideB, clearMatchIds }) => ({
   ...(result.forfeitSide

@@ -1,6 +1,6 @@
 import { buildEliminationBracket } from '../../../../test/support/brackets';
-import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildUser } from '../../../../dev/fakeApi/handlers/auth';
+import { createFailingHandler } from '../../../../test/support/handlers';
 import { createTestRuntime } from '../../../../test/support/runtime';
 import { bracketApi } from '../../bracket/api';
 import { createScoreSender } from './createScoreSender';
@@ -16,11 +16,9 @@ const acceptScore = ({ params, body }) => ({
   update: null,
 });
 
-const failWith = (status, code, details) => () => {
-  throw new FakeApiError(status, code, details);
-};
-
-const CONFLICT = failWith(409, 'version_conflict', { match: { ...firstSemiFinal, version: 4 } });
+const CONFLICT = createFailingHandler(409, 'version_conflict', {
+  match: { ...firstSemiFinal, version: 4 },
+});
 
 const listScores = ({ store }) => selectQueuedScores(store.getState());
 
@@ -72,13 +70,22 @@ test('a score that cannot be stored is not queued', async () => {
 
 test.each([null, 429, 503])('status %s is retried before any later score', async (status) => {
   const queue = await createQueue([firstSemiFinal, secondSemiFinal]);
-  queue.saveMatchResult.mockImplementationOnce(failWith(status, 'failed'));
+  queue.saveMatchResult.mockImplementationOnce(createFailingHandler(status, 'failed'));
   await queue.sendPendingScores();
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(queue.listSentMatchIds()).toEqual(
     [firstSemiFinal, firstSemiFinal, secondSemiFinal].map(({ id }) => id),
   );
+});
+
+test("a proxy's error page is retried, not recorded as a refusal", async () => {
+  const queue = await createQueue([firstSemiFinal]);
+  queue.saveMatchResult.mockImplementationOnce(createFailingHandler(404));
+  await queue.sendPendingScores();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listScores(queue)).toEqual([]);
 });
 
 test("the phone's second score of a match carries the version of its first", async () => {
@@ -109,7 +116,9 @@ test("replacing sends the score with the server's version", async () => {
 
 test('an acknowledged score stays queued until the cached bracket has it', async () => {
   const queue = await createQueue([firstSemiFinal]);
-  queue.fakeApi.handlers.getBracket = jest.fn(failWith(null)).mockReturnValueOnce(bracket);
+  queue.fakeApi.handlers.getBracket = jest
+    .fn(createFailingHandler(null))
+    .mockReturnValueOnce(bracket);
   await queue.dispatch(bracketApi.endpoints.getBracket.initiate({ eventId: bracket.eventId }));
   await queue.sendPendingScores();
 
@@ -129,7 +138,7 @@ test('scores are not sent under another account', async () => {
 
 test('a score that met a 401 is still queued when its user signs in again', async () => {
   const queue = await createQueue([firstSemiFinal]);
-  queue.saveMatchResult.mockImplementationOnce(failWith(401, 'unauthorized'));
+  queue.saveMatchResult.mockImplementationOnce(createFailingHandler(401, 'unauthorized'));
   await queue.sendPendingScores();
   await queue.session.start({ accessToken: 'new', expiresIn: 900, user: queue.fakeApi.state.user });
   await queue.dispatch(loadQueue());

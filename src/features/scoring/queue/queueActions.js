@@ -1,6 +1,6 @@
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { createUuid } from '../../../utils/uuid';
-import { pickResult } from '../results';
+import { hasSameSides, pickResult } from '../results';
 import { queueStored } from './scoreQueueSlice';
 
 // The queue bypasses redux-persist, whose writes are deferred and cannot be awaited one by one.
@@ -21,7 +21,9 @@ const updateQueue =
       const storedScores = JSON.parse(await storage.getItem(storageKey)) ?? [];
       const scores = transformScores(storedScores);
       if (scores !== storedScores) {
-        await storage.setItem(storageKey, JSON.stringify(scores));
+        await (scores.length > 0
+          ? storage.setItem(storageKey, JSON.stringify(scores))
+          : storage.removeItem(storageKey));
       }
       dispatch(queueStored({ userId: ownerId, scores }));
     });
@@ -37,6 +39,8 @@ const changeScore = (scoreId, changes, userId) =>
   );
 
 export const loadQueue = () => updateQueue((scores) => scores);
+
+export const eraseQueue = (userId) => updateQueue(() => [], userId);
 
 /** Builds a queue item. It has all that the conflict screen shows, since the cache may be gone. */
 export const createQueuedScore = ({ event, match, competitorsBySide, result }) => ({
@@ -63,13 +67,15 @@ export const enqueueScore = (score) => updateQueue((scores) => [...scores, score
 export const discardScore = (scoreId) =>
   updateQueue((scores) => scores.filter((score) => score.id !== scoreId));
 
-/** Sends a refused score again, accepting the version or the cleared matches that it named. */
-export const overrideRefusal = ({ id, version, refusal }) =>
-  changeScore(id, {
-    refusal: null,
-    version: refusal.match?.version ?? version,
-    clearMatchIds: refusal.clearMatchIds,
-  });
+/**
+ * Sends a refused score again, accepting the version or the cleared matches that it named. The
+ * version of a result on other sides is not accepted, since that result was not offered to replace.
+ */
+export const overrideRefusal = (score) => {
+  const { match, clearMatchIds } = score.refusal;
+  const { version } = match && hasSameSides(match, score) ? match : score;
+  return changeScore(score.id, { refusal: null, version, clearMatchIds });
+};
 
 export const recordRefusal = ({ userId, scoreId, refusal }) =>
   changeScore(scoreId, { refusal }, userId);

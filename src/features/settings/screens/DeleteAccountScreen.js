@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import useAction from '../../../api/useAction';
 import {
@@ -12,7 +12,10 @@ import {
   SkeletonList,
   Text,
 } from '../../../components';
+import { useServices } from '../../../services/ServicesContext';
+import { selectCurrentUserId } from '../../../store/sessionSlice';
 import useSignOut from '../../auth/useSignOut';
+import { eraseQueue } from '../../scoring/queue/queueActions';
 import { selectQueuedScores } from '../../scoring/queue/scoreQueueSlice';
 import { useDeleteAccountMutation, useGetDeletionPreviewQuery } from '../api';
 import DeletionEffects from '../components/DeletionEffects';
@@ -20,6 +23,9 @@ import DeletionEffects from '../components/DeletionEffects';
 const DeleteAccountScreen = () => {
   const { t } = useTranslation();
   const query = useGetDeletionPreviewQuery();
+  const dispatch = useDispatch();
+  const { crashReports } = useServices();
+  const userId = useSelector(selectCurrentUserId);
   const signOut = useSignOut();
   const queuedCount = useSelector(selectQueuedScores).length;
   const [isAsking, setIsAsking] = useState(false);
@@ -31,7 +37,8 @@ const DeleteAccountScreen = () => {
     const { error } = await deleteAccount();
     setIsAsking(false);
     if (!error) {
-      signOut();
+      await dispatch(eraseQueue(userId)).catch(crashReports.reportError);
+      await signOut();
     }
   };
 

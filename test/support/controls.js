@@ -1,0 +1,7 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the button `name`, presses it, and flushes the updates that follow. */
+export const pressButton = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+};
