@@ -27,7 +27,7 @@ const ReminderBanner = () => {
         }
         actionLabel={t('notifications.reminders.turnOn')}
         onAction={() =>
-          areRemindersMuted ? navigation.navigate('Settings') : links.openSettings()
+          areRemindersMuted ? navigation.navigate('NotificationSettings') : links.openSettings()
         }
       />
     );

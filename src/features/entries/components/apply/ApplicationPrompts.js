@@ -13,7 +13,7 @@ const ApplicationPrompts = ({ application }) => {
 
   const openSettings = () => {
     closePrompt();
-    navigation.navigate('Settings');
+    navigation.navigate('PlayerDetails');
   };
 
   return (
