@@ -1,4 +1,7 @@
-/** Cache tag types. A tag for data of one event has the event's ID as its `id`. */
+/**
+ * Cache tag types. A tag for data of one event has the event's ID as its `id`. `EventList` is
+ * provided by every query that spans events, and invalidated by a change to any one of them.
+ */
 export const TAG_TYPES = [
   'Account',
   'Achievement',
@@ -15,7 +18,6 @@ export const TAG_TYPES = [
   'Message',
   'NextMatch',
   'Notification',
-  'Organizer',
   'Report',
   'ScoreLog',
   'Stats',

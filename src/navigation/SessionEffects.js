@@ -1,11 +1,11 @@
 import { useGetAccountQuery } from '../features/auth/api';
-import useEventUpdates from '../features/events/useEventUpdates';
-import useTicketSync from '../features/checkIn/useTicketSync';
-import useEntryUpdates from '../features/entries/useEntryUpdates';
-import useNotificationEffects from '../features/notifications/useNotificationEffects';
 import useBracketUpdates from '../features/bracket/useBracketUpdates';
+import { useListTicketsQuery } from '../features/checkIn/api';
+import useEntryUpdates from '../features/entries/useEntryUpdates';
+import useEventUpdates from '../features/events/useEventUpdates';
 import useMessageEffects from '../features/messages/useMessageEffects';
-import useReportEffects from '../features/reports/useReportEffects';
+import useNotificationEffects from '../features/notifications/useNotificationEffects';
+import useReportUpdates from '../features/reports/useReportUpdates';
 import useScoreSender from '../features/scoring/queue/useScoreSender';
 import useStatsUpdates from '../features/stats/useStatsUpdates';
 import { useSocketConnection } from '../services/socketHooks';
@@ -15,13 +15,14 @@ const SessionEffects = () => {
   useSocketConnection();
   useGetAccountQuery();
   useMessageEffects();
-  useReportEffects();
+  useReportUpdates();
   useEventUpdates();
   useNotificationEffects();
   useBracketUpdates();
   useScoreSender();
   useEntryUpdates();
-  useTicketSync();
+  // Every ticket is cached, so that it opens offline without a prior visit.
+  useListTicketsQuery();
   useStatsUpdates();
   return null;
 };

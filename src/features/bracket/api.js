@@ -19,7 +19,7 @@ export const bracketApi = generatedApi.enhanceEndpoints({
           ? cached
           : copyWithStructuralSharing(original(cached), received),
     },
-    getNextMatches: { providesTags: ['NextMatch'] },
+    getNextMatches: { providesTags: ['NextMatch', 'EventList'] },
     // Placings exist only while the event is completed, so they follow the event's status.
     listPlacings: {
       providesTags: (placings, error, { eventId }) =>

@@ -1,16 +1,21 @@
 import { useDispatch } from 'react-redux';
 
+import useSocketInvalidation from '../../api/useSocketInvalidation';
 import { useSocketEvent } from '../../services/socketHooks';
-import { applyBracketUpdate, bracketApi, invalidateBrackets } from './api';
+import { applyBracketUpdate } from './api';
 
-/** Applies the bracket messages of every joined event room to the cache. */
+/** Applies the bracket and group messages of every joined event room to the cache. */
 const useBracketUpdates = () => {
   const dispatch = useDispatch();
   useSocketEvent('match:updated', (update) => dispatch(applyBracketUpdate(update)));
-  useSocketEvent('bracket:reset', ({ eventId, groupId }) =>
-    dispatch(invalidateBrackets(groupId ?? eventId)),
-  );
-  useSocketEvent('schedule:updated', () => dispatch(bracketApi.util.invalidateTags(['NextMatch'])));
+  useSocketInvalidation('match:updated', ({ eventId }) => [{ type: 'MatchList', id: eventId }]);
+  useSocketInvalidation('bracket:reset', ({ eventId, groupId }) => [
+    { type: 'Bracket', id: groupId ?? eventId },
+    { type: 'Group', id: eventId },
+    { type: 'MatchList', id: eventId },
+  ]);
+  useSocketInvalidation('groups:updated', ({ eventId }) => [{ type: 'Group', id: eventId }]);
+  useSocketInvalidation('schedule:updated', () => ['NextMatch']);
 };
 
 export default useBracketUpdates;

@@ -8,7 +8,7 @@ export const {
   useUndoCheckInMutation,
 } = generatedApi.enhanceEndpoints({
   endpoints: {
-    listTickets: { providesTags: ['Ticket'] },
+    listTickets: { providesTags: ['Ticket', 'EventList'] },
     checkInEntrant: ENTRY_RESPONSE,
     checkInOnline: ENTRY_RESPONSE,
     undoCheckIn: ENTRY_RESPONSE,

@@ -9,7 +9,7 @@ export const listEntryTags = (eventId) => [
   { type: 'Dashboard', id: eventId },
 ];
 
-export const listOwnEntryTags = (eventId) => [
+const listOwnEntryTags = (eventId) => [
   { type: 'Event', id: eventId },
   'EventList',
   'Ticket',

@@ -7,13 +7,6 @@ import { listEntryTags, receiveEntry } from './api';
 
 const REFETCH_DELAY_MS = 400;
 
-/** A query that is in flight ignores an invalidation, and its response may predate the change. */
-const invalidateAfterRunningQueries = (eventId, tags) => async (dispatch) => {
-  const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk());
-  await Promise.all(runningQueries.filter((query) => query.arg?.eventId === eventId));
-  dispatch(baseApi.util.invalidateTags(tags));
-};
-
 /** Returns a function that merges a burst of invalidations for one event into one refetch. */
 const useDelayedInvalidation = (listTags) => {
   const dispatch = useDispatch();
@@ -26,9 +19,9 @@ const useDelayedInvalidation = (listTags) => {
 
   return ({ eventId }) => {
     const timers = timersRef.current;
-    const invalidateTags = async () => {
-      await dispatch(invalidateAfterRunningQueries(eventId, listTags(eventId)));
+    const invalidateTags = () => {
       timers.delete(eventId);
+      dispatch(baseApi.util.invalidateTags(listTags(eventId)));
     };
     if (!timers.has(eventId)) {
       timers.set(eventId, setTimeout(invalidateTags, REFETCH_DELAY_MS));

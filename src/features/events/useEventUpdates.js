@@ -1,11 +1,12 @@
 import { useDispatch } from 'react-redux';
 
 import { generatedApi } from '../../api/generated/endpoints';
+import useSocketInvalidation from '../../api/useSocketInvalidation';
 import { useSocketEvent } from '../../services/socketHooks';
 import { eventList, listEventTags, myEventList } from './api';
 import { isEventOrganizer } from './eventRules';
 
-const { util } = generatedApi;
+const { endpoints, util } = generatedApi;
 
 const applyCounters = (event, { approved, pending }) => {
   event.approvedCount = approved;
@@ -25,6 +26,10 @@ const patchCachedCounters = (counters) => (dispatch, getState) => {
   dispatch(
     util.updateQueryData('getEvent', { eventId }, (event) => applyCounters(event, counters)),
   );
+  // A running request would replace the patch with counters that can be older.
+  if (endpoints.getEvent.select({ eventId })(getState()).isLoading) {
+    dispatch(util.invalidateTags([{ type: 'Event', id: eventId }]));
+  }
   for (const list of [eventList, myEventList]) {
     for (const args of util.selectCachedArgsForQuery(getState(), list.endpoint.name)) {
       dispatch(list.updatePages(args, patchPages));
@@ -35,9 +40,7 @@ const patchCachedCounters = (counters) => (dispatch, getState) => {
 /** Keeps the cached events current from socket messages. */
 const useEventUpdates = () => {
   const dispatch = useDispatch();
-  useSocketEvent('event:updated', ({ eventId }) =>
-    dispatch(util.invalidateTags(listEventTags(eventId))),
-  );
+  useSocketInvalidation('event:updated', ({ eventId }) => listEventTags(eventId));
   useSocketEvent('counters:updated', (counters) => dispatch(patchCachedCounters(counters)));
 };
 

@@ -1,21 +1,10 @@
-import { useSocketEvent, useSocketRoom } from '../../services/socketHooks';
+import { useSocketRoom } from '../../services/socketHooks';
 import { useListGroupsQuery } from './api';
 
-/** Queries the event's groups and refetches when they or the bracket are replaced. */
+/** Queries the event's groups, and stays in the room whose messages `useBracketUpdates` applies. */
 const useLiveGroups = (eventId) => {
-  const query = useListGroupsQuery({ eventId });
-
-  const refetchGroups = (payload) => {
-    if (payload.eventId === eventId) {
-      query.refetch();
-    }
-  };
-
   useSocketRoom(`event:${eventId}`);
-  useSocketEvent('groups:updated', refetchGroups);
-  useSocketEvent('bracket:reset', refetchGroups);
-
-  return query;
+  return useListGroupsQuery({ eventId });
 };
 
 export default useLiveGroups;

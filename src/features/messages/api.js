@@ -27,7 +27,12 @@ export const {
     getDirectThread: { providesTags: provideThreadTag },
     getThread: { providesTags: provideThreadTag },
     listMutedUsers: { providesTags: [MUTES_TAG] },
-    listRooms: { providesTags: [THREAD_ACTIVITY_TAG] },
+    listRooms: {
+      providesTags: (rooms, error, { eventId }) => [
+        THREAD_ACTIVITY_TAG,
+        { type: 'Group', id: eventId },
+      ],
+    },
     markThreadRead: {
       invalidatesTags: (result, error) => (error ? [] : [THREAD_ACTIVITY_TAG, 'Notification']),
     },

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { baseApi } from '../../api/baseApi';
-import { useSocketEvent } from '../../services/socketHooks';
+import useSocketInvalidation from '../../api/useSocketInvalidation';
 import { selectCurrentUserId } from '../../store/sessionSlice';
 import { THREAD_ACTIVITY_TAG } from './api';
 import { sendingInterrupted } from './outboxSlice';
@@ -17,14 +16,8 @@ const useMessageEffects = () => {
     dispatch(sendingInterrupted());
   }, [dispatch]);
 
-  useSocketEvent('thread:updated', () =>
-    dispatch(baseApi.util.invalidateTags([THREAD_ACTIVITY_TAG])),
-  );
-  useSocketEvent('entry:updated', (entry) => {
-    if (entry.userId === userId) {
-      dispatch(baseApi.util.invalidateTags(['Thread']));
-    }
-  });
+  useSocketInvalidation('thread:updated', () => [THREAD_ACTIVITY_TAG]);
+  useSocketInvalidation('entry:updated', (entry) => (entry.userId === userId ? ['Thread'] : []));
 };
 
 export default useMessageEffects;

@@ -21,7 +21,7 @@ const needsAlert = ({ kind }) => {
 const useIncomingNotifications = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { notifications } = useServices();
+  const { notifications, crashReports } = useServices();
 
   const refetchInbox = useCallback(
     () => dispatch(baseApi.util.invalidateTags(['Notification'])),
@@ -31,11 +31,15 @@ const useIncomingNotifications = () => {
   const handleNotification = useCallback(
     async (notification) => {
       refetchInbox();
-      if (needsAlert(notification) && (await notifications.getPermission()) === 'granted') {
-        await notifications.display(buildDeviceNotification(notification, t));
+      try {
+        if (needsAlert(notification) && (await notifications.getPermission()) === 'granted') {
+          await notifications.display(buildDeviceNotification(notification, t));
+        }
+      } catch (error) {
+        crashReports.reportError(error);
       }
     },
-    [refetchInbox, notifications, t],
+    [refetchInbox, notifications, crashReports, t],
   );
 
   useSocketEvent('notification:new', handleNotification);

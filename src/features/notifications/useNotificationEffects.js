@@ -1,11 +1,9 @@
-import useCalendarUpdates from '../calendar/useCalendarUpdates';
 import useIncomingNotifications from './useIncomingNotifications';
 import useNotificationPresses from './useNotificationPresses';
 import useReminderSync from './useReminderSync';
 
-/** The app-wide effects of the inbox, reminders and calendar. */
+/** The app-wide effects of the inbox and the reminders. */
 const useNotificationEffects = () => {
-  useCalendarUpdates();
   useIncomingNotifications();
   useNotificationPresses();
   useReminderSync();

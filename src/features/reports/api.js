@@ -14,9 +14,9 @@ const buildReportBody = ({ images, ...fields }) => {
 };
 
 /** Returns the tags of everything that shows or counts the reports of an event. */
-export const getReportTags = (eventId) => ['Report', { type: 'Dashboard', id: eventId }];
+export const listReportTags = (eventId) => ['Report', { type: 'Dashboard', id: eventId }];
 
-const invalidateReportTags = (report) => (report ? getReportTags(report.eventId) : []);
+const invalidateReportTags = (report) => (report ? listReportTags(report.eventId) : []);
 
 export const { useCreateReportMutation, useListReportTargetsQuery, useUpdateReportMutation } =
   generatedApi.enhanceEndpoints({

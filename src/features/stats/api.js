@@ -8,11 +8,14 @@ export const {
   useSelectTitleMutation,
 } = generatedApi.enhanceEndpoints({
   endpoints: {
-    getStats: { providesTags: ['Stats'] },
+    // Placings and totals change when an event completes, reopens or is cancelled.
+    getStats: { providesTags: ['Stats', 'EventList'] },
     getAchievements: { providesTags: ['Achievement'] },
-    getAnalytics: { providesTags: ['Analytics'] },
+    getAnalytics: { providesTags: ['Analytics', 'EventList'] },
     selectTitle: { invalidatesTags: (user) => (user ? ['Account', 'User'] : []) },
   },
 });
 
-export const matchHistory = createPagedList('listMatchHistory', { providesTags: ['Stats'] });
+export const matchHistory = createPagedList('listMatchHistory', {
+  providesTags: ['Stats', 'EventList'],
+});

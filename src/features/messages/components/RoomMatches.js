@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList, SkeletonList } from '../../../components';
-import { useSocketEvent } from '../../../services/socketHooks';
 import MatchRow from '../../scoring/components/MatchRow';
 import { roomMatchList } from '../api';
 
@@ -15,10 +14,6 @@ const RoomMatches = ({ room: { thread, groupId, members } }) => {
   const eventId = thread.event.id;
   const entryId = members[0]?.entryId;
   const query = roomMatchList.useList(groupId ? { eventId, groupId } : { eventId, entryId });
-
-  const refetchOnChange = (update) => update.eventId === eventId && query.refetch();
-  useSocketEvent('match:updated', refetchOnChange);
-  useSocketEvent('bracket:reset', refetchOnChange);
 
   const renderMatch = ({ item: { match, groupKind, groupName, competitorA, competitorB } }) => (
     <MatchRow
