@@ -19,6 +19,9 @@ const translateFirstKey = (keys, values) => i18n.t(keys, { replace: values, coun
 /** Returns true when the request got no response. */
 export const isConnectionError = (error) => error?.status === null;
 
+/** Returns true when the server answered that the resource is gone or forbidden. */
+export const isAccessError = (error) => error?.status === 403 || error?.status === 404;
+
 /** Translates the error's code, else the code of its first field, else its HTTP status. */
 export const getErrorMessage = (error) => {
   const [fieldError] = Object.values(error.fields ?? {});

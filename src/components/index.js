@@ -64,3 +64,4 @@ export { default as QueryState } from './states/QueryState';
 export { default as SkeletonBlock } from './states/SkeletonBlock';
 export { default as SkeletonList } from './states/SkeletonList';
 export { default as Spinner } from './states/Spinner';
+export { getVisibleData } from './states/getVisibleData';

@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 
-const MIN_RETRY_DELAY_MS = 1000;
+import { getBackoffDelay } from '../utils/backoff';
+
 const MAX_RETRY_DELAY_MS = 30000;
 
 /**
@@ -32,7 +33,7 @@ export const createSocketService = ({
     hasMissedMessages = true;
     clearTimeout(retryTimer);
     if (isStarted) {
-      const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+      const delayMs = getBackoffDelay(failureCount, MAX_RETRY_DELAY_MS);
       failureCount += 1;
       // The jitter spreads the reconnects of all clients after a server restart.
       retryTimer = setTimeout(connect, delayMs * (0.5 + Math.random() / 2));

@@ -1,3 +1,4 @@
+import { isAccessError } from '../api/errors';
 import { applyPatch, createPatch } from './jsonPatch';
 
 export const MAX_CACHE_LENGTH = 4000000;
@@ -7,13 +8,11 @@ const MAX_ENTRY_LENGTH = 1800000;
 // A patch that outgrows this fraction of its snapshot is replaced by a new snapshot.
 const MAX_PATCH_RATIO = 0.1;
 const INDEX_KEY = 'cache:index';
-const REVOKED_STATUSES = [403, 404];
 
 const getEntryKey = (cacheKey) => `cache:entry:${cacheKey}`;
 const getPatchKey = (cacheKey) => `cache:patch:${cacheKey}`;
 
-const isPersistable = (query) =>
-  query.data !== undefined && !REVOKED_STATUSES.includes(query.error?.status);
+const isPersistable = (query) => query.data !== undefined && !isAccessError(query.error);
 
 /** An entry is stored as fulfilled even during a refetch, since other states are not rehydrated. */
 const buildEntry = (query, tags) => ({

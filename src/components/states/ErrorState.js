@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errors';
+import { getErrorMessage, isAccessError } from '../../api/errors';
 import useIsOnline from '../../store/useIsOnline';
 import EmptyState from './EmptyState';
-import { isAccessLost } from './getVisibleData';
 
 const ErrorState = ({ error, onRetry, ...stateProps }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (isAccessLost(error)) {
+  if (isAccessError(error)) {
     return (
       <EmptyState
         icon="eye-off-outline"

@@ -1,15 +1,12 @@
-const ACCESS_LOST_STATUSES = [403, 404];
-
-/** Whether the server answered that the resource is gone or forbidden. */
-export const isAccessLost = (error) => ACCESS_LOST_STATUSES.includes(error?.status);
+import { isAccessError } from '../../api/errors';
 
 /**
  * Returns the data of an RTK Query result that may be displayed. Cached data survives a failed
- * refetch, unless access is lost.
+ * refetch, unless the server answered that the resource is gone or forbidden.
  */
 export const getVisibleData = (query, keepsPreviousData) => {
   if (query.isError) {
-    return isAccessLost(query.error) ? undefined : query.currentData;
+    return isAccessError(query.error) ? undefined : query.currentData;
   }
   return keepsPreviousData ? query.data : query.currentData;
 };

@@ -1,5 +1,5 @@
 import { generatedApi } from '../../api/generated/endpoints';
-import { ENTRY_RESPONSE } from '../entries/api';
+import { ENTRY_WRITE } from '../entries/api';
 
 export const {
   useCheckInEntrantMutation,
@@ -9,8 +9,8 @@ export const {
 } = generatedApi.enhanceEndpoints({
   endpoints: {
     listTickets: { providesTags: ['Ticket', 'EventList'] },
-    checkInEntrant: ENTRY_RESPONSE,
-    checkInOnline: ENTRY_RESPONSE,
-    undoCheckIn: ENTRY_RESPONSE,
+    checkInEntrant: ENTRY_WRITE,
+    checkInOnline: ENTRY_WRITE,
+    undoCheckIn: ENTRY_WRITE,
   },
 });

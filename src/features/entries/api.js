@@ -1,3 +1,4 @@
+import { createResponseHandler } from '../../api/createResponseHandler';
 import { generatedApi } from '../../api/generated/endpoints';
 import { createPagedList } from '../../api/pagedList';
 import { selectCurrentUserId } from '../../store/sessionSlice';
@@ -54,19 +55,13 @@ export const receiveEntry = (entry) => (dispatch, getState) => {
 };
 
 /** Options of a mutation that responds with one entry. */
-export const ENTRY_RESPONSE = {
-  onQueryStarted: async (args, { dispatch, queryFulfilled }) => {
-    // A failure is handled by the caller of the endpoint.
-    const { data: entry } = await queryFulfilled.catch(() => ({}));
-    if (entry) {
-      dispatch(receiveEntry(entry));
-    }
-  },
+export const ENTRY_WRITE = {
+  onQueryStarted: createResponseHandler((entry, { dispatch }) => dispatch(receiveEntry(entry))),
   invalidatesTags: (entry) => (entry ? listEntryTags(entry.eventId) : []),
 };
 
 /** Options of a mutation that changes several entries of the event `eventId`. */
-export const ENTRIES_CHANGE = {
+export const ENTRY_LIST_WRITE = {
   invalidatesTags: (result, error, { eventId }) =>
     error ? [] : [...listEntryTags(eventId), { type: 'Event', id: eventId }],
 };
@@ -83,10 +78,10 @@ export const {
 } = generatedApi.enhanceEndpoints({
   endpoints: {
     getParticipation: { providesTags: provideEntryTag },
-    applyToEvent: ENTRY_RESPONSE,
-    updateEntry: ENTRY_RESPONSE,
-    decideEntries: ENTRIES_CHANGE,
-    addGuests: ENTRIES_CHANGE,
+    applyToEvent: ENTRY_WRITE,
+    updateEntry: ENTRY_WRITE,
+    decideEntries: ENTRY_LIST_WRITE,
+    addGuests: ENTRY_LIST_WRITE,
     createBlock: { invalidatesTags: ['Block'] },
     deleteBlock: { invalidatesTags: ['Block'] },
   },

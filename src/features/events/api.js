@@ -7,9 +7,9 @@ export const listEventTags = (eventId) => [
   'EventList',
 ];
 
-const changesEvent = { invalidatesTags: (result, error, { eventId }) => listEventTags(eventId) };
-const changesEventLists = { invalidatesTags: ['EventList'] };
-const changesTemplates = { invalidatesTags: ['Template'] };
+const EVENT_WRITE = { invalidatesTags: (result, error, { eventId }) => listEventTags(eventId) };
+const EVENT_LIST_WRITE = { invalidatesTags: ['EventList'] };
+const TEMPLATE_WRITE = { invalidatesTags: ['Template'] };
 
 export const {
   useAcceptOrganizerInvitationMutation,
@@ -35,19 +35,19 @@ export const {
   endpoints: {
     getEvent: { providesTags: (result, error, { eventId }) => [{ type: 'Event', id: eventId }] },
     getEventCounts: { providesTags: ['EventList'] },
-    createEvent: changesEventLists,
-    updateEvent: changesEvent,
-    publishEvent: changesEvent,
-    cancelEvent: changesEvent,
-    completeEvent: changesEvent,
-    stopSeries: changesEvent,
-    deleteEvent: changesEventLists,
-    addOrganizer: changesEvent,
-    removeOrganizer: changesEvent,
-    acceptOrganizerInvitation: changesEventLists,
+    createEvent: EVENT_LIST_WRITE,
+    updateEvent: EVENT_WRITE,
+    publishEvent: EVENT_WRITE,
+    cancelEvent: EVENT_WRITE,
+    completeEvent: EVENT_WRITE,
+    stopSeries: EVENT_WRITE,
+    deleteEvent: EVENT_LIST_WRITE,
+    addOrganizer: EVENT_WRITE,
+    removeOrganizer: EVENT_WRITE,
+    acceptOrganizerInvitation: EVENT_LIST_WRITE,
     listTemplates: { providesTags: ['Template'] },
-    createTemplate: changesTemplates,
-    deleteTemplate: changesTemplates,
+    createTemplate: TEMPLATE_WRITE,
+    deleteTemplate: TEMPLATE_WRITE,
   },
 });
 

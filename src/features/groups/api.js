@@ -1,3 +1,4 @@
+import { createResponseHandler } from '../../api/createResponseHandler';
 import { generatedApi } from '../../api/generated/endpoints';
 import { moveMember } from './groupRows';
 
@@ -16,13 +17,9 @@ const updateGroups = (eventId, recipe) =>
 
 const GROUPS_WRITE = {
   invalidatesTags: invalidateOnSuccess(DEPENDENT_TYPES),
-  onQueryStarted: async ({ eventId }, { dispatch, queryFulfilled }) => {
-    // A failure is handled by the caller of the mutation.
-    const { data } = await queryFulfilled.catch(() => ({}));
-    if (data) {
-      dispatch(updateGroups(eventId, () => data));
-    }
-  },
+  onQueryStarted: createResponseHandler((groups, { dispatch }, { eventId }) =>
+    dispatch(updateGroups(eventId, () => groups)),
+  ),
 };
 
 const BRACKET_WRITE = { invalidatesTags: invalidateOnSuccess([...DEPENDENT_TYPES, 'Group']) };

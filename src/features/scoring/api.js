@@ -1,16 +1,15 @@
+import { createResponseHandler } from '../../api/createResponseHandler';
 import { generatedApi } from '../../api/generated/endpoints';
 import { createPagedList } from '../../api/pagedList';
 import { applyBracketUpdate, bracketApi, findCachedBrackets } from '../bracket/api';
 
 /** Options of a mutation that responds with the match and its bracket `update`. */
 const MATCH_WRITE = {
-  onQueryStarted: async (args, { dispatch, queryFulfilled }) => {
-    // A failure is handled by the caller of the mutation.
-    const { data } = await queryFulfilled.catch(() => ({}));
-    if (data?.update) {
-      dispatch(applyBracketUpdate(data.update));
+  onQueryStarted: createResponseHandler(({ update }, { dispatch }) => {
+    if (update) {
+      dispatch(applyBracketUpdate(update));
     }
-  },
+  }),
   invalidatesTags: (match) =>
     match
       ? [{ type: 'ScoreLog', id: match.id }, { type: 'MatchList', id: match.eventId }, 'NextMatch']

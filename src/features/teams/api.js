@@ -1,5 +1,5 @@
 import { generatedApi } from '../../api/generated/endpoints';
-import { ENTRIES_CHANGE, ENTRY_RESPONSE, listEntryTags, provideEntryTag } from '../entries/api';
+import { ENTRY_LIST_WRITE, ENTRY_WRITE, listEntryTags, provideEntryTag } from '../entries/api';
 
 export const {
   useClearEntryTeamMutation,
@@ -10,9 +10,9 @@ export const {
 } = generatedApi.enhanceEndpoints({
   endpoints: {
     listTeams: { providesTags: provideEntryTag },
-    createTeam: ENTRIES_CHANGE,
+    createTeam: ENTRY_LIST_WRITE,
     renameTeam: { invalidatesTags: (team) => (team ? listEntryTags(team.eventId) : []) },
-    setEntryTeam: ENTRY_RESPONSE,
-    clearEntryTeam: ENTRY_RESPONSE,
+    setEntryTeam: ENTRY_WRITE,
+    clearEntryTeam: ENTRY_WRITE,
   },
 });

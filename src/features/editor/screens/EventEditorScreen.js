@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Screen, SkeletonList } from '../../../components';
-import { getVisibleData } from '../../../components/states/getVisibleData';
+import { ErrorState, getVisibleData, Screen, SkeletonList } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useGetEventQuery, useGetTemplateQuery } from '../../events/api';
 import { isEventOrganizer } from '../../events/eventRules';

@@ -1,5 +1,4 @@
-import { ErrorState, QueryState, Screen } from '../../../components';
-import { getVisibleData } from '../../../components/states/getVisibleData';
+import { ErrorState, getVisibleData, QueryState, Screen } from '../../../components';
 import { isEventOrganizer } from '../eventRules';
 import useLiveEvent from '../useLiveEvent';
 

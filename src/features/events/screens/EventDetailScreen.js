@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  getVisibleData,
   QueryState,
   Screen,
   ScrollBody,
@@ -11,7 +12,6 @@ import {
   Stack,
   Tabs,
 } from '../../../components';
-import { getVisibleData } from '../../../components/states/getVisibleData';
 import { spacing } from '../../../theme';
 import BracketSummary from '../../bracket/components/BracketSummary';
 import EntrantList from '../../entries/components/EntrantList';

@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, Screen, SegmentedControl, Tabs } from '../../../components';
-import { getVisibleData } from '../../../components/states/getVisibleData';
+import {
+  EmptyState,
+  getVisibleData,
+  QueryState,
+  Screen,
+  SegmentedControl,
+  Tabs,
+} from '../../../components';
 import Chat from '../components/Chat';
 import ChatSkeleton from '../components/ChatSkeleton';
 import Composer from '../components/Composer';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, QueryState, Screen } from '../../../components';
-import { getVisibleData } from '../../../components/states/getVisibleData';
+import { getVisibleData, IconButton, QueryState, Screen } from '../../../components';
 import { useGetDirectThreadQuery, useGetThreadQuery } from '../api';
 import Chat from '../components/Chat';
 import ChatSkeleton from '../components/ChatSkeleton';

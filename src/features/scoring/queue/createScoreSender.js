@@ -1,11 +1,11 @@
 import { selectIsOnline } from '../../../store/connectionSlice';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
+import { getBackoffDelay } from '../../../utils/backoff';
 import { refreshStaleBrackets, scoringApi } from '../api';
 import { findNextScore } from './dependencies';
 import { acknowledgeScore, recordRefusal } from './queueActions';
 import { selectQueuedScores } from './scoreQueueSlice';
 
-const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15000;
 // 401 signs the user out; the score is sent after the same user signs in again.
 const TRANSIENT_STATUSES = [401, 408, 429];
@@ -66,7 +66,7 @@ export const createScoreSender = ({ store, persistor, userId, onRefused, reportE
   };
 
   const scheduleRetry = () => {
-    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    const delayMs = getBackoffDelay(failureCount, MAX_RETRY_DELAY_MS);
     failureCount += 1;
     retryTimer = isStopped ? null : setTimeout(sendPendingScores, delayMs);
   };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Screen, SkeletonList } from '../../../components';
-import { getVisibleData } from '../../../components/states/getVisibleData';
+import { getVisibleData, QueryState, Screen, SkeletonList } from '../../../components';
 import useLiveEvent from '../../events/useLiveEvent';
 import TeamList from '../components/TeamList';
 
