@@ -1,4 +1,5 @@
 import { includesSearchText } from '../../utils/searchText';
+import { listSampleGames } from '../events/catalog';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -11,13 +12,9 @@ export const appendGame = (games, text) => {
   return title && !includesGame(games, title) ? [...games, title] : games;
 };
 
-const isFirstOfGenre = (game, index, games) =>
-  games.findIndex(({ genre }) => genre === game.genre) === index;
-
 /** Returns the titles in `catalogGames` that match `text`, or one per genre while it is blank. */
 export const listSuggestions = (catalogGames, games, text) =>
-  catalogGames
-    .filter(text.trim() ? ({ title }) => includesSearchText(title, text) : isFirstOfGenre)
+  (text.trim() ? catalogGames : listSampleGames(catalogGames))
     .map(({ title }) => title)
-    .filter((title) => !includesGame(games, title))
+    .filter((title) => includesSearchText(title, text) && !includesGame(games, title))
     .slice(0, MAX_SUGGESTION_COUNT);

@@ -4,6 +4,7 @@ import { formatDateTime, formatTime } from '../../utils/dates';
 import { getDisplayName } from '../../utils/displayName';
 import { joinDetails } from '../../utils/text';
 import { getMatchBadge } from '../scoring/components/MatchBadge';
+import { hasForfeited } from '../scoring/results';
 import { getGroupName, getMatchLabel } from './names';
 
 export const NO_SCORE = '–';
@@ -13,7 +14,8 @@ export const formatMatchTime = (scheduledAt) =>
     ? formatTime(scheduledAt)
     : formatDateTime(scheduledAt);
 
-export const getOwnAwareName = (competitor, isOwn, t) => {
+/** Marks the name as the viewer's when `isOwn`. */
+export const formatCompetitorName = (competitor, isOwn, t) => {
   const name = getDisplayName(competitor, t);
   return isOwn ? t('bracket.ownName', { name }) : name;
 };
@@ -40,7 +42,7 @@ export const getPlaceholder = (match, side, { matchesById, bracket }, t) => {
 };
 
 export const getScoreText = (match, side, competitor, t) => {
-  if (competitor && (match.forfeitSide === side || match.forfeitSide === 'both')) {
+  if (competitor && hasForfeited(match, side)) {
     return t(
       competitor.status === 'disqualified' ? 'bracket.disqualifiedShort' : 'bracket.forfeitShort',
     );

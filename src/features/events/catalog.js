@@ -6,3 +6,7 @@ export const includeOption = (options, value) =>
   !value || options.some((option) => option.value === value)
     ? options
     : [...options, { value, label: value }];
+
+/** Returns the first game of each genre, as a varied sample of the catalog. */
+export const listSampleGames = (games) =>
+  games.filter((game) => game === games.find(({ genre }) => genre === game.genre));

@@ -1,5 +1,8 @@
 export const OPEN_ENTRY_STATUSES = ['pending', 'approved', 'waitlisted'];
 
+/** The error that a screen shows to a viewer in place of the server's. */
+export const ORGANIZERS_ONLY_ERROR = { status: 403, code: 'organizers_only' };
+
 export const isEventOrganizer = (event) => event.role === 'owner' || event.role === 'organizer';
 
 export const isEventActive = (event) => event.status === 'published' || event.status === 'ongoing';

@@ -11,8 +11,6 @@ const useCatalog = () => {
     games,
     regionOptions: regions.map((value) => ({ value, label: formatRegion(value) })),
     platformOptions: platforms.map((value) => ({ value, label: formatPlatform(value) })),
-    formatRegion,
-    formatPlatform,
   };
 };
 

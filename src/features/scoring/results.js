@@ -12,6 +12,9 @@ export const pickResult = ({ scoreA = null, scoreB = null, forfeitSide = null })
 
 export const hasResult = ({ scoreA, forfeitSide }) => scoreA !== null || forfeitSide !== null;
 
+export const hasForfeited = ({ forfeitSide }, side) =>
+  forfeitSide === side || forfeitSide === 'both';
+
 export const isSameResult = (first, second) =>
   first.scoreA === second.scoreA &&
   first.scoreB === second.scoreB &&

@@ -9,7 +9,7 @@ import { getOppositeSide } from '../../scoring/results';
 import {
   getStateBadge,
   getMatchCaption,
-  getOwnAwareName,
+  formatCompetitorName,
   getScoreText,
   NO_SCORE,
 } from '../matchText';
@@ -42,7 +42,7 @@ const MatchCard = ({
     matchId: match.id,
     competitor,
     name: competitor
-      ? getOwnAwareName(competitor, competitor.entryId === ownEntryId, t)
+      ? formatCompetitorName(competitor, competitor.entryId === ownEntryId, t)
       : placeholder,
     scoreText: getScoreText(match, side, competitor, t),
     isWinner: match.winner === side,

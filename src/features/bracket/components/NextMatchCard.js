@@ -19,12 +19,12 @@ const getHeadline = ({ status, station, scheduledAt }, t) => {
   return joinDetails(parts);
 };
 
-const Contender = ({ competitor, name, align }) => {
+const NextMatchSide = ({ competitor, name, align }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
-    <Row style={[styles.contender, align === 'right' && styles.reversed]}>
+    <Row style={[styles.side, align === 'right' && styles.reversed]}>
       <Avatar
         name={competitor && getDisplayName(competitor, t)}
         avatarUrl={competitor?.avatarUrl}
@@ -100,11 +100,15 @@ const NextMatchCard = ({ style }) => {
         </Text>
       </Row>
       <Row style={styles.body}>
-        <Contender competitor={detail[`competitor${mySide}`]} name={t('common.you')} align="left" />
+        <NextMatchSide
+          competitor={detail[`competitor${mySide}`]}
+          name={t('common.you')}
+          align="left"
+        />
         <Text variant="captionStrong" color="textSecondary">
           {t('bracket.versus')}
         </Text>
-        <Contender competitor={opponent} name={opponentName} align="right" />
+        <NextMatchSide competitor={opponent} name={opponentName} align="right" />
       </Row>
       <Text
         variant="caption"
@@ -129,7 +133,7 @@ const createStyles = ({ colors, spacing }) =>
     },
     round: { maxWidth: '45%' },
     body: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
-    contender: { flex: 1 },
+    side: { flex: 1 },
     reversed: { flexDirection: 'row-reverse' },
     eventTitle: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup, FormChoice, FormSwitch, FormTextField, ListGroup } from '../../../components';
 import useCurrentUser from '../../auth/useCurrentUser';
-import { findGame } from '../../events/catalog';
+import { findGame, listSampleGames } from '../../events/catalog';
 import EventCover from '../../events/components/EventCover';
 import useCatalog from '../../events/useCatalog';
 import { FIELD_RULES } from '../fieldRules';
@@ -11,11 +11,6 @@ import useSetValues from '../useSetValues';
 
 const COVER_SIZE = 40;
 const SUGGESTION_COUNT = 5;
-
-const listFirstTitlesOfGenres = (games) =>
-  games
-    .filter((game) => game === games.find(({ genre }) => genre === game.genre))
-    .map((game) => game.title);
 
 const GameFields = () => {
   const { t } = useTranslation();
@@ -25,10 +20,8 @@ const GameFields = () => {
   const user = useCurrentUser();
   const [gameTitle, customGame] = useWatch({ name: ['gameTitle', 'customGame'] });
   const catalogTitles = games.map((game) => game.title);
-  const suggestedTitles = [...new Set([...user.games, ...listFirstTitlesOfGenres(games)])].slice(
-    0,
-    SUGGESTION_COUNT,
-  );
+  const sampleTitles = listSampleGames(games).map((game) => game.title);
+  const suggestedTitles = [...new Set([...user.games, ...sampleTitles])].slice(0, SUGGESTION_COUNT);
 
   const gameOptions = [...new Set([...catalogTitles, gameTitle].filter(Boolean))]
     .sort()

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState, getVisibleData, Screen, SkeletonList } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useGetEventQuery, useGetTemplateQuery } from '../../events/api';
-import { isEventOrganizer } from '../../events/eventRules';
+import { isEventOrganizer, ORGANIZERS_ONLY_ERROR } from '../../events/eventRules';
 import Wizard from '../components/Wizard';
 import {
   createNewValues,
@@ -14,8 +14,6 @@ import {
 } from '../formValues';
 import { LAST_STEP_INDEX } from '../steps';
 import { resolveTimeZone } from '../timeZones';
-
-const NOT_AN_ORGANIZER_ERROR = { status: 403, code: 'organizers_only' };
 
 /** `source` is the event or template that the route's parameters name. */
 const createWizardProps = ({ eventId, sourceEventId, templateId }, source, timeZone) => {
@@ -66,7 +64,7 @@ const WizardLoader = ({ params }) => {
       title={t(params.eventId ? 'events.actions.edit' : 'editor.newEvent')}
     >
       {isSettled ? (
-        <ErrorState error={query.error ?? NOT_AN_ORGANIZER_ERROR} onRetry={query.refetch} />
+        <ErrorState error={query.error ?? ORGANIZERS_ONLY_ERROR} onRetry={query.refetch} />
       ) : (
         <SkeletonList variant="field" />
       )}

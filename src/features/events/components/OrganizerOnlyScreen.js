@@ -1,8 +1,6 @@
 import { ErrorState, getVisibleData, QueryState, Screen } from '../../../components';
-import { isEventOrganizer } from '../eventRules';
+import { isEventOrganizer, ORGANIZERS_ONLY_ERROR } from '../eventRules';
 import useLiveEvent from '../useLiveEvent';
-
-const ORGANIZERS_ONLY_ERROR = { status: 403, code: 'organizers_only' };
 
 /** Renders `children(event)`, a whole screen, once the event has loaded for an organizer. */
 const OrganizerOnlyScreen = ({ eventId, title, skeleton, children }) => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import {
   Screen,
   SectionLabel,
   Text,
+  useSelection,
 } from '../../../components';
 import useCurrentUser from '../../auth/useCurrentUser';
 import { useRemoveOrganizerMutation } from '../api';
@@ -21,8 +21,7 @@ const Organizers = ({ event, title }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
-  const [selectedUser, setSelectedUser] = useState(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { item: selectedUser, isOpen: isConfirming, selectItem, closeSelection } = useSelection();
   const [removeOrganizer, { isLoading }] = useAction(useRemoveOrganizerMutation);
 
   const describeRemoval = (user) =>
@@ -30,14 +29,9 @@ const Organizers = ({ event, title }) => {
       ? t('events.organizers.leave')
       : t('events.organizers.remove', { name: user?.displayName });
 
-  const askToRemove = (user) => {
-    setSelectedUser(user);
-    setIsConfirming(true);
-  };
-
   const confirmRemoval = async () => {
     const { error } = await removeOrganizer({ eventId: event.id, userId: selectedUser.id });
-    setIsConfirming(false);
+    closeSelection();
     if (!error && selectedUser.id === currentUser.id) {
       navigation.popToTop();
     }
@@ -47,7 +41,7 @@ const Organizers = ({ event, title }) => {
     <IconButton
       icon="account-remove-outline"
       label={describeRemoval(user)}
-      onPress={() => askToRemove(user)}
+      onPress={() => selectItem(user)}
     />
   );
 
@@ -77,7 +71,7 @@ const Organizers = ({ event, title }) => {
         confirmLabel={t('common.actions.remove')}
         isLoading={isLoading}
         onConfirm={confirmRemoval}
-        onClose={() => setIsConfirming(false)}
+        onClose={closeSelection}
       />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import {
   ListRow,
   PagedList,
   Screen,
+  useSelection,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -22,20 +22,21 @@ const COVER_SIZE = 52;
 const TemplatesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const templates = useListTemplatesQuery();
-  const [selectedTemplate, setSelectedTemplate] = useState(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const {
+    item: selectedTemplate,
+    isOpen: isConfirming,
+    selectItem,
+    closeSelection,
+  } = useSelection();
   const [deleteTemplate, { isLoading }] = useAction(useDeleteTemplateMutation, {
     successMessage: t('events.templates.deleted'),
   });
 
-  const askToDelete = (template) => {
-    setSelectedTemplate(template);
-    setIsConfirming(true);
-  };
-
   const confirmDeletion = async () => {
     const { error } = await deleteTemplate({ templateId: selectedTemplate.id });
-    setIsConfirming(Boolean(error));
+    if (!error) {
+      closeSelection();
+    }
   };
 
   const describeSnapshot = ({ gameTitle, format, maxParticipants }) =>
@@ -58,7 +59,7 @@ const TemplatesScreen = ({ navigation }) => {
             icon="trash-can-outline"
             variant="plain"
             label={t('events.templates.delete', { name: template.name })}
-            onPress={() => askToDelete(template)}
+            onPress={() => selectItem(template)}
           />
         }
       />
@@ -90,7 +91,7 @@ const TemplatesScreen = ({ navigation }) => {
         confirmLabel={t('common.actions.delete')}
         isLoading={isLoading}
         onConfirm={confirmDeletion}
-        onClose={() => setIsConfirming(false)}
+        onClose={closeSelection}
       />
     </Screen>
   );

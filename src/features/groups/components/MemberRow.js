@@ -5,7 +5,7 @@ import { Avatar, Fill, Icon, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { getDisplayName } from '../../../utils/displayName';
 import useCurrentUser from '../../auth/useCurrentUser';
-import { getOwnAwareName } from '../../bracket/matchText';
+import { formatCompetitorName } from '../../bracket/matchText';
 
 /** A player or team in a seeded list. `children` are its trailing controls. */
 const MemberRow = ({ member, seed, isDraggable = false, style, children }) => {
@@ -23,7 +23,7 @@ const MemberRow = ({ member, seed, isDraggable = false, style, children }) => {
       <Avatar name={getDisplayName(member, t)} avatarUrl={member.avatarUrl} size={32} />
       <Fill>
         <Text variant="bodyStrong" color={isOwn ? 'brandText' : 'text'} numberOfLines={1}>
-          {getOwnAwareName(member, isOwn, t)}
+          {formatCompetitorName(member, isOwn, t)}
         </Text>
       </Fill>
       {children}

@@ -11,7 +11,7 @@ import {
   SkeletonList,
   Stack,
 } from '../../../components';
-import { getOwnAwareName } from '../../bracket/matchText';
+import { formatCompetitorName } from '../../bracket/matchText';
 import useEventRole from '../../events/useEventRole';
 import { getSectionName } from '../names';
 import useLiveGroups from '../useLiveGroups';
@@ -41,7 +41,7 @@ const TableSummary = ({ event }) => {
               tone={ownTables.includes(table) ? 'brand' : 'neutral'}
               title={getSectionName(table, 'table', t)}
               subtitle={table.members
-                .map((member) => getOwnAwareName(member, isOwn(member), t))
+                .map((member) => formatCompetitorName(member, isOwn(member), t))
                 .join(', ')}
               trailing={<AvatarStack people={table.members} size={28} maxCount={3} />}
             />

@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Fill, Row, Stack, Text } from '../../../components';
 import { getSideName } from '../descriptions';
-import { getWinner, hasResult, SIDES } from '../results';
-
-const hasForfeited = ({ forfeitSide }, side) => forfeitSide === side || forfeitSide === 'both';
+import { getWinner, hasForfeited, hasResult, SIDES } from '../results';
 
 /** Both sides with their scores. `byeSide` names the side that has no competitor by design. */
 const ResultRows = ({ competitorsBySide, result, byeSide }) => {

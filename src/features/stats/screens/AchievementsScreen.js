@@ -1,7 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Row, Screen, ScrollBody, SectionHeader, StatTile } from '../../../components';
+import {
+  QueryState,
+  Row,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  StatTile,
+  useSelection,
+} from '../../../components';
 import { useGetAchievementsQuery } from '../api';
 import BadgeGrid from '../components/BadgeGrid';
 import BadgeModal from '../components/BadgeModal';
@@ -14,13 +21,13 @@ const DISPLAYED_COUNTERS = ['matchesWon', 'hosted', 'participantsHosted'];
 const AchievementsScreen = () => {
   const { t } = useTranslation();
   const query = useGetAchievementsQuery();
-  const [selection, setSelection] = useState(null);
+  const selection = useSelection();
 
   const renderSection = (name, badges) =>
     badges.length > 0 && (
       <>
         <SectionHeader title={t(`stats.achievements.sections.${name}`, { total: badges.length })} />
-        <BadgeGrid badges={badges} onSelect={(badge) => setSelection({ badge, isOpen: true })} />
+        <BadgeGrid badges={badges} onSelect={selection.selectItem} />
       </>
     );
 
@@ -50,11 +57,11 @@ const AchievementsScreen = () => {
           </ScrollBody>
         )}
       </QueryState>
-      {selection && (
+      {selection.item && (
         <BadgeModal
-          badge={selection.badge}
+          badge={selection.item}
           isVisible={selection.isOpen}
-          onClose={() => setSelection({ ...selection, isOpen: false })}
+          onClose={selection.closeSelection}
         />
       )}
     </Screen>

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Card, Fill, Icon, StatusBadge, Text } from '../../../../components';
 import { getMedalColor, spacing, useTheme } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
-import { getOwnAwareName } from '../../matchText';
+import { formatCompetitorName } from '../../matchText';
 
 const LAST_MEDAL_PLACING = 3;
 
 const PlacingRow = ({ placing, competitor, isOwn }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const name = getOwnAwareName(competitor, isOwn, t);
+  const name = formatCompetitorName(competitor, isOwn, t);
 
   return (
     <Card

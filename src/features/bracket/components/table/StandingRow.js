@@ -6,7 +6,7 @@ import { useStyles } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
 import { joinLabelParts } from '../../../../utils/text';
 import { useBracket } from '../../BracketContext';
-import { getOwnAwareName } from '../../matchText';
+import { formatCompetitorName } from '../../matchText';
 import useStandingColumns from './useStandingColumns';
 
 const DIFFERENCE_STYLES = {
@@ -43,7 +43,7 @@ const StandingRow = ({ standing, isLast, onPress, children }) => {
   const { columns, isCompact } = useStandingColumns();
   const competitor = competitorsById.get(standing.entryId);
   const isOwn = standing.entryId === ownEntryId;
-  const name = getOwnAwareName(competitor, isOwn, t);
+  const name = formatCompetitorName(competitor, isOwn, t);
   const note = getNote(standing, competitor, bracket.progress.isFinished, t);
   const isAdvancing = bracket.progress.isFinished
     ? standing.isQualified

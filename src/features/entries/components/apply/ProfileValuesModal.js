@@ -6,15 +6,10 @@ import useAction from '../../../../api/useAction';
 import { BottomSheet, Button, FormChoice } from '../../../../components';
 import { useUpdateAccountMutation } from '../../../auth/api';
 import useCurrentUser from '../../../auth/useCurrentUser';
+import { includeOption } from '../../../events/catalog';
 import useCatalog from '../../../events/useCatalog';
 
 const REQUIRED_RULES = createFieldRules({}, { required: true });
-
-/** An organizer may require a `value` that is not in the catalog. */
-const includeOption = (options, value) =>
-  options.some((option) => option.value === value)
-    ? options
-    : [{ value, label: value }, ...options];
 
 const MissingValueFields = ({ control, missingFields: { rank, region, platform } }) => {
   const { t } = useTranslation();
