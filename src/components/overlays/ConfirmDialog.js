@@ -18,7 +18,6 @@ const ConfirmDialog = ({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
-  isConfirmDisabled = false,
   onConfirm,
   onClose,
   onHidden,
@@ -62,7 +61,6 @@ const ConfirmDialog = ({
               label={confirmLabel ?? t('common.actions.confirm')}
               variant={isDestructive ? 'danger' : 'primary'}
               isLoading={isLoading}
-              disabled={isConfirmDisabled}
               onPress={onConfirm}
             />
             {alternativeAction && <Button variant="secondary" {...alternativeAction} />}

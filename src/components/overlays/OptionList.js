@@ -11,7 +11,7 @@ import EmptyState from '../states/EmptyState';
 
 const getOptionKey = (option) => String(option.value);
 
-const OptionList = ({ options, value, onSelect, isSearchable, searchPlaceholder }) => {
+const OptionList = ({ options, value, onSelect, isSearchable }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
 
@@ -41,11 +41,7 @@ const OptionList = ({ options, value, onSelect, isSearchable, searchPlaceholder 
   }
   return (
     <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={searchPlaceholder}
-      />
+      <SearchField value={searchText} onChangeText={setSearchText} />
       <Fill role="radiogroup">
         <FlashList
           data={options.filter((option) => includesSearchText(option.label, searchText))}

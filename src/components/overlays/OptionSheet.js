@@ -7,7 +7,6 @@ const OptionSheet = ({
   onChange,
   onClose,
   isSearchable = false,
-  searchPlaceholder,
   ...sheetProps
 }) => {
   const handleSelect = (optionValue) => {
@@ -22,7 +21,6 @@ const OptionSheet = ({
         value={value}
         onSelect={handleSelect}
         isSearchable={isSearchable}
-        searchPlaceholder={searchPlaceholder}
       />
     </BottomSheet>
   );

@@ -22,7 +22,6 @@ const Screen = ({
   isTab = false,
   isScrollable = false,
   isEdgeToEdge = false,
-  offlineMessage,
   bannerComponent: ConnectionBanner = OfflineBanner,
   onRefresh,
   scrollRef,
@@ -37,7 +36,6 @@ const Screen = ({
   const bodyInset = footer ? 0 : bottomInset;
   const offlineBanner = (
     <ConnectionBanner
-      message={offlineMessage}
       style={[
         styles.banner,
         isEdgeToEdge && { marginBottom: bodyInset + spacing.sm, marginTop: spacing.sm },
