@@ -1,3 +1,4 @@
+const { joinAsTeam } = require('../client/community');
 const { createPopulatedEvent, getLocalTime } = require('./building');
 const { GUEST_NAMES } = require('./users');
 
@@ -65,14 +66,6 @@ const createMeetup = (factories, { organizer, others }) =>
     players: others.slice(8),
   });
 
-async function addPlayerTeam(event, teamName, [captain, ...members]) {
-  await captain.api.post(`/events/${event.id}/entries`, { teamName });
-  const { team } = await captain.api.get(`/events/${event.id}/participation`);
-  for (const member of members) {
-    await member.api.post(`/events/${event.id}/entries`, { joinCode: team.joinCode });
-  }
-}
-
 async function createTeamCup(factories, { organizer, player, others }) {
   const event = await createPopulatedEvent(factories, organizer, {
     title: 'Boost Cup 3v3',
@@ -85,10 +78,10 @@ async function createTeamCup(factories, { organizer, player, others }) {
     autoApprove: true,
     rewards: ['£90 for the team'],
   });
-  await addPlayerTeam(event, 'Aerial Foxes', [player, ...others.slice(0, 2)]);
-  await addPlayerTeam(event, 'Demolition Club', others.slice(2, 5));
-  await addPlayerTeam(event, 'Late Rotators', others.slice(5, 8));
-  await addPlayerTeam(event, 'Zero Boost', others.slice(8, 10));
+  await joinAsTeam(event, 'Aerial Foxes', [player, ...others.slice(0, 2)]);
+  await joinAsTeam(event, 'Demolition Club', others.slice(2, 5));
+  await joinAsTeam(event, 'Late Rotators', others.slice(5, 8));
+  await joinAsTeam(event, 'Zero Boost', others.slice(8, 10));
   await factories.backdateEntries(event, 6);
   return event;
 }

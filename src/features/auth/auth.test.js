@@ -1,14 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SIGN_IN_CODE } from '../../../dev/fakeApi/handlers/auth';
+import { pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/render';
 
 const NEW_USER = { displayName: '', isProfileComplete: false };
-
-const pressButton = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
 
 const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { FakeApiError } from '../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../dev/fakeApi/schemas';
+import { createFailingHandler } from '../../../test/support/handlers';
 import { renderApp } from '../../../test/support/render';
 
 const event = buildFromSchema('Event', { role: 'owner', status: 'published', teamSize: 1 });
@@ -32,10 +32,6 @@ const renderScanner = async (handlers) => {
   return { controls, fakeApi, scanValue };
 };
 
-const createRefusal = (status, code, details) => () => {
-  throw new FakeApiError(status, code, details);
-};
-
 test('a code held in view sends one request', async () => {
   const { fakeApi, scanValue } = await renderScanner();
 
@@ -55,7 +51,7 @@ test.each([
   [422, 'unknown_ticket', {}, 'Unknown code'],
 ])('the refusal %i %s has its own message', async (status, code, details, expectedText) => {
   const { scanValue } = await renderScanner({
-    checkInEntrant: createRefusal(status, code, details),
+    checkInEntrant: createFailingHandler(status, code, details),
   });
 
   await scanValue('ticket');

@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeApiError } from '../../../dev/fakeApi/FakeApiError';
+import { pressButton } from '../../../test/support/controls';
+import { createFailingHandler } from '../../../test/support/handlers';
 import { renderApp } from '../../../test/support/render';
 import { navigationRef } from '../../navigation/navigationRef';
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** The navigation container dispatches this action for Android's back button. */
 const pressSystemBack = () => act(() => navigationRef.goBack());
@@ -48,10 +44,10 @@ test('a maximum out of range blocks the next step', async () => {
 });
 
 test('a retry after a lost response repeats the idempotency key', async () => {
-  const dropResponse = () => {
-    throw new FakeApiError(null);
-  };
-  const { fakeApi } = await renderApp({ path: '/editor', handlers: { createEvent: dropResponse } });
+  const { fakeApi } = await renderApp({
+    path: '/editor',
+    handlers: { createEvent: createFailingHandler(null) },
+  });
   await pressButton('Save draft');
   await screen.findByText(/Can't reach Roundcall/);
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFromSchema } from '../../../dev/fakeApi/schemas';
+import { pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/render';
 
 const event = buildFromSchema('Event', { role: 'owner', status: 'published', teamSize: 1 });
@@ -22,8 +23,6 @@ const renderParticipants = async (handlers) => {
   await screen.findByText('Renji');
   return environment;
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('the status filter hides other entries', async () => {
   await renderParticipants();

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeApiError } from '../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../dev/fakeApi/schemas';
+import { pressButton } from '../../../test/support/controls';
+import { createFailingHandler } from '../../../test/support/handlers';
 import { renderApp } from '../../../test/support/render';
 
 const team = buildFromSchema('Team', { name: 'Owls', joinCode: 'ABCD2345' });
@@ -23,8 +24,6 @@ const renderTeams = (handlers) =>
     },
   });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 test('sharing sends the join code with the link of the event', async () => {
   const { controls } = await renderTeams();
 
@@ -41,9 +40,7 @@ test('sharing sends the join code with the link of the event', async () => {
 test('a taken name is shown under the field', async () => {
   const fields = { name: { code: 'team_name_taken', message: 'Taken.', parameters: {} } };
   await renderTeams({
-    renameTeam: () => {
-      throw new FakeApiError(422, 'team_name_taken', { fields });
-    },
+    renameTeam: createFailingHandler(422, 'team_name_taken', { fields }),
   });
   await pressButton('Options for Owls');
   await pressButton('Rename team');

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../../dev/fakeApi/schemas';
+import { pressButton } from '../../../../test/support/controls';
 import { renderWithProviders } from '../../../../test/support/render';
 import ApplyBar from './ApplyBar';
 
@@ -9,8 +10,6 @@ const buildEvent = (overrides) =>
   buildFromSchema('Event', { role: 'viewer', status: 'published', teamSize: 1, ...overrides });
 
 const buildOwnEntry = (status) => ({ id: 'entry', status, checkedIn: false, teamId: null });
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test.each([
   ['pending', 'Pending'],

@@ -1,10 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../../dev/fakeApi/schemas';
+import { pressButton } from '../../../../test/support/controls';
+import { createFailingHandler } from '../../../../test/support/handlers';
 import { renderApp } from '../../../../test/support/render';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderDetail(overrides, schemaName = 'Event') {
   const event = buildFromSchema(schemaName, {
@@ -54,9 +53,7 @@ test('the preview of an invite-only event has no tabs', async () => {
 
 test('a deleted event replaces its cached content with an error', async () => {
   const { fakeApi, event } = await renderDetail();
-  fakeApi.handlers.getEvent = () => {
-    throw new FakeApiError(404, 'not_found');
-  };
+  fakeApi.handlers.getEvent = createFailingHandler(404, 'not_found');
 
   await act(async () => fakeApi.emit('event:updated', { eventId: event.id }));
 
