@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
-import { Calendar, LocaleConfig } from 'react-native-calendars';
+import { Calendar } from 'react-native-calendars';
+import CalendarHeader from './CalendarHeader';
 
 const { DATE: DATE_FORMAT, TIME: TIME_FORMAT } = moment.HTML5_FMT;
 const BRAND_COLOR = '#FFCC00';
@@ -12,30 +13,14 @@ const PALETTES = {
 
 const createCalendarTheme = (palette) => ({
   calendarBackground: palette.card,
-  monthTextColor: palette.text,
-  arrowColor: palette.text,
   dayTextColor: palette.text,
   todayTextColor: palette.text,
   textDisabledColor: palette.muted,
-  textSectionTitleColor: palette.muted,
   selectedDayBackgroundColor: BRAND_COLOR,
   selectedDayTextColor: '#000000',
   weekVerticalMargin: 3,
   textDayFontFamily: 'Outfit-Medium',
-  textDayHeaderFontFamily: 'Outfit-Medium',
-  textMonthFontFamily: 'Outfit-Bold',
 });
-
-// The calendar reads its month and day names from a global configuration.
-const applyCalendarLocale = () => {
-  LocaleConfig.locales[moment.locale()] = {
-    monthNames: moment.months(),
-    monthNamesShort: moment.monthsShort(),
-    dayNames: moment.weekdays(),
-    dayNamesShort: moment.weekdaysShort(),
-  };
-  LocaleConfig.defaultLocale = moment.locale();
-};
 
 const DateTimePickerStandIn = ({
   mode,
@@ -55,7 +40,6 @@ const DateTimePickerStandIn = ({
   const [time, setTime] = useState(formatInZone(value, TIME_FORMAT));
   const palette = PALETTES[colorScheme];
   const styles = createStyles(palette);
-  applyCalendarLocale();
 
   const renderInput = (label, type, text, setText) => (
     <input
@@ -78,7 +62,7 @@ const DateTimePickerStandIn = ({
               key={colorScheme}
               hideExtraDays
               firstDay={moment.localeData().firstDayOfWeek()}
-              monthFormat={moment.locale() === 'ja' ? 'yyyy年M月' : 'MMMM yyyy'}
+              customHeader={CalendarHeader}
               initialDate={date}
               minDate={formatInZone(minimumDate, DATE_FORMAT)}
               maxDate={formatInZone(maximumDate, DATE_FORMAT)}

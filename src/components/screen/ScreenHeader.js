@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { spacing } from '../../theme';
 import { Fill, Row } from '../basics/layout';
 import Text from '../basics/Text';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import BackButton from './BackButton';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 const ScreenHeader = ({
   title,
@@ -17,8 +16,7 @@ const ScreenHeader = ({
   style,
 }) => {
   const { t } = useTranslation();
-  const pushedVariant =
-    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'subheading' : 'heading';
+  const pushedVariant = useIsNarrowScreen() ? 'subheading' : 'heading';
 
   return (
     <Row gap="md" style={[styles.header, style]}>

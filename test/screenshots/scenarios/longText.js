@@ -8,13 +8,7 @@ const states = ['content'];
 defineScenarios('longText', {
   seed: loadStressData,
   scenarios: [
-    {
-      name: 'home',
-      user: getPlayer,
-      path: '/',
-      prepare: ({ page, t }) =>
-        page.getByRole('tab', { name: t('events.home.tabs.ongoing') }).click(),
-    },
+    { name: 'home', user: getPlayer, path: '/', states },
     { name: 'detail', user: getPlayer, path: getEventPath, states },
     { name: 'detail-organizer', user: getOrganizer, path: getEventPath, states },
     { name: 'profile', user: getPlayer, path: '/profile', states },

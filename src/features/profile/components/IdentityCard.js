@@ -16,14 +16,16 @@ const IdentityCard = ({ user, action }) => {
         <Row gap="md">
           <Avatar name={name} avatarUrl={user.avatarUrl} size={AVATAR_SIZE} />
           <Fill>
-            <Stack gap="xs" align="flex-start">
+            <Stack gap="xs">
               <Text variant="heading">{name}</Text>
               {user.titleCode && (
-                <StatusBadge
-                  tone="brand"
-                  icon="crown"
-                  label={t(`stats.badges.${user.titleCode}`)}
-                />
+                <Row>
+                  <StatusBadge
+                    tone="brand"
+                    icon="crown"
+                    label={t(`stats.badges.${user.titleCode}`)}
+                  />
+                </Row>
               )}
             </Stack>
           </Fill>

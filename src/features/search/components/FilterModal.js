@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ChipGroup, DateTimeField, FieldFrame } from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  ChipGroup,
+  DateTimeField,
+  FieldFrame,
+  Fill,
+  Row,
+} from '../../../components';
 import useCatalog from '../../events/useCatalog';
 import { countFilters, EMPTY_FILTERS } from '../filters';
 
@@ -38,8 +46,7 @@ const FilterModal = ({ filters, game, onChange, isVisible, onClose }) => {
       onClose={onClose}
       title={t('search.filters.title')}
       footer={
-        <>
-          <Button label={t('search.filters.show')} onPress={onClose} />
+        <Row gap="md">
           {countFilters(filters) > 0 && (
             <Button
               variant="text"
@@ -47,7 +54,10 @@ const FilterModal = ({ filters, game, onChange, isVisible, onClose }) => {
               onPress={() => onChange(EMPTY_FILTERS)}
             />
           )}
-        </>
+          <Fill>
+            <Button label={t('search.filters.show')} onPress={onClose} />
+          </Fill>
+        </Row>
       }
     >
       {renderDate('firstDate')}

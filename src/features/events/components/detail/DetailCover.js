@@ -9,10 +9,12 @@ import EventCover from '../EventCover';
 import { TOP_BAR_HEIGHT } from './DetailTopBar';
 
 export const COVER_HEIGHT = 204;
+const MAX_DISPLAY_TITLE_LENGTH = 36;
 
 const DetailCover = ({ event }) => {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const title = getEventTitle(event);
   const isPreview = event.role === 'preview';
   const labels = [
     event.gameTitle,
@@ -34,8 +36,12 @@ const DetailCover = ({ event }) => {
           <StatusBadge key={label} tone="cover" label={label} />
         ))}
       </Row>
-      <Text role="heading" variant="display" color="onCover">
-        {getEventTitle(event)}
+      <Text
+        role="heading"
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        color="onCover"
+      >
+        {title}
       </Text>
     </EventCover>
   );
