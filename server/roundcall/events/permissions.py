@@ -1,9 +1,10 @@
 """Who may see and manage an event."""
 
 from enum import IntEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, literal_column, select
+from sqlalchemy import Row, bindparam, exists, literal_column, select
 
 from roundcall.accounts.permissions import get_current_user_id
 from roundcall.core.database import db
@@ -41,20 +42,29 @@ EVENT_ACCESS_QUERY = select(
 ).where(Event.id == bindparam("event_id"), ~Event.is_deleted)
 
 
+def resolve_event_access(
+    event: Event | Row[*tuple[Any, ...]], user_id: UUID, *, is_organizer: bool, has_open_entry: bool
+) -> EventAccess:
+    """`event` is an Event or a row of EVENT_ACCESS_QUERY."""
+    if event.owner_id == user_id:
+        return EventAccess.OWNER
+    if is_organizer:
+        return EventAccess.ORGANIZER
+    if event.status == EventStatus.DRAFT:
+        return EventAccess.NONE
+    if event.visibility == EventVisibility.INVITE and not has_open_entry:
+        return EventAccess.PREVIEW
+    return EventAccess.VIEWER
+
+
 def get_event_access(event_id: UUID, user_id: UUID) -> EventAccess:
     parameters = {"event_id": event_id, "user_id": user_id}
     row = db.session.connection().execute(EVENT_ACCESS_QUERY, parameters).first()
     if row is None:
         return EventAccess.NONE
-    if row.owner_id == user_id:
-        return EventAccess.OWNER
-    if row.is_organizer:
-        return EventAccess.ORGANIZER
-    if row.status == EventStatus.DRAFT:
-        return EventAccess.NONE
-    if row.visibility == EventVisibility.INVITE and not row.has_open_entry:
-        return EventAccess.PREVIEW
-    return EventAccess.VIEWER
+    return resolve_event_access(
+        row, user_id, is_organizer=row.is_organizer, has_open_entry=row.has_open_entry
+    )
 
 
 def require_event_access(event_id: UUID, minimum_access: EventAccess) -> EventAccess:

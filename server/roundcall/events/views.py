@@ -15,7 +15,7 @@ from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.events.catalog import Genre, get_game
 from roundcall.events.links import build_event_url
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
-from roundcall.events.permissions import EventAccess
+from roundcall.events.permissions import EventAccess, resolve_event_access
 from roundcall.events.settings import CONDITION_NAMES
 from roundcall.events.validation import get_lock_codes
 
@@ -35,14 +35,13 @@ class EventView:
 
     @property
     def access(self) -> EventAccess:
-        if self.event.owner_id == self.user_id:
-            return EventAccess.OWNER
-        if self.user_id in self.event.organizer_ids:
-            return EventAccess.ORGANIZER
         has_open_entry = self.my_entry is not None and self.my_entry.status in OPEN_ENTRY_STATUSES
-        if self.event.visibility == EventVisibility.INVITE and not has_open_entry:
-            return EventAccess.PREVIEW
-        return EventAccess.VIEWER
+        return resolve_event_access(
+            self.event,
+            self.user_id,
+            is_organizer=self.user_id in self.event.organizer_ids,
+            has_open_entry=has_open_entry,
+        )
 
     @property
     def role(self) -> str:
