@@ -40,7 +40,7 @@ class RedisMessageQueue(PubSubManager):
             try:
                 with self.redis.pubsub(ignore_subscribe_messages=True) as subscription:
                     subscription.subscribe(self.channel)
-                    for message in subscription.listen():
+                    for message in subscription.listen():  # type: ignore[no-untyped-call]
                         yield message["data"]
             except RedisError as error:
                 logger.error("Could not subscribe to Redis channel %s: %s", self.channel, error)

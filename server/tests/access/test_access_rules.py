@@ -1,5 +1,7 @@
 """Walks every route and socket room as users who have nothing to do with an event."""
 
+from collections import namedtuple
+
 import pytest
 from werkzeug.security import generate_password_hash
 
@@ -10,6 +12,8 @@ from roundcall.sockets import ROOM_ACCESS_RULES
 from tests.access.route_audiences import ANYONE, LINK_HOLDERS, MEMBERS, SIGNED_IN_USERS, SPECTATORS
 from tests.support.factories import create_event
 from tests.support.populated_event import create_populated_event
+
+Walk = namedtuple("Walk", ["secrets", "identifying_texts", "responses"])
 
 REFUSAL_STATUSES = (401, 403, 404)
 EVENT_COLUMNS_BY_STATE = {
@@ -47,12 +51,17 @@ def populated_event(event_state, organizer, create_user):
 
 
 @pytest.fixture(params=["outsider", "organizer of another event"])
-def create_caller(request, create_user):
+def caller_role(request):
+    return request.param
+
+
+@pytest.fixture
+def create_caller(caller_role, create_user):
     """Each request gets a new user, so that no request changes the outcome of another."""
 
     def create_unrelated_user():
         caller = create_user(email=None)
-        if request.param != "outsider":
+        if caller_role != "outsider":
             create_event(caller, title="Another event")
         return caller
 
@@ -90,6 +99,35 @@ def request_every_route(app, populated_event, create_caller):
     return responses
 
 
+def list_secrets(event):
+    return [
+        "@example.com",
+        event.password_hash,
+        *db.session.scalars(db.select(Entry.check_in_token)),
+        *db.session.scalars(db.select(Team.join_code)),
+    ]
+
+
+@pytest.fixture(scope="module")
+def walk_cache():
+    return {}
+
+
+@pytest.fixture
+def walk(request, app, event_state, caller_role, create_caller, walk_cache):
+    """Every route's response. It is slow, so tests with the same parameters share one."""
+    key = (event_state, caller_role)
+    if key not in walk_cache:
+        populated_event = request.getfixturevalue("populated_event")
+        event = populated_event.event
+        walk_cache[key] = Walk(
+            secrets=list_secrets(event),
+            identifying_texts=[str(event.id), event.title],
+            responses=request_every_route(app, populated_event, create_caller),
+        )
+    return walk_cache[key]
+
+
 def list_routes_containing(responses, texts):
     return {
         view_name
@@ -110,41 +148,25 @@ def test_routes_need_a_token_unless_stated(app, populated_event, anonymous):
     assert {name for name, response in responses.items() if response.status_code != 401} == ANYONE
 
 
-def test_unrelated_user_is_admitted_only_where_stated(
-    app, event_state, populated_event, create_caller
-):
-    responses = request_every_route(app, populated_event, create_caller)
-
+def test_unrelated_user_is_admitted_only_where_stated(event_state, walk):
     admitted_routes = {
-        name for name, response in responses.items() if response.status_code not in REFUSAL_STATUSES
+        name
+        for name, response in walk.responses.items()
+        if response.status_code not in REFUSAL_STATUSES
     }
+
     assert admitted_routes - ANYONE == ADMITTED_ROUTES_BY_STATE[event_state]
 
 
-def test_no_response_holds_a_credential_or_an_email_address(app, populated_event, create_caller):
-    secrets = [
-        "@example.com",
-        populated_event.event.password_hash,
-        *db.session.scalars(db.select(Entry.check_in_token)),
-        *db.session.scalars(db.select(Team.join_code)),
-    ]
-
-    responses = request_every_route(app, populated_event, create_caller)
-
-    assert list_routes_containing(responses, secrets) == set()
+def test_no_response_holds_a_credential_or_an_email_address(walk):
+    assert list_routes_containing(walk.responses, walk.secrets) == set()
 
 
 @pytest.mark.parametrize("event_state", ["private", "invite", "draft", "deleted"])
-def test_unlisted_event_appears_only_where_its_link_admits(
-    app, event_state, populated_event, create_caller
-):
-    event = populated_event.event
-    identifying_texts = [str(event.id), event.title]
-
-    responses = request_every_route(app, populated_event, create_caller)
-
+def test_unlisted_event_appears_only_where_its_link_admits(event_state, walk):
     allowed_routes = ADMITTED_ROUTES_BY_STATE[event_state] - SIGNED_IN_USERS
-    assert list_routes_containing(responses, identifying_texts) <= allowed_routes
+
+    assert list_routes_containing(walk.responses, walk.identifying_texts) <= allowed_routes
 
 
 def test_unrelated_user_joins_only_the_room_of_a_viewable_event(

@@ -24,14 +24,19 @@ def test_correction_before_later_rounds_needs_no_confirmation(organizer):
     assert tournament.get_seeds(tournament.get_match(3)) == (4, None)
 
 
-def test_unconfirmed_correction_lists_the_dependent_matches_and_changes_nothing(completed):
-    bracket = completed.get_bracket()
-
+def test_unconfirmed_correction_lists_the_dependent_matches(completed):
     response = completed.save_score(1, 0, 2)
 
     assert get_error(response) == (409, "confirmation_required")
     assert response.json["clearMatchIds"] == get_match_ids(completed, 5, 7)
     assert response.json["clearMatches"][0]["competitorA"]["displayName"] == "Guest 1"
+
+
+def test_unconfirmed_correction_changes_nothing(completed):
+    bracket = completed.get_bracket()
+
+    completed.save_score(1, 0, 2)
+
     assert completed.get_bracket() == bracket
 
 
