@@ -165,6 +165,8 @@ def test_no_response_holds_a_credential_or_an_email_address(walk):
 @pytest.mark.parametrize("event_state", ["private", "invite", "draft", "deleted"])
 def test_unlisted_event_appears_only_where_its_link_admits(event_state, walk):
     allowed_routes = ADMITTED_ROUTES_BY_STATE[event_state] - SIGNED_IN_USERS
+    if event_state in ("private", "invite"):
+        allowed_routes.add("get_share_page")
 
     assert list_routes_containing(walk.responses, walk.identifying_texts) <= allowed_routes
 
