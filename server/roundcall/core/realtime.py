@@ -4,6 +4,7 @@ import logging
 from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 from typing import Any
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_socketio import SocketIO
@@ -22,6 +23,19 @@ socketio = SocketIO()
 message_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="realtime")
 
 
+def decline_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hide the client's offer, which simple-websocket always accepts.
+
+    Compression holds about 300 kB for each socket, and compresses a broadcast once for each.
+    """
+
+    def call_wsgi_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return call_wsgi_app
+
+
 def initialize_realtime(app: Flask, async_mode: str) -> None:
     socketio.init_app(
         app,
@@ -34,6 +48,7 @@ def initialize_realtime(app: Flask, async_mode: str) -> None:
             app.config["REDIS_URL"], channel=f"{app.config['REDIS_NAMESPACE']}:socketio"
         ),
     )
+    app.wsgi_app = decline_websocket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
 
 
 def emit_message(rooms: list[str], name: str, payload: dict[str, Any]) -> None:

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+import websocket
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from roundcall.core.database import db
@@ -84,3 +85,13 @@ def test_message_without_rooms_is_not_broadcast(app, get_published_messages):
     publish_committed_message([], "reminder")
 
     assert get_published_messages() == []
+
+
+def test_server_declines_websocket_compression(socket_server_url):
+    connection = websocket.create_connection(
+        f"{socket_server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket",
+        header=["Sec-WebSocket-Extensions: permessage-deflate"],
+    )
+    connection.close()
+
+    assert "sec-websocket-extensions" not in connection.getheaders()
