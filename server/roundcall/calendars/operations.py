@@ -49,9 +49,10 @@ def build_calendar_file(event: Event) -> bytes:
     require_scheduled_event(event)
     event_url = build_event_url(event.id)
     component = icalendar.Event()
+    is_cancelled = event.status == EventStatus.CANCELLED
     # With the same UID and a higher SEQUENCE, a second import updates the first.
     component.add("uid", str(event.id))
-    component.add("sequence", event.version)
+    component.add("sequence", event.version + 1 if is_cancelled else event.version)
     component.add("dtstamp", get_current_time())
     component.add("dtstart", event.start_at)
     component.add("dtend", event.end_at)
@@ -61,7 +62,7 @@ def build_calendar_file(event: Event) -> bytes:
         "\n\n".join(filter(None, [event.game_title, event.description, event_url])),
     )
     component.add("url", event_url)
-    component.add("status", "CANCELLED" if event.status == EventStatus.CANCELLED else "CONFIRMED")
+    component.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
     if event.is_onsite and event.venue:
         component.add("location", event.venue)
 

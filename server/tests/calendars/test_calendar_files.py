@@ -85,3 +85,14 @@ def test_a_draft_without_dates_has_no_link(organizer):
     response = request_link(organizer, event)
 
     assert (response.status_code, response.json["code"]) == (409, "event_not_scheduled")
+
+
+def test_cancelling_raises_the_sequence_so_that_an_import_updates(organizer, anonymous):
+    event = create_event(organizer)
+    link_path = create_link_path(organizer, event)
+    [earlier_component] = parse_events(anonymous.get(link_path))
+
+    organizer.post(f"/events/{event.id}/cancel")
+
+    [component] = parse_events(anonymous.get(link_path))
+    assert component["sequence"] > earlier_component["sequence"]

@@ -64,6 +64,14 @@ def test_uninvolved_target_is_refused(player, outsider, event):
     assert response.json["code"] == "invalid_report_target"
 
 
+def test_hidden_applicant_is_refused_like_an_uninvolved_user(player, outsider, event):
+    create_entry(event, outsider, status=EntryStatus.PENDING)
+
+    response = submit_report(player, event.id, targetUserId=outsider.id)
+
+    assert response.json["code"] == "invalid_report_target"
+
+
 def test_withdrawn_entrant_can_be_reported(player, outsider, event):
     create_entry(event, outsider, status=EntryStatus.WITHDRAWN)
 

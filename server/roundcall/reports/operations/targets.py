@@ -13,6 +13,15 @@ from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import Event
 from roundcall.events.permissions import EventAccess, get_event_access
 
+# Former entrants are included, so that leaving an event does not prevent a report.
+REPORTABLE_STATUSES_BY_ACCESS: dict[EventAccess, list[EntryStatus]] = {
+    EventAccess.NONE: [],
+    EventAccess.PREVIEW: [],
+    EventAccess.VIEWER: [EntryStatus.APPROVED, EntryStatus.WITHDRAWN, EntryStatus.REMOVED],
+    EventAccess.ORGANIZER: list(EntryStatus),
+    EventAccess.OWNER: list(EntryStatus),
+}
+
 
 @dataclass
 class ReportTarget:
@@ -55,12 +64,15 @@ def list_report_targets(event_id: UUID, reporter_id: UUID) -> list[ReportTarget]
 
 
 def validate_target(event: Event, reporter_id: UUID, target_user_id: UUID) -> None:
-    """An entry of any status is enough, so that withdrawing does not prevent a report."""
-    has_entry = exists().where(Entry.event_id == event.id, Entry.user_id == target_user_id)
+    """An unknown user and an applicant who is hidden from the reporter get the same error."""
+    statuses = REPORTABLE_STATUSES_BY_ACCESS[get_event_access(event.id, reporter_id)]
+    has_entry = exists().where(
+        Entry.event_id == event.id, Entry.user_id == target_user_id, Entry.status.in_(statuses)
+    )
     is_involved = target_user_id in event.organizer_ids or db.session.scalar(select(has_entry))
     if target_user_id == reporter_id or not is_involved:
         raise InvalidInputError.from_field(
             "targetUserId",
             "invalid_report_target",
-            "Must be another user who organizes the event or has applied to it.",
+            "Must be another user who organizes or has entered the event.",
         )
