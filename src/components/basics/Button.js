@@ -61,7 +61,7 @@ const createStyles = ({ colors, fonts, radii, sizes, spacing }) =>
       gap: spacing.sm,
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,
       borderRadius: radii.input,
     },

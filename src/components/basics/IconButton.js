@@ -14,10 +14,11 @@ const ICON_COLORS = {
 
 const IconButton = ({ icon, variant = 'default', badgeCount = 0, style, ...touchableProps }) => {
   const styles = useStyles(createStyles);
+  const appearance = touchableProps.disabled && variant === 'primary' ? 'default' : variant;
 
   return (
-    <Touchable style={[styles.button, styles[variant], style]} {...touchableProps}>
-      <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
+    <Touchable style={[styles.button, styles[appearance], style]} {...touchableProps}>
+      <Icon name={icon} size={22} color={ICON_COLORS[appearance]} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <Text

@@ -5,7 +5,7 @@ import Card from './Card';
 import Text from './Text';
 
 const StatTile = ({ label, value, caption, onPress, style, ...cardProps }) => {
-  const valueVariant = useIsNarrowScreen() ? 'title' : 'display';
+  const valueVariant = useIsNarrowScreen() ? 'heading' : 'display';
 
   return (
     <Card accessible onPress={onPress} style={[styles.tile, style]} {...cardProps}>

@@ -27,7 +27,7 @@ const MutedUsersScreen = () => {
   };
 
   return (
-    <Screen title={t('messages.mute.title')}>
+    <Screen title={t('messages.mute.title')} subtitle={t('settings.mutedUsersSubtitle')}>
       <PagedList
         query={query}
         renderItem={renderUser}
