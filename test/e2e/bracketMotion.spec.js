@@ -16,6 +16,7 @@ async function advanceWinner({ factories, openApp }, reducedMotion) {
   await factories.generateBracket(organizer, event);
   const page = await openApp(organizer, bracketPath, { reducedMotion });
   const final = page.getByRole('button', { name: /^Final: / });
+  await expect(final).toBeVisible();
   await final.evaluate(recordOpacities);
 
   await factories.playMatches(organizer, event, { count: 1 });

@@ -136,6 +136,11 @@ const createContentScenario = (...options) => ({
   states: ['content'],
 });
 
+const createSummaryScenario = (name, eventName) => ({
+  ...createScenario(name, 'player', eventName, undefined, ''),
+  prepare: ({ page }) => page.getByRole('tab').last().click(),
+});
+
 async function closeChangedOrder({ page, t }) {
   await clickSteps(SEED_ORDER_STEPS)({ page, t });
   await page.getByRole('button', { name: t('groups.order.moveDown', { name: 'Ada' }) }).click();
@@ -192,12 +197,9 @@ defineScenarios('bracket', {
     ]),
     createScenario('seed-order', 'organizer', 'open', SEED_ORDER_STEPS),
     { ...createScenario('seed-order-discard', 'organizer', 'open'), prepare: closeChangedOrder },
-    createScenario('summary', 'player', 'league', [['tab', 'bracket.title']], ''),
-    createScenario('summary-finished', 'player', 'finished', [['tab', 'bracket.title']], ''),
-    {
-      ...createScenario('summary-meetup', 'player', 'meetup', undefined, ''),
-      prepare: ({ page }) => page.getByRole('tab').last().click(),
-    },
+    createSummaryScenario('summary', 'league'),
+    createSummaryScenario('summary-finished', 'finished'),
+    createSummaryScenario('summary-meetup', 'meetup'),
     { name: 'next-match', user: (data) => data.player, path: '/', states: ['content'] },
   ],
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ConfirmDialog, Icon, IconButton, Row } from '../../../components';
+import { BottomSheet, Button, DiscardDialog, Icon, IconButton, Row } from '../../../components';
 import { getDisplayName } from '../../../utils/displayName';
 import { moveItem } from '../groupRows';
 import DragList from './DragList';
@@ -73,11 +73,8 @@ const OrderModal = ({
         renderRow={renderRow}
         onDrop={(dragged, target) => moveRow(dragged.index, target.index)}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        isDestructive
-        title={t('groups.order.discardTitle')}
-        confirmLabel={t('bracket.discard.confirm')}
         onConfirm={() => setIsVisible(false)}
         onClose={() => setIsConfirmingDiscard(false)}
       />

@@ -28,7 +28,7 @@ const WinnerCell = ({ match }) => {
       />
       <Fill>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {t(isThirdPlace ? 'bracket.matchLabels.third_place' : titleKey)}
+          {t(isThirdPlace ? 'bracket.thirdPlace' : titleKey)}
         </Text>
         <Text variant="label" color={winner ? 'text' : 'textSecondary'} numberOfLines={2}>
           {winner ? getDisplayName(winner, t) : t('scoring.undecided')}
