@@ -63,3 +63,4 @@ export { default as SkeletonBlock } from './states/SkeletonBlock';
 export { default as SkeletonList } from './states/SkeletonList';
 export { default as Spinner } from './states/Spinner';
 export { getVisibleData } from './states/getVisibleData';
+export { useIsNarrowScreen } from './useIsNarrowScreen';

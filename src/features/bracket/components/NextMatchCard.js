@@ -135,7 +135,7 @@ const createStyles = ({ colors, spacing }) =>
     body: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
     side: { flex: 1 },
     reversed: { flexDirection: 'row-reverse' },
-    eventTitle: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+    eventTitle: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   });
 
 export default NextMatchCard;

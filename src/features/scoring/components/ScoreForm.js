@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { constraints } from '../../../api/generated/constraints';
-import { Avatar, Button, Card, Fill, Row, Stepper, Text } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Fill,
+  Row,
+  Stepper,
+  Text,
+  useIsNarrowScreen,
+} from '../../../components';
 import { useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { describeResult, getSideName } from '../descriptions';
@@ -15,6 +24,7 @@ const MAX_SCORE = constraints.MatchResult.scoreA.maximum;
 const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, children }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isNarrowScreen = useIsNarrowScreen();
   const [scores, setScores] = useState(() => {
     const { scoreA, scoreB } = match.report ?? match;
     return { scoreA: scoreA ?? 0, scoreB: scoreB ?? 0 };
@@ -30,7 +40,7 @@ const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, 
     return (
       <Card key={side} style={[styles.side, getWinner(scores) === side && styles.leading]}>
         <Row>
-          <Avatar name={name} avatarUrl={competitor.avatarUrl} size={36} />
+          {!isNarrowScreen && <Avatar name={name} avatarUrl={competitor.avatarUrl} size={36} />}
           <Fill>
             <Text variant="bodyStrong" numberOfLines={2}>
               {name}
