@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, Row, StatusBadge, Text } from '../../../components';
+import { Card, Divider, Row, StatusBadge, Text, useIsNarrowScreen } from '../../../components';
 import { useStyles } from '../../../theme';
 import { joinDetails, joinLabelParts } from '../../../utils/text';
 import { getOppositeSide } from '../../scoring/results';
@@ -37,6 +37,7 @@ const MatchCard = ({
   const { captionHeight, sideHeight } = useMatchMetrics();
   const badge = getStateBadge(match, t);
   const caption = getMatchCaption(match, t);
+  const hasRoomForNumber = !useIsNarrowScreen() || !badge || !caption;
 
   const getSideProps = (side, competitor, placeholder) => ({
     matchId: match.id,
@@ -67,9 +68,11 @@ const MatchCard = ({
             caption,
           ])}
         </Text>
-        <Text variant="micro" color="textSecondary">
-          {t('bracket.matchNumber', { number: match.number })}
-        </Text>
+        {hasRoomForNumber && (
+          <Text variant="micro" color="textSecondary">
+            {t('bracket.matchNumber', { number: match.number })}
+          </Text>
+        )}
       </Row>
       <Card
         accessible

@@ -12,7 +12,6 @@ const SelfCheckInButton = ({ entryId }) => {
 
   return (
     <Button
-      icon="hand-wave-outline"
       label={t('entries.actions.checkIn')}
       isLoading={isLoading}
       onPress={() => checkInOnline({ entryId })}

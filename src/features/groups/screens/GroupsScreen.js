@@ -8,6 +8,7 @@ import {
   IconButton,
   QueryState,
   Screen,
+  SkeletonList,
 } from '../../../components';
 import { isTableFormat } from '../../bracket/rounds';
 import useEventRole from '../../events/useEventRole';
@@ -121,6 +122,8 @@ const GroupsScreen = ({ navigation, route }) => {
     </>
   );
 
+  const skeleton = <SkeletonList variant="block" count={3} height={200} isPadded />;
+
   return (
     <Screen
       title={t(`groups.${kind}.title`)}
@@ -138,8 +141,12 @@ const GroupsScreen = ({ navigation, route }) => {
       toolbar={canManage && hasGroups && <GroupsStatus groups={groups} />}
       footer={renderFooter()}
     >
-      <QueryState query={eventQuery} onRetry={refetchAll}>
-        {() => <QueryState query={query}>{renderGroups}</QueryState>}
+      <QueryState query={eventQuery} skeleton={skeleton} onRetry={refetchAll}>
+        {() => (
+          <QueryState query={query} skeleton={skeleton}>
+            {renderGroups}
+          </QueryState>
+        )}
       </QueryState>
     </Screen>
   );

@@ -94,7 +94,7 @@ const OwnEntryPanel = ({ event }) => {
           <Fill>
             <Button
               variant={canCheckInOnline ? 'secondary' : 'primary'}
-              icon="qrcode"
+              icon={canCheckInOnline ? undefined : 'qrcode'}
               label={t('checkIn.ticket.title')}
               onPress={() => navigation.navigate('Ticket', { eventId })}
             />
