@@ -1,7 +1,8 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { SkeletonBlock, Stack } from '../../../components';
+import { BottomClearanceContext, SkeletonBlock, Stack } from '../../../components';
 import { radii, sizes, spacing } from '../../../theme';
 
 const BUBBLES = [
@@ -14,9 +15,14 @@ const BUBBLES = [
 
 const ChatSkeleton = () => {
   const { t } = useTranslation();
+  const marginBottom = useContext(BottomClearanceContext);
 
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} style={styles.chat}>
+    <Stack
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.chat, { marginBottom }]}
+    >
       {BUBBLES.map(({ width, isOwn }) => (
         <SkeletonBlock
           key={width}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   ChipGroup,
   FieldFrame,
   ListSection,
   OptionRow,
   Screen,
   SelectField,
+  Text,
 } from '../../../components';
 import { findGame, includeOption } from '../../events/catalog';
 import useCatalog from '../../events/useCatalog';
@@ -42,7 +42,7 @@ const PlayerDetailsScreen = () => {
 
   return (
     <Screen isScrollable title={t('settings.playerDetails.title')}>
-      <Banner tone="brand" icon="lock-outline" message={t('settings.playerDetails.explanation')} />
+      <Text color="textSecondary">{t('settings.playerDetails.explanation')}</Text>
       <SelectField
         icon="earth"
         label={t('settings.playerDetails.region')}
