@@ -11,8 +11,13 @@ const PAGE_SIZE = 200;
  * that is earlier. This month and all later ones share one cache entry, so they open offline.
  */
 const useCalendarEvents = (day) => {
-  const minEndAt = moment.min(moment(), moment(day)).startOf('month').toISOString();
-  const query = calendarEventList.useList({ minEndAt, limit: PAGE_SIZE }, { shouldLoadAll: true });
+  const firstMonth = moment.min(moment(), moment(day)).startOf('month');
+  const args = {
+    minEndAt: firstMonth.toISOString(),
+    isCurrentMonth: firstMonth.isSame(moment(), 'month'),
+    limit: PAGE_SIZE,
+  };
+  const query = calendarEventList.useList(args, { shouldLoadAll: true });
   const events = useMemo(() => addRanges(query.items), [query.items]);
   return { events, query };
 };
