@@ -46,12 +46,19 @@ export const createRuntime = (services) => {
   });
   const persistor = persistStore(store);
 
-  /** The keychain, not the persisted state, decides whether a user is signed in. */
+  /**
+   * The keychain, not the persisted state, decides whether a user is signed in. While it is
+   * inaccessible, the persisted state stays as it is.
+   */
   const restoreSession = async () => {
-    if (await services.tokenStorage.loadTokens()) {
-      store.dispatch(sessionRestored());
-    } else {
-      clearUserData();
+    try {
+      if (await services.tokenStorage.loadTokens()) {
+        store.dispatch(sessionRestored());
+      } else {
+        clearUserData();
+      }
+    } catch (error) {
+      services.crashReports.reportError(error);
     }
   };
 

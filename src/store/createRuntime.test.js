@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { createTestRuntime } from '../../test/support/runtime';
 import { generatedApi } from '../api/generated/endpoints';
-import { selectCurrentUserId } from './sessionSlice';
+import { selectCurrentUserId, selectIsSignedIn } from './sessionSlice';
 
 const { endpoints, util } = generatedApi.enhanceEndpoints({
   endpoints: { listEvents: { providesTags: ['EventList'] } },
@@ -85,4 +85,13 @@ test.each([
   triggerEvent(runtime);
 
   await waitFor(() => expect(listOperations(runtime)).toEqual(['refreshTokens', 'listEvents']));
+});
+
+test('an inaccessible keychain at launch keeps the user signed in', async () => {
+  const runtime = await createTestRuntime();
+  jest.spyOn(runtime.services.tokenStorage, 'loadTokens').mockRejectedValue(new Error('Locked.'));
+
+  const { store } = await runtime.restartRuntime();
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
 });

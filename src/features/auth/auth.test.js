@@ -36,6 +36,15 @@ describe('email sign-in', () => {
     expect(getStoredText()).not.toMatch(/access-|refresh-/);
   });
 
+  test('a keychain that refuses the tokens shows an error', async () => {
+    const { services } = await renderApp({ user: null });
+    jest.spyOn(services.tokenStorage, 'saveTokens').mockRejectedValue(new Error('Locked.'));
+    await requestCode();
+    await typeText('Sign-in code', SIGN_IN_CODE);
+
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  });
+
   test('a wrong code shows its error under the field', async () => {
     await renderApp({ user: null });
     await requestCode();

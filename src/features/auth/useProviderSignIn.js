@@ -45,7 +45,7 @@ const useProviderSignIn = () => {
       }
       const { data: tokens } = await signIn({ body: { code: query.get('code'), verifier } });
       if (tokens) {
-        await session.start(tokens);
+        await session.start(tokens).catch(showError);
       }
     },
     [session, showError, signIn, storage],

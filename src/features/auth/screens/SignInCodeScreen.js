@@ -2,7 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
-import { Button, IconTile, Screen, Stack, Text } from '../../../components';
+import { Button, IconTile, Screen, Stack, Text, useToast } from '../../../components';
 import { useRuntime } from '../../../store/RuntimeContext';
 import { useSignInWithEmailMutation } from '../api';
 import CodeField, { CODE_LENGTH } from '../components/CodeField';
@@ -14,6 +14,7 @@ const SignInCodeScreen = ({ route }) => {
   const { email } = route.params;
   const { t, i18n } = useTranslation();
   const { session } = useRuntime();
+  const { showError } = useToast();
   const form = useForm({ defaultValues: { code: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
@@ -25,7 +26,7 @@ const SignInCodeScreen = ({ route }) => {
   const submitCode = async (code) => {
     const { data: tokens } = await signIn({ body: { email, code, language: i18n.language } });
     if (tokens) {
-      await session.start(tokens);
+      await session.start(tokens).catch(showError);
     }
   };
 
