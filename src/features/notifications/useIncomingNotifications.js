@@ -9,13 +9,21 @@ import { useSocketEvent } from '../../services/socketHooks';
 import { buildDeviceNotification } from './describeNotification';
 import usePushGateway from './usePushGateway';
 
-const CHAT_ROUTE_NAMES = ['Thread', 'Room'];
-
-const needsAlert = ({ kind }) => {
-  const isChatOpen = CHAT_ROUTE_NAMES.includes(navigationRef.current?.getCurrentRoute()?.name);
-  // The phone has its own scheduled alert for each reminder.
-  return kind !== 'reminder' && !(kind === 'message_received' && isChatOpen);
+/** A chat that was opened without a `threadId` is matched by its event. */
+const isChatOpen = (notification) => {
+  const { threadId, isRoom } = notification.parameters;
+  const { name, params = {} } = navigationRef.current?.getCurrentRoute() ?? {};
+  if (name !== (isRoom ? 'Room' : 'Thread')) {
+    return false;
+  }
+  return params.threadId ? params.threadId === threadId : params.eventId === notification.event.id;
 };
+
+// The phone has its own scheduled alert for each reminder.
+const needsAlert = (notification) =>
+  notification.kind === 'message_received'
+    ? !isChatOpen(notification)
+    : notification.kind !== 'reminder';
 
 /** Refreshes the inbox and shows an OS alert when a notification arrives by socket or push. */
 const useIncomingNotifications = () => {

@@ -104,6 +104,18 @@ describe('alerts', () => {
     ]);
   });
 
+  test.each([
+    ['the open thread', 'open', 0],
+    ['another thread', 'other', 1],
+  ])('a message in %s (%s) raises %i alerts', async (_description, threadId, expectedCount) => {
+    const app = await renderWithReminders();
+    await act(async () => navigationRef.navigate('Thread', { threadId: 'open' }));
+
+    await emitMessage(app, 'notification:new', buildNotification('message_received', { threadId }));
+
+    expect(app.controls.notifications.listDisplayed()).toHaveLength(expectedCount);
+  });
+
   test('a notification that arrives by both push and socket is shown once', async () => {
     const app = await renderWithReminders();
     const notification = buildNotification('match_live');
