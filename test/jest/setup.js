@@ -10,4 +10,5 @@ jest.mock(
 );
 
 setUpTests();
-configure({ asyncUtilTimeout: 10_000 });
+// The first query in a file also waits while the lazily required screens are transpiled.
+configure({ asyncUtilTimeout: 30_000 });
