@@ -37,10 +37,16 @@ const pressButton = (page, name) => page.getByRole('button', { name }).last().cl
 
 const openMatch = (page, name) => page.getByRole('button', { name }).first().click();
 
+async function enterScore(page, sideIndex, score) {
+  const input = page.getByRole('dialog').getByRole('textbox').nth(sideIndex);
+  await input.fill(String(score));
+  await input.blur();
+}
+
 async function saveScores({ page, t }, name, scores) {
   await openMatch(page, name);
   for (const [index, score] of scores.entries()) {
-    await page.getByRole('dialog').getByRole('textbox').nth(index).fill(String(score));
+    await enterScore(page, index, score);
   }
   await pressButton(page, `${t('common.actions.save')} ·`);
 }
@@ -107,7 +113,7 @@ defineScenarios('scoring', {
       ...matchesScreen,
       prepare: async ({ page }) => {
         await openMatch(page, /^Tomo/);
-        await page.getByRole('dialog').getByRole('textbox').last().fill('2');
+        await enterScore(page, 1, 2);
       },
     },
     { name: 'matches-full-size', ...fullSizeMatchesScreen, states: ['content'] },
@@ -116,7 +122,7 @@ defineScenarios('scoring', {
       ...fullSizeMatchesScreen,
       prepare: async ({ page }) => {
         await openMatch(page, /^Maximiliano/);
-        await page.getByRole('dialog').getByRole('textbox').first().fill('999');
+        await enterScore(page, 0, 999);
       },
     },
     { name: 'score-reported', ...matchesScreen, prepare: openReportedMatch },

@@ -111,7 +111,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       backgroundColor: colors.white,
     },
     centered: { alignSelf: 'center' },
-    name: { flexShrink: 1 },
+    name: { flexShrink: 1, minWidth: 0 },
   });
 
 export default TicketCard;

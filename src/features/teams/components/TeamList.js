@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -10,6 +11,7 @@ import {
   SkeletonList,
   useSelection,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import EntryRow from '../../entries/components/EntryRow';
 import ParticipantActionsModal from '../../entries/components/participants/ParticipantActionsModal';
 import { getEntrantName } from '../../entries/labels';
@@ -53,7 +55,11 @@ const TeamList = ({ event }) => {
 
   const renderRow = ({ item: { type, section, total, team, entry } }) => {
     if (type === 'label') {
-      return <SectionLabel>{t(`teams.sections.${section}`, { total })}</SectionLabel>;
+      return (
+        <SectionLabel style={styles.label}>
+          {t(`teams.sections.${section}`, { total })}
+        </SectionLabel>
+      );
     }
     if (type === 'team') {
       return (
@@ -149,5 +155,7 @@ const TeamList = ({ event }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ label: { paddingTop: spacing.sm } });
 
 export default TeamList;
