@@ -128,6 +128,19 @@ test('a pasted guest list keeps its text until the named line is fixed', async (
   expect(names).toEqual(['Ada', '山田 太郎', 'ada K']);
 });
 
+test('leaving with guest names that were not added asks first', async ({ factories, openApp }) => {
+  const organizer = await factories.createUser();
+  const event = await factories.createEvent(organizer);
+  const page = await openApp(organizer, `/e/${event.id}/participants`);
+  await getButton(page, 'Add guests').click();
+  await page.getByLabel('Guest names').fill('Ada');
+  await getButton(page.getByRole('dialog'), 'Close').click();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('the last of 512 entrants is found while few rows are rendered', async ({
   factories,
   openApp,
