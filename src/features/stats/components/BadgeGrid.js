@@ -39,7 +39,7 @@ const BadgeGrid = ({ badges, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
 });
 
 export default BadgeGrid;
