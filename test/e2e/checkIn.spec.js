@@ -34,7 +34,7 @@ test('a scanned ticket checks in once, and a second scan says so', async ({
 
   await scanValue(organizerPage, value);
   await expect(organizerPage.getByRole('alert')).toContainText(/Checked in.*Renji/);
-  await expect(playerPage.getByText('Checked in', { exact: true })).toBeVisible();
+  await expect(playerPage.getByText('Checked in', { exact: true }).last()).toBeVisible();
 
   // The code counts as presented again only after it has been out of view.
   await organizerPage.waitForTimeout(1600);

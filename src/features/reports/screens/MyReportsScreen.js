@@ -22,7 +22,7 @@ const MyReportsScreen = () => {
             onPress={() => setSelectedId(report.id)}
           />
         )}
-        skeleton={<SkeletonList variant="card" />}
+        skeleton={<SkeletonList variant="block" count={4} />}
         empty={
           <EmptyState
             icon="flag"

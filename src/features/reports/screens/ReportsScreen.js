@@ -61,7 +61,7 @@ const ReportsScreen = ({ route }) => {
       <PagedList
         query={query}
         renderItem={renderReport}
-        skeleton={<SkeletonList variant="card" />}
+        skeleton={<SkeletonList variant="block" count={4} />}
         empty={emptyState}
       />
       {selectedReport && (
