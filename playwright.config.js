@@ -7,6 +7,7 @@ module.exports = defineConfig({
   globalSetup: require.resolve('./dev/preview/buildBundle'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

@@ -32,7 +32,13 @@ const CHECKS = {
   'server-files': defineNodeCheck('node', 'scripts/generateServerFiles.js', '--check'),
   'generated-api': defineNodeCheck('node', 'scripts/generateApi', '--check'),
   jest: defineNodeCheck('jest'),
-  pytest: definePythonCheck(SERVER_DIRECTORY, 'pytest', '--quiet'),
+  pytest: definePythonCheck(
+    SERVER_DIRECTORY,
+    'pytest',
+    '--quiet',
+    '--numprocesses=auto',
+    '--maxprocesses=4',
+  ),
   e2e: defineNodeCheck('playwright', 'test'),
 };
 

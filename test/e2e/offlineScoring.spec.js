@@ -32,11 +32,13 @@ test('a whole bracket scored offline reaches the server after a restart', async 
     await scoreMatch(page);
   }
   await restartApp(page, tournament.path);
-  await expect(page.getByText('You are offline · 7 scores not sent yet')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('You are offline · 7 scores not sent yet'),
+  ).toBeVisible();
   await goOnline(page);
 
   await expect.poll(() => listScores(tournament), RETRY_TIMEOUT).toEqual(Array(7).fill('2-1'));
-  await expect(page.getByText(/not sent yet/)).toBeHidden();
+  await expect(page.getByText(/not sent yet/)).toHaveCount(0);
 });
 
 test('every group can be scored offline without having been opened', async ({
@@ -56,7 +58,9 @@ test('every group can be scored offline without having been opened', async ({
   await restartApp(page, tournament.path);
   await scoreMatch(page, { name: /Group B/ });
 
-  await expect(page.getByText('You are offline · 1 score not sent yet')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('You are offline · 1 score not sent yet'),
+  ).toBeVisible();
 });
 
 test('the bracket advances the winner of an unsent score', async ({ factories, openApp }) => {
@@ -82,7 +86,7 @@ test('a score entered on dead Wi-Fi is sent when the server answers again', asyn
   await setServerReachable(page, false);
 
   await scoreMatch(page);
-  await expect(page.getByText('1 score not sent yet')).toBeVisible();
+  await expect(page.getByRole('status').getByText('1 score not sent yet')).toBeVisible();
   await setServerReachable(page, true);
 
   await expect.poll(() => listScores(tournament), RETRY_TIMEOUT).toEqual(['2-1']);

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 import websocket
@@ -37,7 +37,9 @@ def test_connection_with_a_refresh_token_is_refused(app, connect_socket, player)
         connect_socket(ApiClient(app, player.refresh_token))
 
 
-@pytest.mark.parametrize("room", ["", "event:1", f"unknown:{uuid4()}", f"user:{uuid4()}", 7])
+@pytest.mark.parametrize(
+    "room", ["", "event:1", f"unknown:{UUID(int=1)}", f"user:{UUID(int=1)}", 7]
+)
 def test_joining_an_unknown_room_is_refused(connect_socket, player, room):
     assert not connect_socket(player).join_room(room)
 
