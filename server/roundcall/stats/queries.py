@@ -1,8 +1,10 @@
 """A match as one of its competitors sees it. Each expression reads Match and Competitor."""
 
-from sqlalchemy import case
+from uuid import UUID
 
-from roundcall.matches.models import Competitor, Match
+from sqlalchemy import BindParameter, ColumnElement, any_, case, func, select
+
+from roundcall.matches.models import Competitor, CompetitorMember, Match
 
 IS_SIDE_A = Match.competitor_a_id == Competitor.id
 # The join condition, which PostgreSQL answers from the two side indexes. Byes count for nothing.
@@ -17,3 +19,11 @@ IS_WIN = Match.winner.is_not_distinct_from(case((IS_SIDE_A, "A"), else_="B"))
 IS_DRAW = Match.winner.is_not_distinct_from("draw")
 IS_FORFEIT = Match.forfeit_side.is_not(None)
 IS_PLAYED_WIN = IS_WIN & ~IS_FORFEIT
+
+
+def build_user_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    """Select the user's competitors. With IN instead of an array, PostgreSQL scans all of them."""
+    competitor_ids = select(CompetitorMember.competitor_id).where(
+        CompetitorMember.user_id == user_id
+    )
+    return Competitor.id == any_(func.array(competitor_ids.scalar_subquery()))

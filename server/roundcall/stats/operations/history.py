@@ -6,7 +6,7 @@ from sqlalchemy import case, select
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.events.models import Event, EventStatus, EventVisibility
 from roundcall.matches.competitors import get_competitor_payloads
-from roundcall.matches.models import Competitor, CompetitorMember, Match
+from roundcall.matches.models import Competitor, Match
 from roundcall.stats.permissions import build_approved_condition, build_organizer_condition
 from roundcall.stats.queries import (
     IS_DRAW,
@@ -17,6 +17,7 @@ from roundcall.stats.queries import (
     OPPONENT_ID,
     OPPONENT_SCORE,
     OWN_SCORE,
+    build_user_condition,
 )
 
 OUTCOME = case((IS_WIN, "win"), (IS_DRAW, "draw"), else_="loss")
@@ -41,9 +42,7 @@ def list_match_history(user_id: UUID, viewer_id: UUID, query: dict[str, Any]) ->
         .join_from(Competitor, Match, IS_OWN_MATCH)
         .join(Event, Event.id == Competitor.event_id)
         .where(
-            Competitor.id.in_(
-                select(CompetitorMember.competitor_id).where(CompetitorMember.user_id == user_id)
-            ),
+            build_user_condition(user_id),
             Event.status != EventStatus.CANCELLED,
             IS_FINISHED,
         )

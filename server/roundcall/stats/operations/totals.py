@@ -1,12 +1,12 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Integer, bindparam, func, select
 
 from roundcall.core.database import db
 from roundcall.events.models import Event, EventStatus
 from roundcall.formats.standings import DRAW_POINTS, WIN_POINTS
-from roundcall.matches.models import Competitor, CompetitorMember, Match
+from roundcall.matches.models import Competitor, Match
 from roundcall.stats.queries import (
     IS_DRAW,
     IS_FINISHED,
@@ -14,32 +14,40 @@ from roundcall.stats.queries import (
     IS_OWN_MATCH,
     IS_PLAYED_WIN,
     IS_WIN,
+    build_user_condition,
 )
 
 BRACKET_ROUND_POINTS = 10
 
-IS_USER_COMPETITOR = Competitor.id.in_(
-    select(CompetitorMember.competitor_id).where(CompetitorMember.user_id == bindparam("user_id"))
-)
-USER_COMPETITORS = (
-    select()
-    .join_from(Competitor, Event, Event.id == Competitor.event_id)
-    .where(IS_USER_COMPETITOR, Event.status != EventStatus.CANCELLED)
-)
-PLACING_QUERY = USER_COMPETITORS.add_columns(
-    func.avg(Competitor.placing).label("average_placing"),
-    func.min(Competitor.placing).label("best_placing"),
-)
-MATCH_COUNT_QUERY = (
-    USER_COMPETITORS.add_columns(
-        func.count().filter(IS_PLAYED_WIN).label("wins"),
-        func.count().filter(IS_DRAW).label("draws"),
-        func.count().filter(~IS_FORFEIT).label("played"),
-        func.count().filter(IS_WIN, Match.allows_draw).label("league_wins"),
-        func.count().filter(IS_WIN, ~Match.allows_draw).label("rounds_won"),
+MATCH_CONDITIONS = {
+    "wins": IS_PLAYED_WIN,
+    "draws": IS_DRAW,
+    "played": ~IS_FORFEIT,
+    "league_wins": IS_WIN & Match.allows_draw,
+    "rounds_won": IS_WIN & ~Match.allows_draw,
+}
+# One row for each event that the user has competed in.
+EVENT_COUNTS = (
+    select(
+        Competitor.placing,
+        *(
+            func.count(Match.id).filter(condition).label(name)
+            for name, condition in MATCH_CONDITIONS.items()
+        ),
     )
-    .join(Match, IS_OWN_MATCH)
-    .where(IS_FINISHED)
+    .join_from(Competitor, Event, Event.id == Competitor.event_id)
+    .outerjoin(Match, IS_OWN_MATCH & IS_FINISHED)
+    .where(build_user_condition(bindparam("user_id")), Event.status != EventStatus.CANCELLED)
+    .group_by(Competitor.id)
+    .subquery()
+)
+TOTALS_QUERY = select(
+    func.avg(EVENT_COUNTS.c.placing).label("average_placing"),
+    func.min(EVENT_COUNTS.c.placing).label("best_placing"),
+    *(
+        func.coalesce(func.sum(EVENT_COUNTS.c[name]), 0).cast(Integer).label(name)
+        for name in MATCH_CONDITIONS
+    ),
 )
 
 
@@ -56,16 +64,15 @@ class Totals:
 
 def compute_totals(user_id: UUID) -> Totals:
     """A forfeit counts in `points` only. A ratio with a zero denominator is None."""
-    counts = db.session.execute(MATCH_COUNT_QUERY, {"user_id": user_id}).one()
-    placings = db.session.execute(PLACING_QUERY, {"user_id": user_id}).one()
-    decided_count = counts.played - counts.draws
-    league_points = counts.league_wins * WIN_POINTS + counts.draws * DRAW_POINTS
+    row = db.session.execute(TOTALS_QUERY, {"user_id": user_id}).one()
+    decided_count = row.played - row.draws
+    league_points = row.league_wins * WIN_POINTS + row.draws * DRAW_POINTS
     return Totals(
-        win_rate=counts.wins / decided_count if decided_count else None,
-        average_placing=placings.average_placing,
-        best_placing=placings.best_placing,
-        points=league_points + counts.rounds_won * BRACKET_ROUND_POINTS,
-        wins=counts.wins,
-        draws=counts.draws,
-        losses=decided_count - counts.wins,
+        win_rate=row.wins / decided_count if decided_count else None,
+        average_placing=row.average_placing,
+        best_placing=row.best_placing,
+        points=league_points + row.rounds_won * BRACKET_ROUND_POINTS,
+        wins=row.wins,
+        draws=row.draws,
+        losses=decided_count - row.wins,
     )
