@@ -47,7 +47,10 @@ test('a score whose server process is killed is sent again by itself', async ({
     process.kill(workerId, 'SIGKILL');
   }
 
-  await expect.poll(() => countAppliedResults(tournament), RECOVERY_TIMEOUT).toEqual([1, 0, 0]);
+  // Unlike `expect.poll`, `toPass` retries when the test's own connection is reset by the kill.
+  await expect(async () => {
+    expect(await countAppliedResults(tournament)).toEqual([1, 0, 0]);
+  }).toPass(RECOVERY_TIMEOUT);
   await expect(page.getByText(/not sent yet/)).toHaveCount(0);
 });
 
