@@ -16,6 +16,7 @@ from roundcall.core.api import BEARER_SECURITY_SCHEME, Api
 from roundcall.core.configuration import load_configuration
 from roundcall.core.database import db
 from roundcall.core.error_handlers import register_error_handlers
+from roundcall.core.json_provider import JsonProvider
 from roundcall.core.mail import mail
 from roundcall.core.rate_limits import limiter
 from roundcall.core.realtime import initialize_realtime
@@ -40,6 +41,7 @@ def create_app(
 ) -> Flask:
     """`socket_async_mode` is "gevent" under gunicorn, whose workers are monkey-patched."""
     app = Flask("roundcall", static_folder=None)
+    app.json = JsonProvider(app)
     app.config.update(load_configuration(environment))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=app.config["TRUSTED_PROXY_COUNT"], x_proto=0

@@ -9,15 +9,15 @@ from uuid import UUID
 
 import psycopg
 from flask import Flask, current_app, request
-from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import join_room, leave_room, rooms
 from jwt import PyJWTError
 
-from roundcall.accounts.permissions import can_join_user_room, find_session_user_id, get_session_id
+from roundcall.accounts.permissions import can_join_user_room, find_session_user_id, verify_token
 from roundcall.core.configuration import DATABASE_CONNECTION_ARGUMENTS
 from roundcall.core.database import db
+from roundcall.core.errors import UnauthorizedError
 from roundcall.core.realtime import ACCESS_CHANGE_CHANNEL, socketio
 from roundcall.events.permissions import can_join_event_room
 from roundcall.messages.permissions import can_join_team_room, can_join_thread_room
@@ -68,12 +68,11 @@ def can_join_room(room: str, user_id: UUID) -> bool:
 
 def authenticate_token(token: str) -> SocketIdentity:
     try:
-        claims = decode_token(token)
-    except (JWTExtendedException, PyJWTError) as error:
+        session_id = verify_token(token, "access")
+    except (JWTExtendedException, PyJWTError, UnauthorizedError) as error:
         raise SocketRefusedError("unauthorized") from error
-    session_id = get_session_id(claims)
     user_id = find_session_user_id(session_id)
-    if user_id is None or claims["type"] != "access":
+    if user_id is None:
         raise SocketRefusedError("unauthorized")
     return SocketIdentity(user_id, session_id)
 

@@ -8,13 +8,26 @@ from uuid import UUID, uuid4
 import sqlalchemy as sa
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.orm import DeclarativeBase, Mapped, QueryableAttribute, mapped_column
 
 from roundcall.core.clock import get_current_time
 
 
 def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_class]
+
+
+def cast_to_text(column: QueryableAttribute[Any]) -> sa.Label[Any]:
+    """Select an ID as text. A UUID object is slow to create, hash, compare and format."""
+    return sa.cast(column, sa.Text).label(column.key)
+
+
+def match_any(column: QueryableAttribute[Any], parameter_name: str) -> sa.ColumnElement[bool]:
+    """Return the condition that `column` is in the list `parameter_name`.
+
+    With `in_`, SQLAlchemy would render the statement again for each execution.
+    """
+    return column == sa.any_(sa.bindparam(parameter_name, type_=ARRAY(column.type)))
 
 
 class Model(DeclarativeBase):

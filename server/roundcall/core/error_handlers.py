@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from typing import Any
 
-from flask import Flask, current_app, request
+from flask import Flask, Response, current_app, json, request
 from flask.typing import ResponseReturnValue
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -39,7 +39,8 @@ def flatten_field_errors(messages: Any, path: tuple[str, ...]) -> Iterator[tuple
 
 
 def handle_api_error(error: ApiError) -> ResponseReturnValue:
-    return error.body, error.status_code
+    # An error can quote invalid input, such as a lone surrogate, which orjson refuses to encode.
+    return Response(json.dumps(error.body), error.status_code, mimetype="application/json")
 
 
 def handle_http_exception(error: HTTPException) -> ResponseReturnValue:

@@ -2,25 +2,41 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
-from roundcall.accounts.permissions import get_current_user_id
-from roundcall.core.database import db
+from roundcall.accounts.models import UserSession
+from roundcall.accounts.permissions import authenticate_request
 from roundcall.core.errors import ForbiddenError, NotFoundError
 from roundcall.entries.models import Entry, Team
-from roundcall.events.permissions import EventAccess, get_event_access
+from roundcall.events.permissions import (
+    EventAccess,
+    build_access_query,
+    get_request_access,
+    resolve_row_access,
+)
+
+IS_OWN_ENTRY = Entry.user_id == UserSession.user_id
+ENTRY_ACCESS_QUERY = build_access_query(
+    select(Entry.event_id).where(Entry.id == bindparam("entry_id")).scalar_subquery()
+).add_columns(exists().where(Entry.id == bindparam("entry_id"), IS_OWN_ENTRY).label("is_owner"))
+TEAM_ACCESS_QUERY = build_access_query(
+    select(Team.event_id).where(Team.id == bindparam("team_id")).scalar_subquery()
+).add_columns(
+    exists()
+    .where(Entry.team_id == bindparam("team_id"), IS_OWN_ENTRY, Entry.is_captain)
+    .label("is_captain")
+)
 
 
 def is_event_organizer(event_id: UUID) -> bool:
-    return get_event_access(event_id, get_current_user_id()) >= EventAccess.ORGANIZER
+    return get_request_access(event_id) >= EventAccess.ORGANIZER
 
 
 def get_entry_roles(entry_id: UUID) -> tuple[bool, bool]:
     """Return `(is_owner, is_organizer)` of the current user, or answer 404 if neither holds."""
-    user_id = get_current_user_id()
-    entry = db.session.get(Entry, entry_id)
-    access = get_event_access(entry.event_id, user_id) if entry else EventAccess.NONE
-    is_owner = entry is not None and entry.user_id == user_id and access != EventAccess.NONE
+    row = authenticate_request(ENTRY_ACCESS_QUERY, entry_id=entry_id)
+    access = resolve_row_access(row, row.user_id)
+    is_owner = row.is_owner and access != EventAccess.NONE
     is_organizer = access >= EventAccess.ORGANIZER
     if not (is_owner or is_organizer):
         raise NotFoundError("Entry")
@@ -44,13 +60,6 @@ def require_entry_organizer(entry_id: UUID) -> None:
 
 
 def require_team_captain_or_organizer(team_id: UUID) -> None:
-    is_captain = db.session.scalar(
-        select(
-            exists().where(
-                Entry.team_id == team_id, Entry.user_id == get_current_user_id(), Entry.is_captain
-            )
-        )
-    )
-    team = db.session.get(Team, team_id)
-    if team is None or not (is_captain or is_event_organizer(team.event_id)):
+    row = authenticate_request(TEAM_ACCESS_QUERY, team_id=team_id)
+    if not (row.is_captain or resolve_row_access(row, row.user_id) >= EventAccess.ORGANIZER):
         raise NotFoundError("Team")

@@ -5,9 +5,17 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from roundcall.core.database import db
+from roundcall.core.database import db, match_any
 from roundcall.core.errors import NotFoundError
 from roundcall.events.models import Event
+
+EVENT_LOCK_QUERY = (
+    select(Event)
+    .where(match_any(Event.id, "event_ids"))
+    .order_by(Event.id)
+    # FOR NO KEY UPDATE lets other transactions insert rows that refer to the event.
+    .with_for_update(key_share=True)
+)
 
 
 def lock_events(event_ids: Collection[UUID]) -> Sequence[Event]:
@@ -18,13 +26,7 @@ def lock_events(event_ids: Collection[UUID]) -> Sequence[Event]:
     """
     db.session.flush()
     db.session.expire_all()
-    return db.session.scalars(
-        select(Event)
-        .where(Event.id.in_(event_ids))
-        .order_by(Event.id)
-        # FOR NO KEY UPDATE lets other transactions insert rows that refer to the event.
-        .with_for_update(key_share=True)
-    ).all()
+    return db.session.scalars(EVENT_LOCK_QUERY, {"event_ids": list(event_ids)}).all()
 
 
 def lock_event(event_id: UUID) -> Event:

@@ -2,29 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 
-from roundcall.core.database import db
-from roundcall.core.errors import NotFoundError
-from roundcall.events.permissions import require_event_organizer, require_event_viewer
+from roundcall.accounts.permissions import SessionRow, authenticate_request
+from roundcall.events.models import Event
+from roundcall.events.permissions import EventAccess, build_access_query, require_row_access
 from roundcall.matches.models import Match
 
-MATCH_LOCATION_QUERY = select(Match.event_id, Match.bracket_id, Match.number).where(
-    Match.id == bindparam("match_id")
-)
+MATCH_ACCESS_QUERY = build_access_query(
+    select(Match.event_id).where(Match.id == bindparam("match_id")).scalar_subquery()
+).add_columns(Event.id.label("event_id"))
 
 
-def get_match_location(match_id: UUID) -> Row[UUID, UUID, int]:
-    """Return the match's `event_id`, `bracket_id` and `number`, which never change."""
-    location = db.session.execute(MATCH_LOCATION_QUERY, {"match_id": match_id}).first()
-    if location is None:
-        raise NotFoundError("Match")
-    return location
+def get_match_access_row(match_id: UUID) -> SessionRow:
+    return authenticate_request(MATCH_ACCESS_QUERY, match_id=match_id)
 
 
 def require_match_viewer(match_id: UUID) -> None:
-    require_event_viewer(get_match_location(match_id).event_id)
+    require_row_access(get_match_access_row(match_id), EventAccess.VIEWER, "Match")
 
 
 def require_match_organizer(match_id: UUID) -> None:
-    require_event_organizer(get_match_location(match_id).event_id)
+    require_row_access(get_match_access_row(match_id), EventAccess.ORGANIZER, "Match")

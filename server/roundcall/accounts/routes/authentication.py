@@ -2,7 +2,6 @@ from typing import Any
 from urllib.parse import urlencode
 
 from flask import Response, current_app, redirect
-from flask_jwt_extended import get_jwt
 from werkzeug.wrappers import Response as RedirectResponse
 
 from roundcall.accounts import schemas
@@ -83,7 +82,7 @@ def sign_in_with_provider(body: dict[str, Any]) -> Tokens:
 @blueprint.response(200, schemas.TokensSchema)
 def refresh_tokens() -> Tokens:
     """The bearer token is the refresh token."""
-    return sessions.refresh_session(get_session_id(get_jwt()))
+    return sessions.refresh_session(get_session_id("refresh"))
 
 
 @blueprint.post("/auth/sign-out")
@@ -91,4 +90,4 @@ def refresh_tokens() -> Tokens:
 @blueprint.response(204)
 def sign_out() -> None:
     """Revoke this device's tokens and close its sockets."""
-    sessions.revoke_session(get_session_id(get_jwt()), get_current_user_id())
+    sessions.revoke_session(get_session_id(), get_current_user_id())

@@ -56,10 +56,6 @@ class EventPreviewSchema(ResponseSchema):
     role = fields.String(validate=validate.OneOf(["preview", "viewer", "organizer", "owner"]))
     my_entry = fields.Nested(OwnEntrySummarySchema, allow_none=True)
 
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        """Marshmallow's default first probes for `__getitem__`, which is slow on an EventView."""
-        return getattr(obj, attr)
-
 
 class EventSummarySchema(EventPreviewSchema):
     format = fields.Enum(EventFormat, by_value=True)

@@ -17,7 +17,7 @@ from roundcall.matches.competitors import Payload
 from roundcall.matches.models import Match
 from roundcall.matches.operations.event_edit import EventEdit
 from roundcall.matches.payloads import fetch_matches
-from roundcall.matches.permissions import get_match_location
+from roundcall.matches.permissions import get_match_access_row
 
 MATCH_ROW_QUERY = select(Match).where(Match.id == bindparam("match_id"))
 
@@ -26,7 +26,7 @@ class MatchEdit:
     """Locks the match's event. `row` and `match` hold the state before the change."""
 
     def __init__(self, match_id: UUID, author_id: UUID) -> None:
-        self.event = lock_event(get_match_location(match_id).event_id)
+        self.event = lock_event(get_match_access_row(match_id).event_id)
         require_uncancelled_event(self.event)
         row = db.session.scalar(MATCH_ROW_QUERY, {"match_id": match_id})
         # The bracket may have been generated again before the lock was granted.

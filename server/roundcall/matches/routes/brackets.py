@@ -106,4 +106,4 @@ def update_competitor(body: dict[str, Any], event_id: UUID, entry_id: UUID) -> N
 @blueprint.response(200, PlacingPageSchema)
 def list_placings(event_id: UUID) -> Response:
     """List the final placings of all groups. The list is empty until every match is played."""
-    return jsonify(items=lists.list_placings(event_id), nextCursor=None)
+    return jsonify({"items": lists.list_placings(event_id), "nextCursor": None})
