@@ -1,5 +1,6 @@
 const INITIAL_STATE = {
   isConnected: true,
+  fontScale: 1,
   cameraPermission: 'undetermined',
   notificationPermission: 'undetermined',
   areExactAlarmsAllowed: true,

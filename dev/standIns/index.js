@@ -3,6 +3,7 @@ import LinearGradientStandIn from './components/LinearGradientStandIn';
 import { createDeviceState } from './createDeviceState';
 import { createSharedStandIns } from './createSharedStandIns';
 import { pickImagesFromFiles } from './pickImagesFromFiles';
+import { simulateFontScale } from './simulateFontScale';
 
 const DEVICE_STATE_KEY = 'device:state';
 
@@ -30,8 +31,14 @@ const createPersistentDeviceState = () => {
  * Playwright reach `controls` as `window.standIns`.
  */
 export const createStandIns = ({ apiUrl }) => {
+  const deviceState = createPersistentDeviceState();
+  const { fontScale } = deviceState.getState();
+  if (fontScale !== 1) {
+    simulateFontScale(fontScale);
+  }
+
   const { services, controls } = createSharedStandIns({
-    deviceState: createPersistentDeviceState(),
+    deviceState,
     storage: createBrowserStorage('app'),
     secureStorage: createBrowserStorage('keychain'),
   });

@@ -24,7 +24,13 @@ export async function listAccessibilityViolations(page) {
   }
   const violations = await page.evaluate(
     async (options) => (await window.axe.run(options)).violations,
-    { runOnly: RULES, resultTypes: ['violations'], selectors: false, preload: false },
+    {
+      runOnly: RULES,
+      resultTypes: ['violations'],
+      selectors: false,
+      preload: false,
+      iframes: false,
+    },
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ any, html }) => {

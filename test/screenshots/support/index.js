@@ -3,46 +3,50 @@ import { ROOT_DIRECTORY } from '../../../dev/stack/settings';
 import { expect, goOffline, sharedDataTest as test } from '../../e2e/support';
 import { listAccessibilityViolations } from './accessibility';
 import { createPhone } from './phone';
-import { isSelected, selection, sizes, themes } from './selection';
+import { isSelected, selection } from './selection';
 import { waitForIdleFrame } from './settling';
 import { createTranslator } from './translator';
 import { listPageVariants } from './variants';
 
 const resolveValue = (value, data) => (typeof value === 'function' ? value(data) : value);
 
-async function openScenario(phone, { scenario, state, language, data, factories }) {
-  const { page } = phone;
+async function openScenario(phone, variant) {
+  const { scenario, state, language, sizes, themes, fontScale, data, factories } = variant;
+  const { page, waitUntilSettled } = phone;
   await phone.setSize(sizes[0]);
   await page.emulateMedia({ colorScheme: themes[0] });
   await phone.startApp({
     user: resolveValue(scenario.user, data),
     path: resolveValue(scenario.path, data),
-    deviceState: scenario.deviceState,
+    deviceState: { ...scenario.deviceState, fontScale },
     interceptsSession: scenario.interceptsSession,
     state,
   });
   if (scenario.prepare) {
-    await phone.waitUntilSettled();
-    await scenario.prepare({ page, t: createTranslator(language), data, factories });
+    await waitUntilSettled();
+    const t = createTranslator(language);
+    await scenario.prepare({ page, t, data, factories, waitUntilSettled });
   }
   if (state === 'offline') {
-    await phone.waitUntilSettled();
+    await waitUntilSettled();
     await goOffline(page);
   }
 }
 
-/** Writes one picture for each size and theme, and returns axe's violations at the first size. */
-async function captureImages(phone, pathPrefix) {
+/** Writes one picture for each size and theme, and returns axe's violations. */
+async function captureImages(phone, { language, sizes, themes }, pathPrefix) {
   const violations = [];
   for (const [sizeIndex, size] of sizes.entries()) {
     await phone.setSize(size);
     await phone.waitUntilSettled();
     // Starting with the current theme saves one render of the whole app.
-    for (const theme of sizeIndex % 2 === 0 ? themes : themes.toReversed()) {
+    const orderedThemes = sizeIndex % 2 === 0 ? themes : themes.toReversed();
+    for (const theme of orderedThemes) {
       await phone.page.emulateMedia({ colorScheme: theme });
       await waitForIdleFrame(phone.page);
-      await phone.page.screenshot({ path: `${pathPrefix}.${size}.${theme}.png`, caret: 'initial' });
-      if (sizeIndex === 0) {
+      await phone.saveScreenshot(`${pathPrefix}.${size}.${theme}.png`);
+      // Colors do not depend on the language, so a translation is checked in one theme per size.
+      if (language === 'en' || theme === orderedThemes[0]) {
         violations.push(...(await listAccessibilityViolations(phone.page)));
       }
     }
@@ -54,11 +58,11 @@ async function captureImages(phone, pathPrefix) {
 async function renderVariant(phone, variant, pathPrefix) {
   try {
     await openScenario(phone, variant);
-    const violations = await captureImages(phone, pathPrefix);
+    const violations = await captureImages(phone, variant, pathPrefix);
     const errors = variant.scenario.allowsErrors ? [] : await phone.listErrors();
     return [...new Set(violations), ...errors];
   } catch (error) {
-    await phone.page.screenshot({ path: `${pathPrefix}.failed.png` });
+    await phone.saveScreenshot(`${pathPrefix}.failed.png`);
     return [error.message];
   } finally {
     await phone.stopApp();
@@ -102,4 +106,6 @@ export function defineScenarios(feature, { seed, scenarios }) {
 }
 
 export { loadDemoData } from '../../../dev/demo';
+export * from './steps';
 export { loadStressData } from './stressData';
+export { ALL_STATES } from './variants';

@@ -1,3 +1,5 @@
+import fs from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { createStorageState, listReportedErrors } from '../../e2e/support/appPage';
 import { interceptApi, isAffectedByState } from './interception';
 import { watchActivity } from './settling';
@@ -12,6 +14,13 @@ const replaceLocalStorage = (page, entries) =>
     window.localStorage.clear();
     items.forEach(({ name, value }) => window.localStorage.setItem(name, value));
   }, entries);
+
+// A phone draws no outline around the control that was last pressed.
+function hideFocusOutline() {
+  const styleSheet = new window.CSSStyleSheet();
+  styleSheet.replaceSync(':where(:focus-visible) { outline: none }');
+  document.adoptedStyleSheets = [styleSheet];
+}
 
 /**
  * Opens one page that starts the app many times. A reused page keeps V8's compiled bundle, which
@@ -28,7 +37,10 @@ export async function createPhone({ browser, origin, language, scale }) {
   const session = await context.newCDPSession(page);
   const activity = watchActivity(page);
   let pageErrors = [];
+  let interception = {};
+  await interceptApi(session, () => interception);
   page.on('pageerror', (error) => pageErrors.push(error.stack));
+  await page.addInitScript(hideFocusOutline);
   await page.goto(STATIC_DOCUMENT_PATH);
 
   return {
@@ -40,13 +52,21 @@ export async function createPhone({ browser, origin, language, scale }) {
       await page.setViewportSize(PHONES[size].viewport);
     },
 
+    async saveScreenshot(filePath) {
+      const { data } = await session.send('Page.captureScreenshot', { optimizeForSpeed: true });
+      await fs.mkdir(dirname(filePath), { recursive: true });
+      await fs.writeFile(filePath, data, 'base64');
+    },
+
     async startApp({ user, path, deviceState, state, interceptsSession }) {
       const [{ localStorage }] = createStorageState({ origin, user, deviceState }).origins;
       await replaceLocalStorage(page, localStorage);
-      await interceptApi(page, { state, language, interceptsSession });
+      interception = { state, language, interceptsSession };
       pageErrors = [];
       activity.reset(
-        (request) => state === 'loading' && isAffectedByState(request, { interceptsSession }),
+        (request) =>
+          state === 'loading' &&
+          isAffectedByState({ url: request.url(), method: request.method() }, interception),
       );
       await page.goto(path);
       await page.locator('#root > *').first().waitFor({ state: 'attached' });

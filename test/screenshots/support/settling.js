@@ -1,8 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { isApiRequest } from './interception';
 
 const QUIET_PERIOD_MS = 250;
-const POLL_INTERVAL_MS = 80;
+const STILL_FRAME_COUNT = 4;
+const MOTION_TIMEOUT_MS = 3000;
 const SETTLE_TIMEOUT_MS = 30_000;
 
 /** Waits for fonts, then for the layout passes that follow a change. */
@@ -14,8 +14,32 @@ export const waitForIdleFrame = (page) =>
   });
 
 /**
- * Tracks a page's requests. `waitUntilSettled` waits until they have paused and the app has
- * rendered. `reset(predicate)` names the requests that never end, which do not count.
+ * Runs in the page. Resolves after `frameCount` consecutive frames without a DOM change, a scroll
+ * or a finite CSS animation, or after `timeout` ms of continuous motion.
+ */
+async function waitUntilStill({ frameCount, timeout }) {
+  let stillFrameCount = 0;
+  const recordMotion = () => {
+    stillFrameCount = 0;
+  };
+  const isFiniteAndRunning = ({ playState, effect }) =>
+    playState === 'running' && effect.getTiming().iterations !== Infinity;
+
+  const observer = new window.MutationObserver(recordMotion);
+  observer.observe(document, { subtree: true, childList: true, attributes: true });
+  document.addEventListener('scroll', recordMotion, true);
+  const deadline = Date.now() + timeout;
+  while (stillFrameCount < frameCount && Date.now() < deadline) {
+    stillFrameCount = document.getAnimations().some(isFiniteAndRunning) ? 0 : stillFrameCount + 1;
+    await new Promise(requestAnimationFrame);
+  }
+  observer.disconnect();
+  document.removeEventListener('scroll', recordMotion, true);
+}
+
+/**
+ * Tracks a page's requests. `waitUntilSettled` waits until they have paused and the screen is
+ * still. `reset(predicate)` names the requests that never end, which do not count.
  */
 export function watchActivity(page) {
   const pendingRequests = new Set();
@@ -50,7 +74,10 @@ export function watchActivity(page) {
         if (Date.now() > deadline) {
           throw new Error(`Requests were still active after ${SETTLE_TIMEOUT_MS} ms.`);
         }
-        await sleep(POLL_INTERVAL_MS);
+        await page.evaluate(waitUntilStill, {
+          frameCount: STILL_FRAME_COUNT,
+          timeout: MOTION_TIMEOUT_MS,
+        });
         await waitForIdleFrame(page);
       } while (!isQuiet());
     },

@@ -3,22 +3,38 @@ const PHONES = {
   '320x568': { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
 
+const ALL_STATES = ['content', 'loading', 'empty', 'error', 'offline'];
+
+// The state `largeText` is `content` with the system's font size doubled.
 const DIMENSIONS = {
-  state: ['content', 'loading', 'empty', 'error', 'offline'],
+  state: [...ALL_STATES, 'largeText'],
   language: ['en', 'ja', 'es'],
   theme: ['dark', 'light'],
   size: Object.keys(PHONES),
 };
 
-/** Lists the `{ state, language }` pairs of a scenario. Each needs a page load of its own. */
-function listPageVariants(scenario, selection) {
+const LARGE_TEXT_DEFAULTS = { language: ['en'], theme: ['light'], size: ['390x844'], fontScale: 2 };
+
+function listStates(scenario) {
   const defaultStates = scenario.prepare ? ['content'] : ['content', 'loading', 'error', 'offline'];
-  return (scenario.states ?? defaultStates)
+  const states = scenario.states ?? defaultStates;
+  return states.includes('content') ? [...states, 'largeText'] : states;
+}
+
+/** Lists a scenario's variants. Each is one page load, captured in its `sizes` and `themes`. */
+function listPageVariants(scenario, selection) {
+  return listStates(scenario)
     .filter((state) => selection.state?.includes(state) ?? true)
     .flatMap((state) => {
-      const languages = selection.language ?? (state === 'content' ? DIMENSIONS.language : ['en']);
-      return languages.map((language) => ({ state, language }));
+      const defaults = state === 'largeText' ? LARGE_TEXT_DEFAULTS : DIMENSIONS;
+      return (selection.language ?? defaults.language).map((language) => ({
+        state,
+        language,
+        sizes: selection.size ?? defaults.size,
+        themes: selection.theme ?? defaults.theme,
+        fontScale: defaults.fontScale ?? 1,
+      }));
     });
 }
 
-module.exports = { DIMENSIONS, PHONES, listPageVariants };
+module.exports = { ALL_STATES, DIMENSIONS, PHONES, listPageVariants };

@@ -16,9 +16,7 @@ async function captureImages(page, pathPrefix, pageSizes) {
       await page.emulateMedia({ colorScheme });
       await waitForIdleFrame(page);
       await page.screenshot({ path: `${pathPrefix}.${size}.${colorScheme}.png` });
-      if (size === pageSizes[0]) {
-        expect.soft(await listAccessibilityViolations(page), pathPrefix).toEqual([]);
-      }
+      expect.soft(await listAccessibilityViolations(page), pathPrefix).toEqual([]);
     }
   }
 }
