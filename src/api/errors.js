@@ -16,11 +16,11 @@ const listCandidateKeys = (section, code) =>
 
 const translateFirstKey = (keys, values) => i18n.t(keys, { replace: values, count: values?.count });
 
-/** Returns true when the request got no response. */
-export const isConnectionError = (error) => error?.status === null;
+/** Returns true when a proxy or a captive portal responded in place of the server. */
+export const isProxyError = (error) => error?.code === 'http_error';
 
 /** Returns true when the server answered that the resource is gone or forbidden. */
-export const isAccessError = (error) => error?.status === 403 || error?.status === 404;
+export const isAccessError = (error) => [403, 404].includes(error?.status) && !isProxyError(error);
 
 /** Translates the error's code, else the code of its first field, else its HTTP status. */
 export const getErrorMessage = (error) => {

@@ -8,11 +8,11 @@ import { joinDetails } from '../../../utils/text';
 export const getMatchBadge = (match, t) => {
   const { syncStatus, report, status, station, scheduledAt } = match;
   if (syncStatus) {
-    const isConflict = syncStatus === 'conflict';
+    const isError = ['conflict', 'failing'].includes(syncStatus);
     return {
       label: t(`scoring.syncStatuses.${syncStatus}`),
-      tone: isConflict ? 'error' : 'warning',
-      icon: isConflict ? 'alert-circle-outline' : 'cloud-off-outline',
+      tone: isError ? 'error' : 'warning',
+      icon: isError ? 'alert-circle-outline' : 'cloud-off-outline',
     };
   }
   if (report) {

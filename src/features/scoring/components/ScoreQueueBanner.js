@@ -31,6 +31,7 @@ const ScoreQueueBanner = ({ style }) => {
   const scores = useSelector(selectQueuedScores);
   const isOverdue = useIsOverdue(scores.length > 0);
   const conflictCount = scores.filter((score) => score.refusal).length;
+  const failingCount = scores.filter((score) => score.isFailing).length;
   const sharedProps = { style, onAction: () => navigation.navigate('ScoreConflicts') };
 
   if (conflictCount > 0) {
@@ -39,6 +40,16 @@ const ScoreQueueBanner = ({ style }) => {
         tone="error"
         message={t('scoring.queue.conflictCount', { count: conflictCount })}
         actionLabel={t('scoring.queue.review')}
+        {...sharedProps}
+      />
+    );
+  }
+  if (failingCount > 0 && isOnline) {
+    return (
+      <Banner
+        tone="error"
+        message={t('scoring.queue.failingCount', { count: failingCount })}
+        actionLabel={t('scoring.queue.view')}
         {...sharedProps}
       />
     );

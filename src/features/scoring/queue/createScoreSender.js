@@ -1,18 +1,23 @@
+import { isProxyError } from '../../../api/errors';
 import { selectIsOnline } from '../../../store/connectionSlice';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { getBackoffDelay } from '../../../utils/backoff';
 import { refreshStaleBrackets, scoringApi } from '../api';
-import { findNextScore } from './dependencies';
-import { acknowledgeScore, recordRefusal } from './queueActions';
+import { listSendableScores } from './dependencies';
+import { acknowledgeScore, markScoreAsFailing, recordRefusal } from './queueActions';
 import { selectQueuedScores } from './scoreQueueSlice';
 
 const MAX_RETRY_DELAY_MS = 15000;
+// The number of 5xx responses after which the user is told about a score.
+const FAILING_THRESHOLD = 3;
 // 401 signs the user out; the score is sent after the same user signs in again.
 const TRANSIENT_STATUSES = [401, 408, 429];
 
-// An `http_error` comes from a proxy, so the server has not judged the score.
-const isRefusal = ({ status, code }) =>
-  status >= 400 && status < 500 && !TRANSIENT_STATUSES.includes(status) && code !== 'http_error';
+const isRefusal = (error) =>
+  error.status >= 400 &&
+  error.status < 500 &&
+  !TRANSIENT_STATUSES.includes(error.status) &&
+  !isProxyError(error);
 
 const buildRequestBody = ({ result, version, sideA, sideB, clearMatchIds }) => ({
   ...(result.forfeitSide
@@ -24,18 +29,38 @@ const buildRequestBody = ({ result, version, sideA, sideB, clearMatchIds }) => (
   clearMatchIds,
 });
 
-/** Sends the queued scores of `userId` in order, one at a time, and retries with backoff. */
+/**
+ * Sends the queued scores of `userId` in order, one at a time. Every failure pauses the whole queue
+ * with backoff. A score that the server failed on then goes after those that do not depend on it.
+ */
 export const createScoreSender = ({ store, persistor, userId, onRefused, reportError }) => {
   const { dispatch, getState } = store;
   let isSending = false;
   let isStopped = false;
   let failureCount = 0;
   let retryTimer = null;
+  // Both by score ID.
+  const deferralTimes = new Map();
+  const serverErrorCounts = new Map();
+
+  const deferScore = (score) => deferralTimes.set(score.id, Date.now());
+  const getDeferralTime = (score) => deferralTimes.get(score.id) ?? 0;
 
   const getNextScore = () => {
     const state = getState();
     const canSend = !isStopped && selectIsOnline(state) && selectCurrentUserId(state) === userId;
-    return canSend ? findNextScore(selectQueuedScores(state)) : undefined;
+    const scores = canSend ? listSendableScores(selectQueuedScores(state)) : [];
+    const earliestTime = Math.min(...scores.map(getDeferralTime));
+    return scores.find((score) => getDeferralTime(score) === earliestTime);
+  };
+
+  const recordServerError = async (score) => {
+    deferScore(score);
+    const errorCount = (serverErrorCounts.get(score.id) ?? 0) + 1;
+    serverErrorCounts.set(score.id, errorCount);
+    if (errorCount >= FAILING_THRESHOLD && !score.isFailing) {
+      await dispatch(markScoreAsFailing({ userId, scoreId: score.id }));
+    }
   };
 
   /** Resolves to false when `score` must be sent again later. */
@@ -46,6 +71,9 @@ export const createScoreSender = ({ store, persistor, userId, onRefused, reportE
         { track: false },
       ),
     );
+    if (error?.status >= 500) {
+      await recordServerError(score);
+    }
     if (error && !isRefusal(error)) {
       return false;
     }
@@ -58,6 +86,7 @@ export const createScoreSender = ({ store, persistor, userId, onRefused, reportE
     // The score leaves the queue only once the stored bracket has it. Otherwise a connection loss
     // or a restart at this point would show the match as unplayed. Sending it again is harmless.
     if (!(await dispatch(refreshStaleBrackets(match)))) {
+      deferScore(score);
       return false;
     }
     await persistor.flush();

@@ -60,6 +60,7 @@ export const createQueuedScore = ({ event, match, competitorsBySide, result }) =
   result: pickResult(result),
   enteredAt: new Date().toISOString(),
   refusal: null,
+  isFailing: false,
 });
 
 export const enqueueScore = (score) => updateQueue((scores) => [...scores, score]);
@@ -78,7 +79,10 @@ export const overrideRefusal = (score) => {
 };
 
 export const recordRefusal = ({ userId, scoreId, refusal }) =>
-  changeScore(scoreId, { refusal }, userId);
+  changeScore(scoreId, { refusal, isFailing: false }, userId);
+
+export const markScoreAsFailing = ({ userId, scoreId }) =>
+  changeScore(scoreId, { isFailing: true }, userId);
 
 /** Removes an acknowledged score, and moves later scores of its match to the new `version`. */
 export const acknowledgeScore = ({ userId, score, version }) =>

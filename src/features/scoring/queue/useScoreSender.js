@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { useToast } from '../../../components';
 import i18n from '../../../i18n';
@@ -11,13 +11,19 @@ import { createScoreSender } from './createScoreSender';
 import { loadQueue } from './queueActions';
 import { selectQueuedScores } from './scoreQueueSlice';
 
+// Marking a score as failing does not change this list, and so does not skip the backoff delay.
+const selectUnrefusedScoreIds = (state) =>
+  selectQueuedScores(state)
+    .filter(({ refusal }) => !refusal)
+    .map(({ id }) => id);
+
 /** Loads the current user's queue, and sends it whenever it changes or the phone reconnects. */
 const useScoreSender = () => {
   const { store, persistor } = useRuntime();
   const { reportError } = useServices().crashReports;
   const { showToast } = useToast();
   const userId = useSelector(selectCurrentUserId);
-  const scores = useSelector(selectQueuedScores);
+  const scoreIds = useSelector(selectUnrefusedScoreIds, shallowEqual);
   const isOnline = useIsOnline();
   const [sender, setSender] = useState(null);
 
@@ -42,7 +48,7 @@ const useScoreSender = () => {
 
   useEffect(() => {
     sender?.sendPendingScores();
-  }, [sender, scores, isOnline]);
+  }, [sender, scoreIds, isOnline]);
 };
 
 export default useScoreSender;

@@ -23,7 +23,7 @@ import { discardScore } from '../queue/queueActions';
 import { selectQueuedScores } from '../queue/scoreQueueSlice';
 import useQueueAction from '../useQueueAction';
 
-const WAITING_ICONS = { held: 'pause', queued: 'cloud-upload-outline' };
+const WAITING_ICONS = { failing: 'sync-alert', held: 'pause', queued: 'cloud-upload-outline' };
 
 const ScoreConflictsScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -59,7 +59,7 @@ const ScoreConflictsScreen = ({ navigation }) => {
       <ListRow
         key={score.id}
         icon={WAITING_ICONS[statuses.get(score.id)]}
-        tone="warning"
+        tone={score.isFailing ? 'error' : 'warning'}
         title={describeResult(score.result, score.competitorsBySide, t)}
         subtitle={joinDetails([pairing, getMatchLabel(score, t), score.eventTitle])}
         trailing={
@@ -95,7 +95,7 @@ const ScoreConflictsScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('scoring.queue.title')} isScrollable>
-      {['conflict', 'held', 'queued'].map(renderSection)}
+      {['conflict', 'failing', 'held', 'queued'].map(renderSection)}
       {scores.length === 0 && (
         <EmptyState
           icon="cloud-check-outline"
