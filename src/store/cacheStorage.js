@@ -1,4 +1,3 @@
-import { isAccessError } from '../api/errors';
 import { applyPatch, createPatch } from './jsonPatch';
 
 export const MAX_CACHE_LENGTH = 4000000;
@@ -11,8 +10,6 @@ const INDEX_KEY = 'cache:index';
 
 const getEntryKey = (cacheKey) => `cache:entry:${cacheKey}`;
 const getPatchKey = (cacheKey) => `cache:patch:${cacheKey}`;
-
-const isPersistable = (query) => query.data !== undefined && !isAccessError(query.error);
 
 /** An entry is stored as fulfilled even during a refetch, since other states are not rehydrated. */
 const buildEntry = (query, tags) => ({
@@ -93,7 +90,7 @@ export const createCacheStorage = (storage) => {
   /** Returns the cache keys within the bounds, and the texts of those that need a write. */
   const planWrite = ({ queries, provided }) => {
     const newestFirst = Object.entries(queries)
-      .filter(([, query]) => isPersistable(query))
+      .filter(([, query]) => query.data !== undefined)
       .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
       .slice(0, MAX_ENTRY_COUNT);
     const keptKeys = new Set();

@@ -45,10 +45,10 @@ test.each(['pending', 'rejected'])('a %s refetch is restored as fulfilled', asyn
   expect((await readQueries()).list).toMatchObject({ status: 'fulfilled', data: [1] });
 });
 
-test('data that the server no longer shows is removed', async () => {
+test('a query whose data was erased is removed', async () => {
   const { storage, writeQueries } = createCache();
   await writeQueries({ event: buildQuery({}) });
-  await writeQueries({ event: buildQuery({}, { status: 'rejected', error: { status: 404 } }) });
+  await writeQueries({ event: buildQuery(undefined, { status: 'rejected' }) });
 
   expect(await storage.getItem('cache:entry:event')).toBeNull();
 });

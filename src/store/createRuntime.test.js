@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { createFailingHandler } from '../../test/support/handlers';
 import { createTestRuntime } from '../../test/support/runtime';
 import { generatedApi } from '../api/generated/endpoints';
 import { selectCurrentUserId, selectIsSignedIn } from './sessionSlice';
@@ -22,14 +23,58 @@ const visitList = async ({ dispatch }) => {
   subscription.unsubscribe();
 };
 
+const refetchList = ({ dispatch }) =>
+  dispatch(endpoints.listEvents.initiate({}, { forceRefetch: true }));
+
 test('a visited list is readable offline after a restart', async () => {
   const runtime = await createTestRuntime();
   await visitList(runtime);
   runtime.controls.network.setConnected(false);
   const restarted = await runtime.restartRuntime();
-  await restarted.dispatch(endpoints.listEvents.initiate({}, { forceRefetch: true }));
+  await refetchList(restarted);
 
   expect(getCachedList(restarted)).toEqual(EMPTY_LIST);
+});
+
+describe.each([
+  [403, 'forbidden'],
+  [404, 'not_found'],
+])('after a %s and then an offline refetch', (status, code) => {
+  let runtime;
+
+  beforeEach(async () => {
+    runtime = await createTestRuntime();
+    await visitList(runtime);
+    await runtime.persistor.flush();
+    runtime.fakeApi.handlers.listEvents = createFailingHandler(status, code);
+    await refetchList(runtime);
+    runtime.controls.network.setConnected(false);
+    await refetchList(runtime);
+  });
+
+  test('the list is gone', () => {
+    expect(getCachedList(runtime)).toBeUndefined();
+  });
+
+  test('the list is gone after a restart', async () => {
+    expect(getCachedList(await runtime.restartRuntime())).toBeUndefined();
+  });
+
+  test('the list returns when access does', async () => {
+    runtime.fakeApi.handlers.listEvents = () => EMPTY_LIST;
+    runtime.controls.network.setConnected(true);
+
+    await waitFor(() => expect(getCachedList(runtime)).toEqual(EMPTY_LIST));
+  });
+});
+
+test("a captive portal's 403 keeps the cached list", async () => {
+  const runtime = await createTestRuntime();
+  await visitList(runtime);
+  runtime.fakeApi.handlers.listEvents = createFailingHandler(403);
+  await refetchList(runtime);
+
+  expect(getCachedList(runtime)).toEqual(EMPTY_LIST);
 });
 
 test('invalidation keeps a list that has no subscriber', async () => {

@@ -5,6 +5,7 @@ import { baseApi, CACHE_PERSIST_KEY } from '../api/baseApi';
 import scoreQueueReducer from '../features/scoring/queue/scoreQueueSlice';
 import { createCacheStorage } from './cacheStorage';
 import connectionReducer from './connectionSlice';
+import { eraseInaccessibleData } from './eraseInaccessibleData';
 import { featureReducers } from './featureReducers';
 import preferencesReducer from './preferencesSlice';
 import sessionReducer, { signedOut } from './sessionSlice';
@@ -53,7 +54,7 @@ const createRootReducer = (storage) => {
   return persistReducer(
     stateConfig,
     combineReducers({
-      [baseApi.reducerPath]: persistReducer(cacheConfig, baseApi.reducer),
+      [baseApi.reducerPath]: persistReducer(cacheConfig, eraseInaccessibleData(baseApi.reducer)),
       connection: connectionReducer,
       preferences: preferencesReducer,
       scoreQueue: scoreQueueReducer,

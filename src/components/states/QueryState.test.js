@@ -24,12 +24,11 @@ test('shows cached data when a refetch fails', async () => {
   expect(screen.getByText('Cached')).toBeOnTheScreen();
 });
 
-test('hides cached data when the resource is gone', async () => {
-  await renderQuery({
-    currentData: { title: 'Cached' },
-    isError: true,
-    error: { status: 404, code: 'not_found' },
-  });
+test('hides erased data during the next refetch, also with keepsPreviousData', async () => {
+  await renderQuery(
+    { data: { title: 'Cached' }, isFetching: true, error: { status: 404, code: 'not_found' } },
+    { keepsPreviousData: true },
+  );
 
   expect(screen.queryByText('Cached')).toBeNull();
 });

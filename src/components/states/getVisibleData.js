@@ -1,12 +1,6 @@
-import { isAccessError } from '../../api/errors';
-
 /**
- * Returns the data of an RTK Query result that may be displayed. Cached data survives a failed
- * refetch, unless the server answered that the resource is gone or forbidden.
+ * Returns the data of an RTK Query result that may be displayed. After a failure that is only the
+ * cache's: the hook's `data` also retains what a 403 or 404 has erased from the cache.
  */
-export const getVisibleData = (query, keepsPreviousData) => {
-  if (query.isError) {
-    return isAccessError(query.error) ? undefined : query.currentData;
-  }
-  return keepsPreviousData ? query.data : query.currentData;
-};
+export const getVisibleData = (query, keepsPreviousData) =>
+  keepsPreviousData && !query.error ? query.data : query.currentData;
