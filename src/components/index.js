@@ -63,4 +63,5 @@ export { default as SkeletonBlock } from './states/SkeletonBlock';
 export { default as SkeletonList } from './states/SkeletonList';
 export { default as Spinner } from './states/Spinner';
 export { getVisibleData } from './states/getVisibleData';
+export { useFontScale, useIsLargeText } from './useFontScale';
 export { useIsNarrowScreen } from './useIsNarrowScreen';

@@ -28,5 +28,6 @@ export const sizes = {
   input: 50,
   button: 52,
   floatingButton: 56,
+  header: 64,
   dialog: 340,
 };

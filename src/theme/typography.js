@@ -10,6 +10,12 @@ export const fonts = {
 /** The largest multiple of its size to which text follows the system setting. */
 export const MAX_FONT_SCALE = 2;
 
+/** Headings grow less than body text, as the system's own do, so that their words stay whole. */
+export const MAX_HEADING_FONT_SCALES = { display: 1.4, title: 1.5, heading: 1.7, subheading: 1.8 };
+
+/** The limit for bars that do not scroll, which would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },

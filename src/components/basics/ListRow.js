@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { useIsLargeText } from '../useFontScale';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import { Fill, Row } from './layout';
@@ -21,11 +22,21 @@ const ListRow = ({
   style,
   ...touchableProps
 }) => {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="bodySmall" color="textSecondary" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : tone} /> : leading}
       <Fill>
-        <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'} numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color={isDestructive ? 'error' : 'text'}
+          numberOfLines={isLargeText ? undefined : 2}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -33,12 +44,9 @@ const ListRow = ({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </Fill>
-      {value !== undefined && (
-        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -66,7 +74,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });
 
 export default ListRow;

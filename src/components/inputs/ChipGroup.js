@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../theme';
 import Chip from './Chip';
 
-const SCROLL_MARGIN = 96;
-
 /**
  * With `isMultiple`, `value` is an array. With `isScrollable`, the chips form one
- * line that extends over the parent's gutter and scrolls to the selected chip.
+ * line that extends over the parent's gutter and centers the selected chip.
  */
 const ChipGroup = ({
   options,
@@ -20,23 +19,27 @@ const ChipGroup = ({
   style,
 }) => {
   const scrollRef = useRef(null);
-  const [offsets, setOffsets] = useState({});
+  const isMotionReduced = useReducedMotion();
+  const [chipCenters, setChipCenters] = useState({});
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   const selectedValues = isMultiple ? (value ?? []) : [value];
-  const selectedOffset = isMultiple ? undefined : offsets[value];
+  const selectedCenter = isMultiple ? undefined : chipCenters[value];
 
   useEffect(() => {
-    if (selectedOffset !== undefined) {
-      scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
+    if (selectedCenter !== undefined && viewportWidth > 0) {
+      const offset = Math.min(selectedCenter - viewportWidth / 2, contentWidth - viewportWidth);
+      scrollRef.current.scrollTo({ x: Math.max(offset, 0), animated: !isMotionReduced });
     }
-  }, [selectedOffset]);
+  }, [selectedCenter, viewportWidth, contentWidth, isMotionReduced]);
 
   const toggleValue = (optionValue) =>
     selectedValues.includes(optionValue)
       ? selectedValues.filter((selectedValue) => selectedValue !== optionValue)
       : [...selectedValues, optionValue];
 
-  const recordOffset = (optionValue, { nativeEvent }) =>
-    setOffsets((current) => ({ ...current, [optionValue]: nativeEvent.layout.x }));
+  const recordCenter = (optionValue, { x, width }) =>
+    setChipCenters((current) => ({ ...current, [optionValue]: x + width / 2 }));
 
   const chips = (
     <View
@@ -55,7 +58,11 @@ const ChipGroup = ({
           count={option.count}
           disabled={disabled || option.disabled}
           onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
-          onLayout={isScrollable ? (event) => recordOffset(option.value, event) : undefined}
+          onLayout={
+            isScrollable
+              ? ({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)
+              : undefined
+          }
         />
       ))}
     </View>
@@ -67,6 +74,8 @@ const ChipGroup = ({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+      onContentSizeChange={setContentWidth}
       style={[styles.scroll, style]}
     >
       {chips}

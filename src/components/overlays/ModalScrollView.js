@@ -10,7 +10,7 @@ const INPUT_CLEARANCE = spacing.xxxl;
  * The scrolling body of a modal. The keyboard shrinks the modal, after which iOS does not scroll
  * the focused input back into view. KeyboardAwareScrollView would add the keyboard's height again.
  */
-const ModalScrollView = (scrollProps) => {
+const ModalScrollView = ({ onViewportHeightChange, ...scrollProps }) => {
   const scrollRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
@@ -37,6 +37,7 @@ const ModalScrollView = (scrollProps) => {
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => {
           viewportRef.current.height = nativeEvent.layout.height;
+          onViewportHeightChange?.(nativeEvent.layout.height);
         }}
         onScroll={({ nativeEvent }) => {
           viewportRef.current.offset = nativeEvent.contentOffset.y;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { sizes } from '../../theme';
 import { ModalLayerContext, useModalLayer } from './modalLayer';
 import { SetToastContext, ToastContext } from './toastContexts';
 import ToastHost from './ToastHost';
@@ -24,7 +25,7 @@ const OverlayProvider = ({ children }) => {
       <ToastContext value={toast}>
         <ModalLayerContext value={rootLayer}>
           {children}
-          <ToastHost />
+          <ToastHost topOffset={sizes.header} />
         </ModalLayerContext>
       </ToastContext>
     </SetToastContext>

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { ModalLayerContext, useModalLayer } from './modalLayer';
 import ToastHost from './ToastHost';
 import { useDismissalProps } from './useDismissalProps';
@@ -69,7 +69,7 @@ const PresentedModal = ({ isOpen, placement, label, onClose, onHidden, children 
           >
             {children}
           </KeyboardAvoidingView>
-          <ToastHost />
+          <ToastHost topOffset={spacing.xs} />
         </GestureHandlerRootView>
       </ModalLayerContext>
     </Modal>

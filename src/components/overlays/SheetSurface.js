@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { spacing, useStyles } from '../../theme';
+import { MAX_BAR_FONT_SCALE, spacing, useStyles } from '../../theme';
 import IconButton from '../basics/IconButton';
 import { Fill, Row, Stack } from '../basics/layout';
 import Text from '../basics/Text';
@@ -16,6 +17,9 @@ const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, c
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = usePanGesture({
@@ -43,15 +47,27 @@ const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, c
       ]}
     >
       <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.header}>
+        <View
+          collapsable={false}
+          style={[styles.header, Boolean(subtitle) && styles.headerWithSubtitle]}
+        >
           <View style={styles.handle} />
           <Row>
             <Fill>
-              <Text role="heading" variant="heading" numberOfLines={2}>
+              <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {title}
               </Text>
               {Boolean(subtitle) && (
-                <Text variant="bodySmall" color="textSecondary">
+                <Text
+                  variant="bodySmall"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
                   {subtitle}
                 </Text>
               )}
@@ -67,14 +83,19 @@ const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, c
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ModalScrollView style={styles.scroll} contentContainerStyle={styles.body}>
+        <ModalScrollView
+          onViewportHeightChange={setViewportHeight}
+          onContentSizeChange={(width, height) => setContentHeight(height)}
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
           {children}
         </ModalScrollView>
       ) : (
         <Fill style={styles.body}>{children}</Fill>
       )}
       {Boolean(footer) && (
-        <Stack gap="sm" style={styles.footer}>
+        <Stack gap="sm" style={[styles.footer, isOverflowing && styles.dividedFooter]}>
           {footer}
         </Stack>
       )}
@@ -82,7 +103,7 @@ const SheetSurface = ({ title, subtitle, footer, isScrollable = true, onClose, c
   );
 };
 
-const createStyles = ({ colors, radii }) =>
+const createStyles = ({ colors, radii, sizes }) =>
   StyleSheet.create({
     sheet: {
       flexShrink: 1,
@@ -93,6 +114,7 @@ const createStyles = ({ colors, radii }) =>
     },
     tall: { flexGrow: 1 },
     header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+    headerWithSubtitle: { paddingBottom: spacing.md },
     handle: {
       alignSelf: 'center',
       width: 40,
@@ -100,10 +122,11 @@ const createStyles = ({ colors, radii }) =>
       borderRadius: radii.pill,
       backgroundColor: colors.track,
     },
-    close: { marginRight: -spacing.sm },
+    close: { alignSelf: 'flex-start', marginRight: -spacing.sm },
     scroll: { flexGrow: 0 },
     body: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
     footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+    dividedFooter: { borderTopWidth: sizes.border, borderTopColor: colors.border },
   });
 
 export default SheetSurface;

@@ -10,8 +10,11 @@ import { ToastContext } from './toastContexts';
 
 const TONE_ICONS = { success: 'check-circle', warning: 'alert', error: 'alert-circle' };
 
-/** Every modal layer has a host; only the topmost open layer renders the toast. */
-const ToastHost = () => {
+/**
+ * Every modal layer has a host; only the topmost open layer renders the toast.
+ * `topOffset` is the toast's distance in dp from the status bar.
+ */
+const ToastHost = ({ topOffset }) => {
   const toast = useContext(ToastContext);
   const layer = useContext(ModalLayerContext);
   const insets = useSafeAreaInsets();
@@ -21,7 +24,7 @@ const ToastHost = () => {
     return null;
   }
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.host, { top: insets.top + topOffset }]}>
       <Animated.View
         key={toast.message}
         role="alert"

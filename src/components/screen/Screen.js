@@ -87,7 +87,11 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-    toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+    toolbar: {
+      paddingHorizontal: spacing.gutter,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.sm,
+    },
     floating: {
       position: 'absolute',
       right: spacing.gutter,

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { spacing } from '../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Fill, Row } from '../basics/layout';
 import Text from '../basics/Text';
 import { useIsNarrowScreen } from '../useIsNarrowScreen';
@@ -33,12 +33,18 @@ const ScreenHeader = ({
             role="heading"
             variant={isTab ? 'title' : pushedVariant}
             numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -50,7 +56,7 @@ const ScreenHeader = ({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },

@@ -28,10 +28,11 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
   );
 };
 
-const createStyles = ({ colors, sizes }) =>
+const createStyles = ({ colors, sizes, spacing }) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: spacing.xs,
       borderTopWidth: sizes.border,
       borderTopColor: colors.border,
       backgroundColor: colors.card,

@@ -6,7 +6,7 @@ import Text from '../basics/Text';
 import Touchable from '../basics/Touchable';
 
 const INACTIVE_OFFSET = 3;
-const LABEL_MIN_WIDTH = 50;
+const LABEL_MIN_WIDTH = 44;
 const SPRING = { duration: 350, dampingRatio: 0.55 };
 
 const TabBarItem = ({ label, icon, isActive, onPress }) => {
@@ -32,6 +32,7 @@ const TabBarItem = ({ label, icon, isActive, onPress }) => {
         variant="micro"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         style={styles.label}
       >
