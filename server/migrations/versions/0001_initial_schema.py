@@ -757,7 +757,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "matches",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("bracket_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),

@@ -3,7 +3,7 @@ from typing import Any
 from flask_smorest.fields import Upload
 from marshmallow import fields, post_load
 
-from roundcall.accounts.models import NotificationCategory, ProfileVisibility
+from roundcall.accounts.models import NotificationCategory, ProfileVisibility, build_avatar_url
 from roundcall.core.codes import normalize_code
 from roundcall.core.fields import EmailAddress, Text
 from roundcall.core.schemas import RequestSchema, ResponseSchema
@@ -12,6 +12,13 @@ from roundcall.core.validators import Length
 
 MAX_GAME_TITLE_LENGTH = 60
 MAX_CONDITION_LENGTH = 40
+
+
+class AvatarUrl(fields.String):
+    """Dumps an avatar's filename as its URL."""
+
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> str | None:
+        return build_avatar_url(value)
 
 
 class UserSummarySchema(ResponseSchema):

@@ -80,6 +80,18 @@ class Entry(Entity):
         return self.user.display_name if self.user else self.guest_name or ""
 
     @property
+    def avatar_filename(self) -> str | None:
+        return self.user.avatar_filename if self.user else None
+
+    @property
+    def is_deleted(self) -> bool:
+        return self.user is not None and self.user.is_deleted
+
+    @property
+    def team_name(self) -> str | None:
+        return self.team.name if self.team else None
+
+    @property
     def checked_in(self) -> bool:
         return self.checked_in_at is not None
 

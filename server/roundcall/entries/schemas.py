@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import fields, missing, validate, validates_schema
 
 from roundcall.accounts.permissions import get_current_user_id
-from roundcall.accounts.schemas import UserSummarySchema
+from roundcall.accounts.schemas import AvatarUrl, UserSummarySchema
 from roundcall.core.fields import Text
 from roundcall.core.pagination import PageQuerySchema, create_page_schema
 from roundcall.core.schemas import RequestSchema, ResponseSchema
@@ -27,10 +27,10 @@ class EntrySummarySchema(ResponseSchema):
     event_id = fields.UUID()
     user_id = fields.UUID(allow_none=True, metadata={"description": "Null for a guest."})
     display_name = fields.String()
-    avatar_url = fields.String(attribute="user.avatar_url", dump_default=None, allow_none=True)
-    is_deleted = fields.Boolean(attribute="user.is_deleted", dump_default=False)
+    avatar_url = AvatarUrl(attribute="avatar_filename", allow_none=True)
+    is_deleted = fields.Boolean()
     team_id = fields.UUID(allow_none=True)
-    team_name = fields.String(attribute="team.name", dump_default=None, allow_none=True)
+    team_name = fields.String(allow_none=True)
     is_captain = fields.Boolean()
     status = fields.Enum(EntryStatus, by_value=True)
     checked_in = fields.Boolean()
@@ -49,7 +49,8 @@ class EntrySchema(EntrySummarySchema):
         field_obj.required = field_name != "check_in_token"
 
     def get_check_in_token(self, entry: Entry) -> Any:
-        return entry.check_in_token if entry.user_id == get_current_user_id() else missing
+        is_own_entry = str(entry.user_id) == str(get_current_user_id())
+        return entry.check_in_token if is_own_entry else missing
 
 
 EntryPageSchema = create_page_schema(EntrySchema)

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
@@ -18,6 +18,9 @@ MIN_TITLE_LENGTH = 3
 REQUIRED_NAMES = ("title", "game_title", "start_at", "end_at", "max_participants")
 
 FieldErrors = Iterator[tuple[str, FieldError]]
+ENTRY_COUNT_QUERY = select(func.count(), func.count(Entry.user_id)).where(
+    Entry.event_id == bindparam("event_id")
+)
 
 
 def find_missing_fields(event: Event) -> FieldErrors:
@@ -92,7 +95,7 @@ def get_lock_codes(event: Event) -> dict[str, str]:
     if event.status == EventStatus.DRAFT:
         return {}
     entry_count, application_count = db.session.execute(
-        select(func.count(), func.count(Entry.user_id)).where(Entry.event_id == event.id)
+        ENTRY_COUNT_QUERY, {"event_id": event.id}
     ).one()
     lock_codes = {}
     if entry_count:

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy import Row, Select, bindparam, case, exists, func, select
+from sqlalchemy.orm import Bundle, aliased, joinedload
 
-from roundcall.accounts.models import User
-from roundcall.core.database import db
+from roundcall.accounts.models import User, build_avatar_url
+from roundcall.core.database import db, match_any
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.events.catalog import Genre, get_game
@@ -19,6 +19,42 @@ from roundcall.events.permissions import EventAccess, resolve_event_access
 from roundcall.events.settings import CONDITION_NAMES
 from roundcall.events.validation import get_lock_codes
 
+OWN_ENTRY = aliased(Entry)
+IS_ORGANIZER = exists().where(
+    EventOrganizer.event_id == Event.id, EventOrganizer.user_id == bindparam("user_id")
+)
+PENDING_COUNT = (
+    select(func.count())
+    .where(Entry.event_id == Event.id, Entry.status == EntryStatus.PENDING)
+    .scalar_subquery()
+)
+# Each event's owner and the user's part in it. Without a current entry, its columns are null.
+RELATION_QUERY: Select[*tuple[Any, ...]] = (
+    select(
+        Event.id,
+        case((IS_ORGANIZER, PENDING_COUNT)),
+        Bundle("owner", User.id, User.display_name, User.avatar_filename, User.is_deleted),
+        Bundle(
+            "own_entry",
+            *(OWN_ENTRY.id, OWN_ENTRY.status, OWN_ENTRY.team_id),
+            OWN_ENTRY.checked_in_at.is_not(None).label("checked_in"),
+        ),
+    )
+    .join_from(Event, User, Event.owner)
+    .outerjoin(
+        OWN_ENTRY,
+        (OWN_ENTRY.event_id == Event.id)
+        & (OWN_ENTRY.user_id == bindparam("user_id"))
+        & (OWN_ENTRY.status != EntryStatus.WITHDRAWN),
+    )
+    .where(match_any(Event.id, "event_ids"))
+)
+DETAIL_QUERY = (
+    select(Event)
+    .options(joinedload(Event.organizers).joinedload(EventOrganizer.user))
+    .where(Event.id == bindparam("event_id"))
+)
+
 
 @dataclass
 class EventView:
@@ -26,6 +62,7 @@ class EventView:
 
     event: Event
     user_id: UUID
+    owner: dict[str, Any]
     my_entry: Row[*tuple[Any, ...]] | None
     # Null unless the user is an organizer.
     pending_count: int | None
@@ -39,7 +76,7 @@ class EventView:
         return resolve_event_access(
             self.event,
             self.user_id,
-            is_organizer=self.user_id in self.event.organizer_ids,
+            is_organizer=self.pending_count is not None,
             has_open_entry=has_open_entry,
         )
 
@@ -101,49 +138,22 @@ class EventView:
 
 
 def select_events() -> Select[Event]:
-    """Select events with the relationships that an EventView reads."""
-    return select(Event).options(
-        selectinload(Event.organizers).options(joinedload(EventOrganizer.user))
-    )
-
-
-def count_pending_entries(event_ids: list[UUID]) -> dict[UUID, int]:
-    pending_counts = dict.fromkeys(event_ids, 0)
-    if event_ids:
-        rows = db.session.execute(
-            select(Entry.event_id, func.count())
-            .where(Entry.event_id.in_(event_ids), Entry.status == EntryStatus.PENDING)
-            .group_by(Entry.event_id)
-        )
-        pending_counts.update(rows.all())
-    return pending_counts
+    return select(Event)
 
 
 def build_event_views(events: Sequence[Event], user_id: UUID) -> list[EventView]:
-    """Run the same number of queries for any number of `events`."""
-    entries = db.session.execute(
-        select(
-            Entry.event_id,
-            Entry.id,
-            Entry.status,
-            Entry.team_id,
-            Entry.checked_in_at.is_not(None).label("checked_in"),
-        ).where(
-            Entry.user_id == user_id,
-            Entry.event_id.in_([event.id for event in events]),
-            Entry.status != EntryStatus.WITHDRAWN,
-        )
-    )
-    entries_by_event_id = {entry.event_id: entry for entry in entries}
-    pending_counts = count_pending_entries(
-        [event.id for event in events if user_id in event.organizer_ids]
-    )
-    return [
-        EventView(event, user_id, entries_by_event_id.get(event.id), pending_counts.get(event.id))
-        for event in events
-    ]
+    """Run one query for any number of `events`."""
+    parameters = {"event_ids": [event.id for event in events], "user_id": user_id}
+    rows_by_event_id = {row[0]: row for row in db.session.execute(RELATION_QUERY, parameters).all()}
+    views = []
+    for event in events:
+        _, pending_count, owner, entry = rows_by_event_id[event.id]
+        owner_summary = {**owner._mapping, "avatar_url": build_avatar_url(owner.avatar_filename)}
+        my_entry = entry if entry.id else None
+        views.append(EventView(event, user_id, owner_summary, my_entry, pending_count))
+    return views
 
 
 def load_event_view(event_id: UUID, user_id: UUID) -> EventView:
-    event = db.session.scalars(select_events().where(Event.id == event_id)).one()
+    event = db.session.scalars(DETAIL_QUERY, {"event_id": event_id}).unique().one()
     return build_event_views([event], user_id)[0]

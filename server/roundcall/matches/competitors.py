@@ -2,10 +2,10 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, cast, func, select
+from sqlalchemy import ColumnElement, func, select
 
 from roundcall.accounts.models import User, build_avatar_url
-from roundcall.core.database import db
+from roundcall.core.database import cast_to_text, db
 from roundcall.entries.models import Entry, Team
 from roundcall.matches.models import Competitor, CompetitorMember
 
@@ -14,15 +14,15 @@ Payload = dict[str, Any]
 COMPETITOR_PAYLOAD_QUERY = (
     select(
         Competitor.id,
-        cast(Competitor.entry_id, Text),
-        cast(Competitor.team_id, Text),
+        cast_to_text(Competitor.entry_id),
+        cast_to_text(Competitor.team_id),
         Competitor.seed,
         Competitor.status,
         func.coalesce(Team.name, User.display_name, Entry.guest_name),
         func.coalesce(User.is_deleted, False),
         User.avatar_filename,
         func.array(
-            select(cast(CompetitorMember.user_id, Text))
+            select(cast_to_text(CompetitorMember.user_id))
             .where(
                 CompetitorMember.competitor_id == Competitor.id,
                 CompetitorMember.user_id.is_not(None),
@@ -40,7 +40,7 @@ COMPETITOR_PAYLOAD_QUERY = (
 
 def get_competitor_payloads(condition: ColumnElement[bool]) -> dict[int, Payload]:
     """Map the ID of each competitor that meets `condition` to its CompetitorSchema JSON."""
-    rows = db.session.execute(COMPETITOR_PAYLOAD_QUERY.where(condition))
+    rows = db.session.execute(COMPETITOR_PAYLOAD_QUERY.where(condition)).all()
     return {
         key: {
             "entryId": entry_id,

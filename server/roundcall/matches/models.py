@@ -137,7 +137,7 @@ class Match(Model):
         CheckConstraint("allows_draw OR winner <> 'draw'", name="draw"),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=text("gen_random_uuid()"))
     event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"), index=True)
     bracket_id: Mapped[UUID] = mapped_column(ForeignKey(Bracket.id, ondelete="CASCADE"))
     number: Mapped[int]

@@ -6,23 +6,22 @@ shapes, and the tests validate responses against it.
 
 from collections.abc import Collection, Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, RowMapping, Text, bindparam, cast, select
+from sqlalchemy import ColumnElement, Row, bindparam, select
 
-from roundcall.core.database import db
+from roundcall.core.database import cast_to_text, db, match_any
 from roundcall.events.models import Event
-from roundcall.formats.advancement import Destination, get_destinations
+from roundcall.formats.advancement import Destination
 from roundcall.formats.bracket import Summary
 from roundcall.formats.standings import Standing
 from roundcall.formats.types import Source
 from roundcall.matches.competitors import Payload, get_competitor_payloads
+from roundcall.matches.loading import LoadedBracket
 from roundcall.matches.models import Bracket, Competitor, Match
-from roundcall.matches.storage import LoadedBracket
 
 MATCH_QUERY = select(
-    cast(Match.id, Text).label("id_text"),
-    cast(Match.event_id, Text).label("event_id"),
-    cast(Match.bracket_id, Text).label("bracket_id"),
+    *(cast_to_text(Match.id), cast_to_text(Match.event_id), cast_to_text(Match.bracket_id)),
     *(Match.number, Match.section, Match.round, Match.slot, Match.label),
     *(Match.competitor_a_id, Match.competitor_b_id, Match.bye_side),
     *(Match.score_a, Match.score_b, Match.forfeit_side, Match.winner, Match.status, Match.version),
@@ -32,45 +31,45 @@ MATCH_QUERY = select(
 BRACKET_MATCH_QUERY = MATCH_QUERY.where(Match.bracket_id == bindparam("bracket_id")).order_by(
     Match.number
 )
-SELECTED_MATCH_QUERY = BRACKET_MATCH_QUERY.where(Match.number.in_(bindparam("numbers")))
+SELECTED_MATCH_QUERY = BRACKET_MATCH_QUERY.where(match_any(Match.number, "numbers"))
 MATCH_DETAIL_QUERY = (
-    MATCH_QUERY.add_columns(Match.id, Match.finished_at, Bracket.kind, Bracket.name, Event.title)
+    MATCH_QUERY.add_columns(Match.finished_at, Bracket.kind, Bracket.name, Event.title)
     .join(Bracket, Bracket.id == Match.bracket_id)
     .join(Event, Event.id == Match.event_id)
 )
 
 
-def build_match(row: RowMapping, entry_ids: Mapping[Any, str]) -> Payload:
+def build_match(row: Row[*tuple[Any, ...]], entry_ids: Mapping[Any, str]) -> Payload:
     """Convert a row of MATCH_QUERY. Sources and destinations need the bracket and stay null."""
     return {
-        "id": row["id_text"],
-        "eventId": row["event_id"],
-        "groupId": row["bracket_id"],
-        "number": row["number"],
-        "section": row["section"],
-        "round": row["round"],
-        "slot": row["slot"],
-        "label": row["label"],
-        "sideA": entry_ids.get(row["competitor_a_id"]),
-        "sideB": entry_ids.get(row["competitor_b_id"]),
-        "isBye": row["bye_side"] is not None,
-        "byeSide": row["bye_side"],
-        "scoreA": row["score_a"],
-        "scoreB": row["score_b"],
-        "forfeitSide": row["forfeit_side"],
-        "winner": row["winner"],
-        "status": row["status"],
-        "version": row["version"],
-        "bestOf": row["best_of"],
-        "allowsDraw": row["allows_draw"],
-        "station": row["station"],
-        "scheduledAt": row["scheduled_at"] and row["scheduled_at"].isoformat(),
-        "report": row["reporting_side"]
+        "id": row.id,
+        "eventId": row.event_id,
+        "groupId": row.bracket_id,
+        "number": row.number,
+        "section": row.section,
+        "round": row.round,
+        "slot": row.slot,
+        "label": row.label,
+        "sideA": entry_ids.get(row.competitor_a_id),
+        "sideB": entry_ids.get(row.competitor_b_id),
+        "isBye": row.bye_side is not None,
+        "byeSide": row.bye_side,
+        "scoreA": row.score_a,
+        "scoreB": row.score_b,
+        "forfeitSide": row.forfeit_side,
+        "winner": row.winner,
+        "status": row.status,
+        "version": row.version,
+        "bestOf": row.best_of,
+        "allowsDraw": row.allows_draw,
+        "station": row.station,
+        "scheduledAt": row.scheduled_at and row.scheduled_at.isoformat(),
+        "report": row.reporting_side
         and {
-            "side": row["reporting_side"],
-            "scoreA": row["reported_score_a"],
-            "scoreB": row["reported_score_b"],
-            "isDisputed": row["is_disputed"],
+            "side": row.reporting_side,
+            "scoreA": row.reported_score_a,
+            "scoreB": row.reported_score_b,
+            "isDisputed": row.is_disputed,
         },
         "sourceA": None,
         "sourceB": None,
@@ -80,14 +79,13 @@ def build_match(row: RowMapping, entry_ids: Mapping[Any, str]) -> Payload:
 
 
 def fetch_matches(
+    bracket_id: UUID,
     bracket: LoadedBracket,
     brackets: Sequence[Bracket],
     numbers: Collection[int] | None = None,
-    destinations: Mapping[Source, Destination | None] | None = None,
 ) -> list[Payload]:
     """Return the matches of `bracket` with `numbers`, or all. `brackets` are the event's."""
-    if destinations is None:
-        destinations = get_destinations(bracket.state.matches, bracket.state.inactive_ids)
+    destinations = bracket.destinations
 
     def build_source(source: Source) -> Payload | None:
         if source.kind in ("seed", "bye"):
@@ -108,9 +106,9 @@ def fetch_matches(
 
     rows = db.session.connection().execute(
         BRACKET_MATCH_QUERY if numbers is None else SELECTED_MATCH_QUERY,
-        {"bracket_id": bracket.row.id, "numbers": list(numbers or ())},
+        {"bracket_id": bracket_id, "numbers": list(numbers or ())},
     )
-    payloads = [build_match(row, bracket.entry_ids) for row in rows.mappings().all()]
+    payloads = [build_match(row, bracket.entry_ids) for row in rows.all()]
     for payload in payloads:
         match = bracket.state.matches[payload["number"] - 1]
         payload["sourceA"] = build_source(match.source_a)
@@ -150,9 +148,8 @@ def build_progress(summary: Summary, entry_ids: Mapping[int, str]) -> Payload:
     }
 
 
-def fetch_bracket(bracket: LoadedBracket, brackets: Sequence[Bracket]) -> Payload:
-    row = bracket.row
-    summary = bracket.summarize_state(bracket.state)
+def fetch_bracket(row: Bracket, bracket: LoadedBracket, brackets: Sequence[Bracket]) -> Payload:
+    summary = bracket.summary
     condition: ColumnElement[bool] = (
         Competitor.id.in_([standing.competitor_id for standing in summary.standings])
         if row.kind == "playoff"
@@ -168,7 +165,7 @@ def fetch_bracket(bracket: LoadedBracket, brackets: Sequence[Bracket]) -> Payloa
             for other in brackets
         ],
         "competitors": list(get_competitor_payloads(condition).values()),
-        "matches": fetch_matches(bracket, brackets),
+        "matches": fetch_matches(row.id, bracket, brackets),
         "standings": [
             build_standing(standing, bracket.entry_ids) for standing in summary.standings
         ],
@@ -201,7 +198,7 @@ def build_match_details(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[Payload]:
     entry_ids = {key: competitor["entryId"] for key, competitor in competitors.items()}
     return [
         {
-            "match": build_match(row._mapping, entry_ids),
+            "match": build_match(row, entry_ids),
             "competitorA": competitors.get(row.competitor_a_id),
             "competitorB": competitors.get(row.competitor_b_id),
             "groupKind": row.kind,

@@ -1,23 +1,25 @@
 """The socket messages about groups and matches."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 
-from roundcall.core.database import db
+from roundcall.core.database import db, match_any
 from roundcall.core.realtime import publish_message
 from roundcall.formats.types import ELIMINATION_FORMATS
 from roundcall.matches.competitors import Payload
-from roundcall.matches.models import Bracket, Competitor, CompetitorMember
+from roundcall.matches.models import Bracket, CompetitorMember
+
+MEMBER_USER_QUERY = select(CompetitorMember.user_id).where(
+    match_any(CompetitorMember.competitor_id, "competitor_ids"),
+    ~CompetitorMember.has_left,
+)
 
 
-def list_member_user_ids(condition: ColumnElement[bool]) -> list[UUID]:
-    """Return the users who still play for a competitor that meets `condition`."""
-    user_ids = db.session.scalars(
-        select(CompetitorMember.user_id)
-        .join(Competitor)
-        .where(condition, ~CompetitorMember.has_left)
-    )
+def list_member_user_ids(competitor_ids: Iterable[int]) -> list[UUID]:
+    """Return the users who still play for the competitors."""
+    user_ids = db.session.scalars(MEMBER_USER_QUERY, {"competitor_ids": list(competitor_ids)})
     return [user_id for user_id in user_ids if user_id]
 
 
@@ -39,7 +41,7 @@ def publish_groups_update(event_id: UUID) -> None:
     publish_message(f"event:{event_id}", "groups:updated", {"eventId": str(event_id)})
 
 
-def publish_schedule_update(event_id: UUID, condition: ColumnElement[bool]) -> None:
-    """Tell the members of the competitors that meet `condition` to refetch their next match."""
-    rooms = [f"user:{user_id}" for user_id in list_member_user_ids(condition)]
+def publish_schedule_update(event_id: UUID, competitor_ids: Iterable[int]) -> None:
+    """Tell the members of the competitors to refetch their next match."""
+    rooms = [f"user:{user_id}" for user_id in list_member_user_ids(competitor_ids)]
     publish_message(rooms, "schedule:updated", {"eventId": str(event_id)})

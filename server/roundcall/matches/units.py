@@ -2,25 +2,28 @@
 
 import random
 from collections.abc import Sequence
-from dataclasses import dataclass
-from typing import Any
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 
 from roundcall.accounts.models import User, build_avatar_url
-from roundcall.core.database import db
+from roundcall.core.database import cast_to_text, db
 from roundcall.entries.models import Entry, EntryStatus, Team
 from roundcall.events.models import Event
 from roundcall.matches.models import GroupMember
 
 APPROVED_ENTRY_QUERY = (
     select(
-        *(Entry.id, Entry.user_id, Entry.team_id, Entry.is_captain, Entry.checked_in_at),
-        func.coalesce(Team.name, User.display_name, Entry.guest_name).label("display_name"),
-        *(User.avatar_filename, User.is_deleted, GroupMember.group_id, GroupMember.position),
+        *map(cast_to_text, (Entry.id, Entry.user_id, Entry.team_id, GroupMember.group_id)),
+        func.coalesce(GroupMember.position, 0),
+        func.coalesce(Team.name, User.display_name, Entry.guest_name),
+        User.avatar_filename,
+        func.coalesce(User.is_deleted, False),
+        Entry.is_captain,
+        Entry.checked_in_at.is_not(None),
     )
-    .outerjoin(User, User.id == Entry.user_id)
+    .outerjoin_from(Entry, User, (User.id == Entry.user_id) & Entry.team_id.is_(None))
     .outerjoin(Team, Team.id == Entry.team_id)
     .outerjoin(GroupMember, GroupMember.entry_id == Entry.id)
     .where(Entry.event_id == bindparam("event_id"), Entry.status == EntryStatus.APPROVED)
@@ -28,40 +31,54 @@ APPROVED_ENTRY_QUERY = (
 )
 
 
-@dataclass
+class ApprovedEntry(NamedTuple):
+    """A row of APPROVED_ENTRY_QUERY. For a team's member, the name and avatar are the team's."""
+
+    entry_id: str
+    user_id: str | None
+    team_id: str | None
+    group_id: str | None
+    position: int
+    display_name: str
+    avatar_filename: str | None
+    is_deleted: bool
+    is_captain: bool
+    is_checked_in: bool
+
+
 class Unit:
-    """`entries` are rows of APPROVED_ENTRY_QUERY. The first is the captain's."""
+    """A player or a team, named by its captain's entry."""
 
-    entries: list[Row[*tuple[Any, ...]]]
-
-    def __post_init__(self) -> None:
-        self.entries.sort(key=lambda entry: not entry.is_captain)
-        captain = self.entries[0]
-        self.entry_id: UUID = captain.id
-        self.team_id: UUID | None = captain.team_id
-        self.group_id: UUID | None = captain.group_id
-        self.position: int = captain.position or 0
-        self.display_name: str = captain.display_name
-        self.avatar_url = None if self.team_id else build_avatar_url(captain.avatar_filename)
-        self.is_deleted: bool = not self.team_id and bool(captain.is_deleted)
+    def __init__(self, entries: list[ApprovedEntry]) -> None:
+        captain = next((entry for entry in entries if entry.is_captain), entries[0])
+        self.entries = entries
+        self.entry_id = captain.entry_id
+        self.team_id = captain.team_id
+        self.group_id = captain.group_id
+        self.position = captain.position
+        self.display_name = captain.display_name
+        self.avatar_url = build_avatar_url(captain.avatar_filename)
+        self.is_deleted = captain.is_deleted
 
     @property
-    def user_ids(self) -> list[UUID]:
+    def user_ids(self) -> list[str]:
         return [entry.user_id for entry in self.entries if entry.user_id]
 
     @property
     def is_checked_in(self) -> bool:
-        return all(entry.checked_in_at for entry in self.entries)
+        return all(entry.is_checked_in for entry in self.entries)
 
 
 def list_units(event: Event, is_checked_in_only: bool = False) -> list[Unit]:
     """Return the units in registration order. A team event omits entries without a team."""
-    entries_by_unit: dict[UUID, list[Row[*tuple[Any, ...]]]] = {}
-    for entry in db.session.execute(APPROVED_ENTRY_QUERY, {"event_id": event.id}):
-        if entry.team_id or event.team_size == 1:
-            entries_by_unit.setdefault(entry.team_id or entry.id, []).append(entry)
+    rows = db.session.execute(APPROVED_ENTRY_QUERY, {"event_id": event.id}).all()
+    is_solo_event = event.team_size == 1
+    entries_by_unit: dict[str, list[ApprovedEntry]] = {}
+    for entry in map(ApprovedEntry._make, rows):
+        if is_solo_event or entry.team_id:
+            entries_by_unit.setdefault(entry.team_id or entry.entry_id, []).append(entry)
     units = [Unit(entries) for entries in entries_by_unit.values()]
-    return [unit for unit in units if unit.is_checked_in or not is_checked_in_only]
+    return [unit for unit in units if not is_checked_in_only or unit.is_checked_in]
 
 
 def order_units(
@@ -71,13 +88,14 @@ def order_units(
     if seed_order == "random":
         return random.sample(units, len(units))
     if seed_order == "manual":
-        indexes = {entry_id: index for index, entry_id in enumerate(leading_entry_ids)}
+        indexes = {str(entry_id): index for index, entry_id in enumerate(leading_entry_ids)}
         return sorted(units, key=lambda unit: indexes.get(unit.entry_id, len(leading_entry_ids)))
     return list(units)
 
 
 def select_group_units(units: Sequence[Unit], group_id: UUID | None) -> list[Unit]:
     """Return the items of `units` in group `group_id` (None: in no group), in seed order."""
+    group_id_text = group_id and str(group_id)
     return sorted(
-        (unit for unit in units if unit.group_id == group_id), key=lambda unit: unit.position
+        (unit for unit in units if unit.group_id == group_id_text), key=lambda unit: unit.position
     )

@@ -7,7 +7,8 @@ import pytest
 from roundcall.events.models import EventStatus
 from roundcall.formats.advancement import derive_matches
 from roundcall.formats.bracket import summarize_bracket
-from roundcall.matches.storage import list_brackets, load_bracket
+from roundcall.matches.loading import fetch_bracket_state, load_bracket
+from roundcall.matches.storage import list_brackets
 from tests.support.entries import get_error
 from tests.support.matches import Tournament, get_expectation
 
@@ -103,12 +104,19 @@ def test_stored_bracket_equals_one_derived_from_its_results(organizer, configura
     for tournament, _, after in run_random_edits(organizer, configuration, seed):
         qualifiers = {}
         for bracket in list_brackets(tournament.event.id):
-            state = load_bracket(bracket).state
+            state = fetch_bracket_state(bracket).state
             assert state.matches == derive_from_results(state, qualifiers)
             qualifiers[bracket.index] = summarize_bracket(state).qualifiers
 
         is_finished = all(bracket["progress"]["isFinished"] for bracket in after)
         assert is_finished == (tournament.event.status == EventStatus.COMPLETED)
+
+
+@pytest.mark.parametrize("configuration", CONFIGURATIONS, ids=str)
+def test_cached_bracket_equals_its_rows(organizer, configuration):
+    for tournament, _, _ in run_random_edits(organizer, configuration, seed=3):
+        for bracket in list_brackets(tournament.event.id):
+            assert load_bracket(bracket) == fetch_bracket_state(bracket)
 
 
 @pytest.mark.parametrize("configuration", CONFIGURATIONS, ids=str)

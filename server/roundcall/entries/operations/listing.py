@@ -1,12 +1,13 @@
 """Reads entries and teams, as each audience may see them."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, func, or_, select
 
 from roundcall.accounts.models import User
-from roundcall.core.database import db
+from roundcall.core.database import cast_to_text, db
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.core.text import normalize_search_text
 from roundcall.entries.models import (
@@ -17,7 +18,7 @@ from roundcall.entries.models import (
     Team,
 )
 from roundcall.entries.operations import units
-from roundcall.entries.operations.units import Unit
+from roundcall.entries.operations.units import EntryRow
 from roundcall.entries.operations.waitlist import find_waitlisted_units
 from roundcall.events.models import Event
 from roundcall.matches.models import CompetitorMember
@@ -26,6 +27,26 @@ CURRENT_ENTRY_QUERY = select(Entry).where(
     Entry.event_id == bindparam("event_id"),
     Entry.user_id == bindparam("user_id"),
     Entry.status != EntryStatus.WITHDRAWN,
+)
+# Lists read rows with the attributes of Entry, because ORM objects cost several times as much.
+ENTRY_ROW_QUERY = (
+    select(
+        *map(cast_to_text, (Entry.id, Entry.event_id, Entry.user_id, Entry.team_id)),
+        *(Entry.created_at, Entry.status, Entry.is_captain, Entry.checked_in_at),
+        *(Entry.check_in_token, User.avatar_filename, Team.join_code),
+        Entry.checked_in_at.is_not(None).label("checked_in"),
+        func.coalesce(User.display_name, Entry.guest_name).label("display_name"),
+        func.coalesce(User.is_deleted, False).label("is_deleted"),
+        Team.name.label("team_name"),
+    )
+    .outerjoin_from(Entry, User, Entry.user)
+    .outerjoin(Entry.team)
+)
+OPEN_ENTRY_QUERY = ENTRY_ROW_QUERY.where(
+    Entry.event_id == bindparam("event_id"), Entry.status.in_(OPEN_ENTRY_STATUSES)
+).order_by(*REGISTRATION_ORDER)
+TEAM_MEMBER_QUERY = ENTRY_ROW_QUERY.where(Entry.team_id == bindparam("team_id")).order_by(
+    *REGISTRATION_ORDER
 )
 
 
@@ -50,7 +71,7 @@ def list_entries(
     event_id: UUID, query: dict[str, Any], *, viewer_id: UUID, is_organizer: bool
 ) -> Page:
     """Other viewers than organizers get the approved entries and their own."""
-    statement = select(Entry).where(Entry.event_id == event_id)
+    statement = ENTRY_ROW_QUERY.where(Entry.event_id == event_id)
     if not is_organizer:
         statement = statement.where(
             or_(Entry.status == EntryStatus.APPROVED, Entry.user_id == viewer_id)
@@ -64,7 +85,7 @@ def list_entries(
     return fetch_page(statement, REGISTRATION_ORDER, query)
 
 
-def get_team_status(members: Unit) -> EntryStatus:
+def get_team_status(members: Sequence[EntryRow]) -> EntryStatus:
     if units.has_slot(members):
         return EntryStatus.APPROVED
     if all(member.status == EntryStatus.WAITLISTED for member in members):
@@ -72,37 +93,44 @@ def get_team_status(members: Unit) -> EntryStatus:
     return EntryStatus.PENDING
 
 
-def describe_team(members: Unit, *, shows_private_fields: bool = True) -> dict[str, Any]:
+def describe_team(
+    event: Event, members: Sequence[EntryRow], *, shows_private_fields: bool
+) -> dict[str, Any]:
     """The join code and unapproved members are private to the members and the organizers."""
-    team = db.session.get_one(Team, members[0].team_id)
     visible_members = [
         member
         for member in members
         if shows_private_fields or member.status == EntryStatus.APPROVED
     ]
     return {
-        "id": team.id,
-        "event_id": team.event_id,
-        "name": team.name,
+        "id": members[0].team_id,
+        "event_id": event.id,
+        "name": members[0].team_name,
         "status": get_team_status(members),
-        "is_complete": units.is_complete(members[0].event, visible_members),
+        "is_complete": units.is_complete(event, visible_members),
         "member_ids": [member.user_id for member in visible_members if member.user_id],
         "members": visible_members,
-        "join_code": team.join_code if shows_private_fields else None,
+        "join_code": members[0].join_code if shows_private_fields else None,
     }
+
+
+def get_team(event: Event, team_id: UUID) -> dict[str, Any]:
+    """Describe a team that has members, for one of them or for an organizer."""
+    members = db.session.execute(TEAM_MEMBER_QUERY, {"team_id": team_id}).all()
+    return describe_team(event, members, shows_private_fields=True)
 
 
 def list_teams(event_id: UUID, *, viewer_id: UUID, is_organizer: bool) -> dict[str, Any]:
     """Other viewers than organizers get the approved teams and their own."""
     event = db.session.get_one(Event, event_id)
-    entries = units.find_entries(event, Entry.status.in_(OPEN_ENTRY_STATUSES))
+    entries = db.session.execute(OPEN_ENTRY_QUERY, {"event_id": event_id}).all()
     teams = []
     for members in units.group_into_units(entry for entry in entries if entry.team_id):
-        shows_private_fields = is_organizer or any(
-            member.user_id == viewer_id for member in members
-        )
+        shows_private_fields = is_organizer or str(viewer_id) in {
+            member.user_id for member in members
+        }
         if shows_private_fields or units.has_slot(members):
-            teams.append(describe_team(members, shows_private_fields=shows_private_fields))
+            teams.append(describe_team(event, members, shows_private_fields=shows_private_fields))
     return {
         "items": teams,
         "next_cursor": None,
@@ -128,10 +156,9 @@ def get_participation(event_id: UUID, user_id: UUID) -> dict[str, Any]:
     entry = find_current_entry(event_id, user_id)
     if entry is None:
         return {"entry": None, "team": None, "waitlist_position": None, "is_reserve": False}
-    [unit] = units.find_units(entry.event, [entry])
     return {
         "entry": entry,
-        "team": describe_team(unit) if entry.team_id else None,
+        "team": get_team(entry.event, entry.team_id) if entry.team_id else None,
         "waitlist_position": get_waitlist_position(entry),
         "is_reserve": is_reserve_entry(entry),
     }

@@ -49,8 +49,7 @@ def change_entry_status(entry_id: UUID, status: EntryStatus) -> Entry:
     if entry.status == status:
         return entry
     require_active_event(event)
-    is_user_deleted = entry.user is not None and entry.user.is_deleted
-    if entry.status == EntryStatus.WITHDRAWN or (is_user_deleted and not entry.is_open):
+    if entry.status == EntryStatus.WITHDRAWN or (entry.is_deleted and not entry.is_open):
         raise create_transition_error(entry, status)
     if status == EntryStatus.APPROVED:
         approve_entry(event, entry)

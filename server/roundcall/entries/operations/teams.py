@@ -14,6 +14,7 @@ from roundcall.entries.operations import guests, units
 from roundcall.entries.operations.approval import approve_entries
 from roundcall.entries.operations.departure import release_entries
 from roundcall.entries.operations.guards import lock_entry, require_open_applications
+from roundcall.entries.operations.listing import get_team
 from roundcall.entries.operations.updates import publish_entry_updates
 from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
@@ -134,8 +135,8 @@ def find_unassigned_entries(event: Event, entry_ids: Sequence[UUID]) -> list[Ent
 @open_transaction()
 def create_team(
     event_id: UUID, name: str, entry_ids: Sequence[UUID], guest_names: Sequence[str]
-) -> list[Entry]:
-    """Form a team as an organizer, and approve it if it is complete. Return its members."""
+) -> dict[str, Any]:
+    """Form a team as an organizer, approve it if it is complete, and describe it."""
     event = lock_event(event_id)
     require_team_event(event)
     team = insert_team(event, name, "name")
@@ -152,21 +153,23 @@ def create_team(
         add_team_member(event, team, member)
     approve_entries(event, members)
     publish_entry_updates(event, members)
-    return members
+    return get_team(event, team.id)
 
 
 @open_transaction()
-def rename_team(team_id: UUID, name: str) -> list[Entry]:
-    """Return the team's members."""
-    event = lock_event(db.session.get_one(Team, team_id).event_id)
+def rename_team(team_id: UUID, name: str) -> dict[str, Any]:
+    team = db.session.get_one(Team, team_id)
+    event = lock_event(team.event_id)
     require_active_event(event)
     members = units.find_entries(event, Entry.team_id == team_id)
     if not members:
         raise NotFoundError("Team")
-    team = db.session.get_one(Team, team_id)
     require_unique_team_name(team, name, "name")
     if name != team.name:
         team.name = name
-        roster.raise_revisions(Competitor.team_id == team_id)
+        if event.generated_at:
+            roster.raise_revisions(
+                (Competitor.event_id == event.id) & (Competitor.team_id == team_id)
+            )
     publish_entry_updates(event, members)
-    return members
+    return get_team(event, team_id)

@@ -1,15 +1,19 @@
 """A unit is what takes one slot of an event: a player, or the members of a team."""
 
 from collections.abc import Iterable, Sequence
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, distinct, func, select
+from sqlalchemy import ColumnElement, Row, distinct, func, select
 
 from roundcall.core.database import db
 from roundcall.entries.models import REGISTRATION_ORDER, Entry, EntryStatus
 from roundcall.events.models import Event
 
 Unit = list[Entry]
+# A row with the attributes of an Entry, and its IDs as text.
+EntryRow = Row[*tuple[Any, ...]]
+AnyEntry = TypeVar("AnyEntry", bound=Entry | EntryRow)
 
 
 def find_entries(event: Event, *conditions: ColumnElement[bool]) -> list[Entry]:
@@ -23,9 +27,9 @@ def find_entries(event: Event, *conditions: ColumnElement[bool]) -> list[Entry]:
     )
 
 
-def group_into_units(entries: Iterable[Entry]) -> list[Unit]:
+def group_into_units(entries: Iterable[AnyEntry]) -> list[list[AnyEntry]]:
     """The units are in the order of their first entries."""
-    units: dict[UUID, Unit] = {}
+    units: dict[UUID | str, list[AnyEntry]] = {}
     for entry in entries:
         units.setdefault(entry.team_id or entry.id, []).append(entry)
     return list(units.values())
@@ -40,12 +44,12 @@ def find_units(event: Event, entries: Sequence[Entry]) -> list[Unit]:
     )
 
 
-def has_slot(unit: Unit) -> bool:
+def has_slot(unit: Sequence[AnyEntry]) -> bool:
     """An approved team keeps its slot while any approved member remains."""
     return any(entry.status == EntryStatus.APPROVED for entry in unit)
 
 
-def is_complete(event: Event, unit: Unit) -> bool:
+def is_complete(event: Event, unit: Sequence[AnyEntry]) -> bool:
     return len(unit) == event.team_size
 
 

@@ -29,7 +29,7 @@ def list_teams(event_id: UUID) -> dict[str, Any]:
 @blueprint.response(201, schemas.TeamSchema)
 def create_team(body: dict[str, Any], event_id: UUID) -> dict[str, Any]:
     """Form a team of unassigned entries and new guests. A complete team is approved."""
-    return listing.describe_team(teams.create_team(event_id, **body))
+    return teams.create_team(event_id, **body)
 
 
 @blueprint.patch("/teams/<uuid:team_id>")
@@ -37,7 +37,7 @@ def create_team(body: dict[str, Any], event_id: UUID) -> dict[str, Any]:
 @blueprint.arguments(schemas.TeamChangesSchema)
 @blueprint.response(200, schemas.TeamSchema)
 def rename_team(body: dict[str, Any], team_id: UUID) -> dict[str, Any]:
-    return listing.describe_team(teams.rename_team(team_id, body["name"]))
+    return teams.rename_team(team_id, body["name"])
 
 
 @blueprint.put("/entries/<uuid:entry_id>/team")

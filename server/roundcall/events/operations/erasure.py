@@ -5,19 +5,22 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, select
+from sqlalchemy.orm import selectinload
 
 from roundcall.core.database import db
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventTemplate, Recurrence
 from roundcall.events.operations.lifecycle import cancel_locked_event, delete_draft
 from roundcall.events.operations.organizers import remove_locked_organizer
 from roundcall.events.operations.templates import list_templates
-from roundcall.events.views import select_events
 
 
 def list_organized_events(user_id: UUID) -> Sequence[Event]:
     event_ids = select(EventOrganizer.event_id).where(EventOrganizer.user_id == user_id)
     return db.session.scalars(
-        select_events().where(Event.id.in_(event_ids)).order_by(Event.start_at, Event.id)
+        select(Event)
+        .options(selectinload(Event.organizers))
+        .where(Event.id.in_(event_ids))
+        .order_by(Event.start_at, Event.id)
     ).all()
 
 

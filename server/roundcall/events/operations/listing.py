@@ -13,7 +13,7 @@ from roundcall.core.pagination import Page, fetch_page
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry
 from roundcall.events.models import LISTED_PREDICATE, Event, EventOrganizer, EventStatus
 from roundcall.events.search_index import list_query_ngrams, split_search_words
-from roundcall.events.views import build_event_views, select_events
+from roundcall.events.views import build_event_views
 
 MAX_EVENT_COUNT = 100
 
@@ -55,7 +55,7 @@ def build_search_conditions(query: dict[str, Any]) -> Conditions:
 
 def search_events(user_id: UUID, query: dict[str, Any]) -> Page:
     """Return public events that have not ended, earliest first."""
-    statement = select_events().where(
+    statement = select(Event).where(
         *build_listing_conditions(query.get("status")), *build_search_conditions(query)
     )
     page = fetch_page(statement, [Event.start_at, Event.id], query)
@@ -78,7 +78,7 @@ def list_user_events(user_id: UUID, query: dict[str, Any]) -> Page:
         event_ids = select(EventOrganizer.event_id).where(EventOrganizer.user_id == user_id)
     lists_drafts = query["relation"] == EventRelation.DRAFTS
     is_draft = Event.status == EventStatus.DRAFT
-    statement = select_events().where(
+    statement = select(Event).where(
         Event.id.in_(event_ids), ~Event.is_deleted, is_draft if lists_drafts else ~is_draft
     )
     sort_column = Event.created_at if lists_drafts else Event.start_at

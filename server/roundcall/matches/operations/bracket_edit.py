@@ -1,6 +1,6 @@
 """A pending change to one bracket, and how it is written and published."""
 
-from dataclasses import replace
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -8,10 +8,17 @@ from sqlalchemy import bindparam, insert, update
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
+from roundcall.core.transactions import run_after_commit
 from roundcall.formats import types
 from roundcall.formats.advancement import Destination, derive_matches, get_destinations
 from roundcall.formats.types import Occupant, Source
 from roundcall.matches.competitors import Payload, get_competitor_payloads
+from roundcall.matches.loading import (
+    cache_bracket,
+    get_state_version,
+    load_bracket,
+    summarize_state,
+)
 from roundcall.matches.models import Bracket, Competitor, Match, ScoreChange
 from roundcall.matches.payloads import build_progress, build_standing, fetch_matches
 from roundcall.matches.realtime import (
@@ -19,7 +26,7 @@ from roundcall.matches.realtime import (
     publish_bracket_update,
     publish_schedule_update,
 )
-from roundcall.matches.storage import LoadedBracket, get_derived_columns
+from roundcall.matches.storage import get_derived_columns
 
 NO_REPORT = {
     "reporting_side": None,
@@ -30,17 +37,21 @@ NO_REPORT = {
 # The keys of the parameters select the columns to set.
 MATCH_UPDATE = update(Match).where(Match.id == bindparam("match_id"))
 RESULT_UPDATE = MATCH_UPDATE.values(version=Match.version + 1)
+SCORE_CHANGE_INSERT = insert(ScoreChange)
 
 
 class BracketEdit:
-    """Operations replace `state` and mark what else they changed. `stored` stays as loaded."""
+    """Operations replace `state` and mark what else they changed.
 
-    def __init__(self, stored: LoadedBracket) -> None:
-        self.stored = stored
-        self.state = stored.state
+    `stored` stays as loaded, and `derived` follows `state` at each call of `derive_state`.
+    """
+
+    def __init__(self, row: Bracket) -> None:
+        self.row = row
+        self.stored = self.derived = load_bracket(row)
+        self.state = self.stored.state
         self.touched_competitor_ids: set[int] = set()
         self.columns_by_number: dict[int, dict[str, Any]] = {}
-        self.stored_summary = self.summary = stored.summarize_state(stored.state)
         self.changes: list[tuple[types.Match, types.Match]] = []
 
     def get_match(self, number: int) -> types.Match:
@@ -60,12 +71,16 @@ class BracketEdit:
             self.state.matches, self.state.inactive_ids, qualifiers, is_stopped
         )
         self.state = self.state._replace(matches=matches)
-        self.summary = self.stored.summarize_state(self.state)
         self.changes = [
             (before, after)
             for before, after in zip(self.stored.state.matches, matches, strict=True)
             if before is not after and before != after
         ]
+        self.derived = self.stored._replace(
+            state=self.state,
+            summary=summarize_state(self.row, self.state),
+            destinations=self._derive_destinations(),
+        )
 
     def list_cleared_match_ids(self) -> list[str]:
         """Return the played and live matches whose sides change. Call `derive_state` first."""
@@ -78,11 +93,11 @@ class BracketEdit:
 
     def save(self, brackets: list[Bracket], author_id: UUID | None) -> Payload | None:
         """Write the derived state and return the published update, or None without a change."""
-        row = self.stored.row
-        standings_before = {item.competitor_id: item for item in self.stored_summary.standings}
+        row, summary = self.row, self.derived.summary
+        standings_before = {item.competitor_id: item for item in self.stored.summary.standings}
         standings = [
             standing
-            for standing in self.summary.standings
+            for standing in summary.standings
             if standing != standings_before.get(standing.competitor_id)
         ]
         competitor_ids = self.touched_competitor_ids & standings_before.keys()
@@ -91,7 +106,8 @@ class BracketEdit:
 
         self._write_matches(author_id)
         row.revision += 1
-        row.is_finished = self.summary.is_finished
+        row.is_finished = summary.is_finished
+        run_after_commit(partial(cache_bracket, row, get_state_version(row), self.derived))
 
         numbers = {after.number for _, after in self.changes} | self.columns_by_number.keys()
         affected_ids = {
@@ -100,10 +116,9 @@ class BracketEdit:
             for matches in (self.stored.state.matches, self.state.matches)
             for side in matches[number - 1].competitor_ids
         }
-        publish_schedule_update(row.event_id, Competitor.id.in_(affected_ids))
+        publish_schedule_update(row.event_id, affected_ids)
 
-        destinations = get_destinations(self.state.matches, self.state.inactive_ids)
-        numbers |= self._find_rerouted_numbers(destinations)
+        numbers |= self._find_rerouted_numbers()
         entry_ids = self.stored.entry_ids
         competitors = (
             get_competitor_payloads(Competitor.id.in_(competitor_ids)) if competitor_ids else {}
@@ -113,29 +128,30 @@ class BracketEdit:
             "groupId": str(row.id),
             "revision": row.revision,
             "competitors": list(competitors.values()),
-            "matches": fetch_matches(
-                replace(self.stored, state=self.state), brackets, numbers, destinations
-            ),
+            "matches": fetch_matches(row.id, self.derived, brackets, numbers),
             "standings": [build_standing(standing, entry_ids) for standing in standings],
-            "progress": build_progress(self.summary, entry_ids),
+            "progress": build_progress(summary, entry_ids),
         }
         # An update cannot remove rows, so a change of a playoff's competitors needs a refetch.
-        if standings_before.keys() == {item.competitor_id for item in self.summary.standings}:
+        if standings_before.keys() == {item.competitor_id for item in summary.standings}:
             publish_bracket_update(row, bracket_update)
         else:
             publish_bracket_reset(row.event_id, row.id)
         return bracket_update
 
-    def _find_rerouted_numbers(self, destinations: dict[Source, Destination | None]) -> set[int]:
-        """Return the matches whose destinations changed. Only byes and inactivity move them."""
-        stored_state = self.stored.state
+    def _derive_destinations(self) -> dict[Source, Destination | None]:
+        """Only byes and inactive competitors move a destination."""
         has_other_byes = any(before.bye_side != after.bye_side for before, after in self.changes)
-        if not (has_other_byes or self.state.inactive_ids or stored_state.inactive_ids):
+        if has_other_byes or self.state.inactive_ids or self.stored.state.inactive_ids:
+            return get_destinations(self.state.matches, self.state.inactive_ids)
+        return self.stored.destinations
+
+    def _find_rerouted_numbers(self) -> set[int]:
+        """Return the matches whose destinations changed."""
+        before, after = self.stored.destinations, self.derived.destinations
+        if before is after:
             return set()
-        stored_destinations = get_destinations(stored_state.matches, stored_state.inactive_ids)
-        return {
-            source.reference for source, _ in destinations.items() - stored_destinations.items()
-        }
+        return {source.reference for source in after if after[source] != before[source]}
 
     def _write_matches(self, author_id: UUID | None) -> None:
         columns_by_number = {number: {**row} for number, row in self.columns_by_number.items()}
@@ -166,7 +182,7 @@ class BracketEdit:
                 self._build_log_row(before, after, author_id)
                 for before, after in result_changes.values()
             ]
-            connection.execute(insert(ScoreChange), log_rows)
+            connection.execute(SCORE_CHANGE_INSERT, log_rows)
 
     def _build_log_row(
         self, before: types.Match, after: types.Match, author_id: UUID | None

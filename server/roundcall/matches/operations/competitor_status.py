@@ -61,7 +61,7 @@ def deactivate_competitor(
     """Make `competitor` forfeit its remaining matches. It keeps a playoff slot that it has won."""
     edits = open_brackets(event_edit, competitor)
     competitor.status = status
-    competitor.can_qualify = competitor.id in edits[0].stored_summary.qualifiers
+    competitor.can_qualify = competitor.id in edits[0].stored.summary.qualifiers
     ineligible_ids = set() if competitor.can_qualify else {competitor.id}
     for edit in edits:
         edit.state = edit.state._replace(

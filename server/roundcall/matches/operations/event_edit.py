@@ -16,7 +16,7 @@ from roundcall.matches.models import Competitor, Match
 from roundcall.matches.operations.bracket_edit import BracketEdit
 from roundcall.matches.operations.guards import select_bracket
 from roundcall.matches.payloads import MATCH_DETAIL_QUERY, build_match_details
-from roundcall.matches.storage import list_brackets, load_bracket
+from roundcall.matches.storage import list_brackets
 from roundcall.stats.operations.achievements import update_achievements
 
 
@@ -34,7 +34,7 @@ class EventEdit:
     def open_bracket(self, bracket_id: UUID | None) -> BracketEdit:
         bracket = select_bracket(self.brackets, bracket_id)
         if bracket.id not in self.edits:
-            self.edits[bracket.id] = BracketEdit(load_bracket(bracket))
+            self.edits[bracket.id] = BracketEdit(bracket)
         return self.edits[bracket.id]
 
     def open_all_brackets(self) -> list[BracketEdit]:
@@ -47,10 +47,10 @@ class EventEdit:
             self.open_all_brackets()
         qualifiers = {}
         for edit in self.edits.values():
-            if edit.stored.row is not self.playoff:
+            if edit.row is not self.playoff:
                 edit.derive_state({}, is_stopped)
-                if edit.summary.qualifiers != edit.stored_summary.qualifiers:
-                    qualifiers[edit.stored.row.index] = edit.summary.qualifiers
+                if edit.derived.summary.qualifiers != edit.stored.summary.qualifiers:
+                    qualifiers[edit.row.index] = edit.derived.summary.qualifiers
         if self.playoff and (qualifiers or self.playoff.id in self.edits):
             self.open_bracket(self.playoff.id).derive_state(qualifiers, is_stopped)
 
@@ -97,7 +97,7 @@ class EventEdit:
         return updates
 
     def _compute_placings(self) -> dict[int, int]:
-        standings = [edit.summary.standings for edit in self.open_all_brackets()]
+        standings = [edit.derived.summary.standings for edit in self.open_all_brackets()]
         if self.playoff:
             return get_final_placings(standings[:-1], standings[-1])
         return get_final_placings(standings, None)

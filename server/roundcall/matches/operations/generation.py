@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
@@ -102,7 +102,7 @@ def generate_brackets(event_id: UUID, options: Mapping[str, Any]) -> None:
     insert_rows(Match, rows)
 
     event.generated_at = get_current_time()
-    publish_schedule_update(event_id, Competitor.event_id == event_id)
+    publish_schedule_update(event_id, list_competitor_ids(event_id))
     publish_bracket_reset(event_id)
     publish_event_update(event)
 
@@ -128,11 +128,15 @@ def delete_brackets(event: Event) -> None:
         return
     if has_entered_results(Match.event_id == event.id):
         raise ConflictError("results_exist", "A match of the event already has a result.")
-    publish_schedule_update(event.id, Competitor.event_id == event.id)
+    publish_schedule_update(event.id, list_competitor_ids(event.id))
     revision = max(bracket.revision for bracket in brackets) + 1
     db.session.merge(RevisionFloor(event_id=event.id, revision=revision))
     db.session.execute(delete(Bracket).where(Bracket.event_id == event.id))
     event.generated_at = None
+
+
+def list_competitor_ids(event_id: UUID) -> Sequence[int]:
+    return db.session.scalars(select(Competitor.id).where(Competitor.event_id == event_id)).all()
 
 
 def get_pools(event: Event, options: Mapping[str, Any]) -> list[Pool]:
@@ -214,13 +218,12 @@ def insert_competitors(
         for bracket, units in zip(brackets, units_by_bracket, strict=True)
         for seed, unit in enumerate(units, start=1)
     ]
-    competitor_ids = {
-        row.entry_id: row.id for row in insert_rows(Competitor, competitor_rows, ["entry_id", "id"])
-    }
+    inserted_rows = insert_rows(Competitor, competitor_rows, ["entry_id::text", "id"])
+    competitor_ids = {row.entry_id: row.id for row in inserted_rows}
     member_rows = [
         {
             "competitor_id": competitor_ids[unit.entry_id],
-            "entry_id": entry.id,
+            "entry_id": entry.entry_id,
             "user_id": entry.user_id,
         }
         for units in units_by_bracket

@@ -1,6 +1,6 @@
 """Splitting entrants into groups and moving them between groups."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from string import ascii_uppercase
 from typing import Any
 from uuid import UUID
@@ -24,28 +24,31 @@ from roundcall.matches.units import Unit, list_units, order_units, select_group_
 
 
 def get_group_list(event_id: UUID) -> dict[str, Any]:
-    """Return the input of GroupListSchema."""
     event = db.session.get_one(Event, event_id)
-    units = list_units(event)
+    return describe_groups(event, list_groups(event_id), list_units(event))
+
+
+def describe_groups(event: Event, groups: Sequence[Group], units: list[Unit]) -> dict[str, Any]:
+    """Return the input of GroupListSchema."""
     items = []
-    for group in list_groups(event_id):
+    for group in groups:
         members = select_group_units(units, group.id)
-        entry_ids = [unit.entry_id for unit in members]
         items.append(
             {
                 "id": group.id,
-                "event_id": event_id,
+                "event_id": event.id,
                 "name": group.name,
-                "entry_ids": entry_ids,
+                "entry_ids": [unit.entry_id for unit in members],
                 "members": members,
             }
         )
+    is_generated = event.generated_at is not None
     return {
         "items": items,
         "next_cursor": None,
         "ungrouped": select_group_units(units, None),
-        "is_generated": event.generated_at is not None,
-        "has_results": has_entered_results(Match.event_id == event_id),
+        "is_generated": is_generated,
+        "has_results": is_generated and has_entered_results(Match.event_id == event.id),
     }
 
 
@@ -89,24 +92,29 @@ def delete_groups(event_id: UUID) -> None:
 @open_transaction()
 def move_group_member(
     event_id: UUID, entry_id: UUID, group_id: UUID | None, index: int | None
-) -> None:
-    """Move the unit of `entry_id` to seed `index` (None: last) of `group_id` (None: no group)."""
+) -> dict[str, Any]:
+    """Move the unit of `entry_id` to seed `index` (None: last) of `group_id` (None: no group).
+
+    Return the groups after the move.
+    """
     event = lock_for_grouping(event_id)
     units = list_units(event)
-    moved = next((unit for unit in units if entry_id in {row.id for row in unit.entries}), None)
+    moved = {entry.entry_id: unit for unit in units for entry in unit.entries}.get(str(entry_id))
     if moved is None:
         raise NotFoundError("Approved entry")
-    if group_id and group_id not in {group.id for group in list_groups(event_id)}:
+    groups = list_groups(event_id)
+    if group_id and group_id not in {group.id for group in groups}:
         raise NotFoundError("Group")
 
     recheck_chat_access([moved])
-    db.session.execute(
-        delete(GroupMember).where(GroupMember.entry_id.in_([entry.id for entry in moved.entries]))
-    )
+    moved_ids = [UUID(entry.entry_id) for entry in moved.entries]
+    db.session.execute(delete(GroupMember).where(GroupMember.entry_id.in_(moved_ids)))
+    moved.group_id, moved.position = None, 0
     if group_id:
-        members = [unit for unit in select_group_units(units, group_id) if unit is not moved]
+        members = select_group_units(units, group_id)
         members.insert(len(members) if index is None else index, moved)
         replace_members({group_id: members})
+    return describe_groups(event, groups, units)
 
 
 def lock_for_grouping(event_id: UUID) -> Event:
@@ -119,13 +127,16 @@ def lock_for_grouping(event_id: UUID) -> Event:
 
 
 def replace_members(units_by_group: dict[UUID, list[Unit]]) -> None:
+    """Store the groups' members in the given order, and update the units to match."""
     db.session.execute(delete(GroupMember).where(GroupMember.group_id.in_(units_by_group)))
-    rows = [
-        {"entry_id": entry.id, "group_id": group_id, "position": position}
-        for group_id, units in units_by_group.items()
-        for position, unit in enumerate(units)
-        for entry in unit.entries
-    ]
+    rows = []
+    for group_id, units in units_by_group.items():
+        for position, unit in enumerate(units):
+            unit.group_id, unit.position = str(group_id), position
+            rows += [
+                {"entry_id": entry.entry_id, "group_id": group_id, "position": position}
+                for entry in unit.entries
+            ]
     insert_rows(GroupMember, rows)
 
 

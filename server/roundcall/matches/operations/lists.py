@@ -86,5 +86,5 @@ def list_placings(event_id: UUID) -> list[Payload]:
         .where(is_placed)
         .order_by(Competitor.placing, Competitor.seed, Competitor.id)
     ).all()
-    competitors = get_competitor_payloads(Competitor.id.in_([row.id for row in rows]))
-    return [{"placing": row.placing, "competitor": competitors[row.id]} for row in rows]
+    competitors = get_competitor_payloads(Competitor.event_id == event_id)
+    return [{"placing": placing, "competitor": competitors[key]} for key, placing in rows]

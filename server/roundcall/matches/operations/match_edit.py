@@ -1,7 +1,6 @@
 """A pending change to one match."""
 
 from collections.abc import Mapping
-from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -76,8 +75,12 @@ class MatchEdit:
                 self.bracket_edit.set_columns(self.match.number, **{name: value})
 
     def fetch_payload(self) -> Payload:
-        bracket = replace(self.bracket_edit.stored, state=self.bracket_edit.state)
-        return fetch_matches(bracket, self.event_edit.brackets, [self.match.number])[0]
+        return fetch_matches(
+            self.row.bracket_id,
+            self.bracket_edit.derived,
+            self.event_edit.brackets,
+            [self.match.number],
+        )[0]
 
     def build_unchanged_response(self) -> Payload:
         return {**self.fetch_payload(), "update": None}

@@ -4,18 +4,24 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from roundcall.core.database import db
+from roundcall.core.database import db, match_any
 from roundcall.core.errors import ConflictError, ForbiddenError
 from roundcall.core.transactions import open_transaction
 from roundcall.formats.types import Result, Side
 from roundcall.matches.competitors import Payload
-from roundcall.matches.models import Competitor, CompetitorMember
+from roundcall.matches.models import CompetitorMember
 from roundcall.matches.operations.match_edit import MatchEdit
 from roundcall.matches.realtime import list_member_user_ids
 from roundcall.notifications.models import NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
+
+PLAYER_COMPETITOR_QUERY = select(CompetitorMember.competitor_id).where(
+    match_any(CompetitorMember.competitor_id, "competitor_ids"),
+    CompetitorMember.user_id == bindparam("user_id"),
+    ~CompetitorMember.has_left,
+)
 
 
 @open_transaction()
@@ -44,12 +50,9 @@ def report_result(match_id: UUID, user_id: UUID, request: Mapping[str, Any]) -> 
         edit.set_columns(
             reporting_side=side, reported_score_a=result.score_a, reported_score_b=result.score_b
         )
-        opponent_id = edit.match.side_b if side == "A" else edit.match.side_a
-        notify_users(
-            edit,
-            list_member_user_ids(Competitor.id == opponent_id),
-            NotificationKind.SCORE_REPORTED,
-        )
+        competitor_a_id, competitor_b_id = edit.match.competitor_ids
+        opponent_id = competitor_b_id if side == "A" else competitor_a_id
+        notify_users(edit, list_member_user_ids([opponent_id]), NotificationKind.SCORE_REPORTED)
     return edit.save_changes()
 
 
@@ -77,12 +80,8 @@ def dispute_report(match_id: UUID, user_id: UUID) -> Payload:
 def get_player_side(edit: MatchEdit, user_id: UUID) -> Side:
     if not edit.event.allows_player_reports:
         raise ForbiddenError("forbidden", "The event's allowsPlayerReports is false.")
-    competitor_id = db.session.scalar(
-        select(CompetitorMember.competitor_id).where(
-            CompetitorMember.competitor_id.in_(edit.match.competitor_ids),
-            CompetitorMember.user_id == user_id,
-            ~CompetitorMember.has_left,
-        )
+    competitor_id = db.session.connection().scalar(
+        PLAYER_COMPETITOR_QUERY, {"competitor_ids": edit.match.competitor_ids, "user_id": user_id}
     )
     if competitor_id is None:
         raise ForbiddenError("forbidden", "Only a player of the match can report its score.")

@@ -163,7 +163,7 @@ def add_members(event: Event, competitor: Competitor, entries: Sequence[Entry]) 
             )
         )
     raise_revisions(Competitor.id == competitor.id)
-    publish_schedule_update(event.id, Competitor.id == competitor.id)
+    publish_schedule_update(event.id, [competitor.id])
 
 
 def copy_group_membership(

@@ -9,11 +9,12 @@ from roundcall.events.guards import require_active_event, require_uncancelled_ev
 from roundcall.events.locking import lock_event
 from roundcall.formats.advancement import derive_matches
 from roundcall.formats.bracket import build_next_round
-from roundcall.matches.models import Competitor, Match
+from roundcall.matches.loading import load_bracket, summarize_state
+from roundcall.matches.models import Match
 from roundcall.matches.operations.event_edit import EventEdit
 from roundcall.matches.operations.guards import select_bracket
 from roundcall.matches.realtime import publish_bracket_reset, publish_schedule_update
-from roundcall.matches.storage import build_match_rows, insert_rows, list_brackets, load_bracket
+from roundcall.matches.storage import build_match_rows, insert_rows, list_brackets
 
 
 @open_transaction()
@@ -24,14 +25,14 @@ def pair_next_round(event_id: UUID, group_id: UUID | None) -> None:
     if bracket.format != "swiss" or bracket.is_finished:
         raise ConflictError("no_rounds_left", "The group has no Swiss round left to pair.")
     loaded = load_bracket(bracket)
-    if not loaded.summarize_state(loaded.state).can_pair_next_round:
+    if not loaded.summary.can_pair_next_round:
         raise ConflictError("round_in_progress", "A match of the current round has no result.")
 
     matches = derive_matches(build_next_round(loaded.state))
     insert_rows(Match, build_match_rows(event, bracket, matches))
     bracket.revision += 1
     publish_bracket_reset(event_id, bracket.id)
-    publish_schedule_update(event_id, Competitor.bracket_id == bracket.id)
+    publish_schedule_update(event_id, loaded.entry_ids)
 
 
 @open_transaction()
@@ -47,7 +48,7 @@ def resolve_qualification_tie(
     require_uncancelled_event(event)
     event_edit = EventEdit(event, author_id)
     edit = event_edit.open_bracket(group_id)
-    tie = edit.stored.summarize_state(edit.state._replace(tie_order=())).qualification_tie
+    tie = summarize_state(edit.row, edit.state._replace(tie_order=())).qualification_tie
     if tie is None:
         raise ConflictError("no_qualification_tie", "No tie in the group decides qualification.")
     tied_ids = {UUID(edit.stored.entry_ids[tied_id]): tied_id for tied_id in tie.competitor_ids}
@@ -57,7 +58,7 @@ def resolve_qualification_tie(
         )
 
     tie_order = [tied_ids[entry_id] for entry_id in entry_ids]
-    edit.stored.row.tie_order = tie_order
+    edit.row.tie_order = tie_order
     edit.state = edit.state._replace(tie_order=tie_order)
     event_edit.derive_changes()
     event_edit.require_confirmation(confirmed_ids)

@@ -12,7 +12,7 @@ from roundcall.events.guards import require_active_event
 from roundcall.events.locking import lock_event
 from roundcall.formats.types import Section
 from roundcall.matches.competitors import Payload
-from roundcall.matches.models import Competitor, Match
+from roundcall.matches.models import Match
 from roundcall.matches.operations.event_edit import EventEdit
 from roundcall.matches.operations.match_edit import MatchEdit
 from roundcall.matches.realtime import list_member_user_ids
@@ -30,7 +30,7 @@ def start_match(match_id: UUID, author_id: UUID, station: str | None) -> Payload
     edit.bracket_edit.replace_match(edit.match._replace(status="live"))
     edit.set_columns(station=station)
     create_notifications(
-        list_member_user_ids(Competitor.id.in_(edit.match.competitor_ids)),
+        list_member_user_ids(edit.match.competitor_ids),
         NotificationKind.MATCH_LIVE,
         edit.event,
         {"matchId": str(match_id), "groupId": str(edit.row.bracket_id), "station": station},
@@ -70,7 +70,7 @@ def schedule_round(
     edit = event_edit.open_bracket(group_id)
     matches = db.session.execute(
         select(Match.number, Match.status, Match.bye_side, Match.scheduled_at).filter_by(
-            bracket_id=edit.stored.row.id, section=section, round=round_number
+            bracket_id=edit.row.id, section=section, round=round_number
         )
     ).all()
     if not matches:

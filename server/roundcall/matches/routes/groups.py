@@ -42,5 +42,4 @@ def delete_groups(event_id: UUID) -> dict[str, Any]:
 @blueprint.response(200, GroupListSchema)
 def move_group_member(body: dict[str, Any], event_id: UUID, entry_id: UUID) -> dict[str, Any]:
     """Move a player or a team to another group, to another seed, or out of its group."""
-    groups.move_group_member(event_id, entry_id, **body)
-    return groups.get_group_list(event_id)
+    return groups.move_group_member(event_id, entry_id, **body)
