@@ -9,7 +9,7 @@ from roundcall.accounts.models import User
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import Entity, Model
 from roundcall.entries.models import Team
-from roundcall.events.models import Event, EventFormat
+from roundcall.events.models import Event
 from roundcall.matches.models import Group
 
 
@@ -22,7 +22,7 @@ class ThreadKind(StrEnum):
 
 
 class Thread(Entity):
-    """A thread stores no member list: `permissions.MEMBERSHIPS` derives it."""
+    """A thread stores no member list: `permissions.MEMBER_RULES` derives it."""
 
     __tablename__ = "threads"
     __table_args__ = (
@@ -45,23 +45,10 @@ class Thread(Entity):
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     event: Mapped[Event] = relationship()
-    organizer: Mapped[User | None] = relationship(foreign_keys=organizer_id)
-    participant: Mapped[User | None] = relationship(foreign_keys=participant_id)
-    team: Mapped[Team | None] = relationship()
-    group: Mapped[Group | None] = relationship()
 
     @property
-    def kind(self) -> ThreadKind:
-        if self.team_id:
-            return ThreadKind.TEAM
-        if self.group_id:
-            return ThreadKind.TABLE if self.event.format == EventFormat.MEETUP else ThreadKind.GROUP
-        return ThreadKind.DIRECT
-
-    @property
-    def name(self) -> str | None:
-        team_or_group = self.team or self.group
-        return team_or_group.name if team_or_group else None
+    def is_direct(self) -> bool:
+        return self.participant_id is not None
 
 
 class Message(Entity):

@@ -2,10 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select, union_all
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import (
+    ColumnElement,
+    Exists,
+    SQLColumnExpression,
+    bindparam,
+    exists,
+    or_,
+    select,
+    union_all,
+)
 
-from roundcall.accounts.permissions import get_current_user_id
+from roundcall.accounts.models import UserSession
+from roundcall.accounts.permissions import SESSION_QUERY, authenticate_request
 from roundcall.core.database import db
 from roundcall.core.errors import NotFoundError
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
@@ -16,50 +25,76 @@ from roundcall.messages.models import Message, Thread
 IS_OPEN_ENTRY = Entry.status.in_(OPEN_ENTRY_STATUSES)
 IS_GROUPED_ENTRY = (Entry.id == GroupMember.entry_id) & (Entry.status == EntryStatus.APPROVED)
 
-THREAD_IDS = select(Thread.id.label("thread_id")).join(Thread.event).where(~Event.is_deleted)
-
-# One (thread_id, user_id) row per member. `user_id` is null for a guest.
-MEMBERSHIPS = union_all(
-    THREAD_IDS.add_columns(EventOrganizer.user_id).join(
-        EventOrganizer,
+# Each pair is a column of user IDs, and the condition under which that user is a member of Thread.
+# A user meets at most one condition for a thread.
+MEMBER_RULES = (
+    (
+        EventOrganizer.user_id,
         (EventOrganizer.event_id == Thread.event_id)
         & (EventOrganizer.user_id == Thread.organizer_id),
     ),
-    THREAD_IDS.add_columns(Entry.user_id).join(
-        Entry,
+    (
+        Entry.user_id,
         (Entry.event_id == Thread.event_id)
         & (Entry.user_id == Thread.participant_id)
         & IS_OPEN_ENTRY,
     ),
-    THREAD_IDS.add_columns(Entry.user_id).join(
-        Entry, (Entry.team_id == Thread.team_id) & IS_OPEN_ENTRY
-    ),
-    THREAD_IDS.add_columns(Entry.user_id)
-    .join(GroupMember, GroupMember.group_id == Thread.group_id)
-    .join(Entry, IS_GROUPED_ENTRY),
-).subquery("memberships")
+    (Entry.user_id, (Entry.team_id == Thread.team_id) & IS_OPEN_ENTRY),
+    (Entry.user_id, (GroupMember.group_id == Thread.group_id) & IS_GROUPED_ENTRY),
+)
 
-IS_MEMBER_QUERY = select(
-    exists().where(
-        MEMBERSHIPS.c.thread_id == bindparam("thread_id"),
-        MEMBERSHIPS.c.user_id == bindparam("user_id"),
+# One row for each member of each thread. `user_id` is null for a guest.
+MEMBERSHIPS = union_all(
+    *(
+        select(
+            *(Thread.id, Thread.event_id, Thread.last_sequence, Thread.updated_at), member_id
+        ).where(condition)
+        for member_id, condition in MEMBER_RULES
     )
+).subquery("memberships")
+# The threads of the parameter `user_id` that have had a message.
+USER_THREADS = (
+    select(MEMBERSHIPS)
+    .join(Event, Event.id == MEMBERSHIPS.c.event_id)
+    .where(
+        MEMBERSHIPS.c.user_id == bindparam("user_id"),
+        MEMBERSHIPS.c.last_sequence > 0,
+        ~Event.is_deleted,
+    )
+    .subquery("user_threads")
 )
 
 
-def build_member_condition(
-    thread_id: InstrumentedAttribute[UUID], user_id: UUID
-) -> ColumnElement[bool]:
-    return thread_id.in_(select(MEMBERSHIPS.c.thread_id).where(MEMBERSHIPS.c.user_id == user_id))
+def build_member_condition(user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
+    """Return the condition that `user_id` meets a rule for the enclosing statement's Thread."""
+    return or_(
+        *(
+            exists()
+            .where(condition, member_id == user_id)
+            .correlate_except(EventOrganizer, Entry, GroupMember)
+            for member_id, condition in MEMBER_RULES
+        )
+    )
 
 
-def list_member_ids(thread_id: UUID) -> set[UUID]:
-    statement = select(MEMBERSHIPS.c.user_id).where(MEMBERSHIPS.c.thread_id == thread_id)
-    return {user_id for user_id in db.session.scalars(statement) if user_id}
+def build_access_condition(user_id: SQLColumnExpression[UUID]) -> Exists:
+    """Return the condition that `user_id` may read the thread of the parameter `thread_id`."""
+    return exists().where(
+        Thread.id == bindparam("thread_id"),
+        Event.id == Thread.event_id,
+        ~Event.is_deleted,
+        build_member_condition(user_id),
+    )
+
+
+USER_ACCESS_QUERY = select(build_access_condition(bindparam("user_id")))
+REQUEST_ACCESS_QUERY = SESSION_QUERY.add_columns(
+    build_access_condition(UserSession.user_id).label("is_member")
+)
 
 
 def can_join_thread_room(thread_id: UUID, user_id: UUID) -> bool:
-    return bool(db.session.scalar(IS_MEMBER_QUERY, {"thread_id": thread_id, "user_id": user_id}))
+    return bool(db.session.scalar(USER_ACCESS_QUERY, {"thread_id": thread_id, "user_id": user_id}))
 
 
 def can_join_team_room(team_id: UUID, user_id: UUID) -> bool:
@@ -73,7 +108,7 @@ def can_join_team_room(team_id: UUID, user_id: UUID) -> bool:
 
 
 def require_thread_member(thread_id: UUID) -> None:
-    if not can_join_thread_room(thread_id, get_current_user_id()):
+    if not authenticate_request(REQUEST_ACCESS_QUERY, thread_id=thread_id).is_member:
         raise NotFoundError("Thread")
 
 

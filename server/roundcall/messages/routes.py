@@ -13,6 +13,7 @@ from roundcall.events.permissions import require_event_viewer
 from roundcall.messages import schemas
 from roundcall.messages.models import Message
 from roundcall.messages.operations import messages, mutes, rooms, threads, unread
+from roundcall.messages.operations.summaries import ThreadSummary
 from roundcall.messages.permissions import get_readable_message, require_thread_member
 
 blueprint = Blueprint("messages", __name__)
@@ -29,14 +30,14 @@ def list_threads(query: dict[str, Any]) -> Page:
 @blueprint.get("/threads/<uuid:thread_id>")
 @authorize(require_thread_member)
 @blueprint.response(200, schemas.ThreadSchema)
-def get_thread(thread_id: UUID) -> threads.ThreadSummary:
+def get_thread(thread_id: UUID) -> ThreadSummary:
     return threads.get_thread(thread_id, get_current_user_id())
 
 
 @blueprint.get("/events/<uuid:event_id>/threads/<uuid:user_id>")
 @authorize(require_event_viewer)
 @blueprint.response(200, schemas.ThreadSchema)
-def get_direct_thread(event_id: UUID, user_id: UUID) -> threads.ThreadSummary:
+def get_direct_thread(event_id: UUID, user_id: UUID) -> ThreadSummary:
     """The thread between the caller and `user_id`: one organizer and one participant."""
     return threads.get_direct_thread(event_id, get_current_user_id(), user_id)
 

@@ -47,7 +47,7 @@ class RoomMemberSchema(ResponseSchema):
     entry_id = fields.UUID(attribute="id")
     display_name = fields.String()
     user = fields.Nested(UserSummarySchema, allow_none=True)
-    team_name = fields.String(attribute="team.name", allow_none=True, dump_default=None)
+    team_name = fields.String(allow_none=True)
     is_captain = fields.Boolean()
 
 

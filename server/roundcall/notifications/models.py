@@ -3,12 +3,15 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, and_, text
+from sqlalchemy import ForeignKey, Index, and_, bindparam, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from roundcall.accounts.models import User
 from roundcall.core.database import Entity
 from roundcall.events.models import Event
+
+# What a notification shows of its event, besides the ID.
+NOTIFICATION_EVENT_COLUMNS = (Event.title, Event.start_at, Event.is_deleted)
 
 
 class NotificationKind(StrEnum):
@@ -68,8 +71,8 @@ class Notification(Entity):
     event: Mapped[Event | None] = relationship()
 
 
-def build_thread_condition(thread_id: str) -> ColumnElement[bool]:
-    return and_(
-        Notification.kind == NotificationKind.MESSAGE_RECEIVED,
-        Notification.parameters["threadId"].astext == thread_id,
-    )
+# Holds for the notification of the thread whose ID, as text, is the parameter `thread_id`.
+IS_THREAD_NOTIFICATION = and_(
+    Notification.kind == NotificationKind.MESSAGE_RECEIVED,
+    Notification.parameters["threadId"].astext == bindparam("thread_id"),
+)

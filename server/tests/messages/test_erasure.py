@@ -31,3 +31,13 @@ def test_erasure_deletes_mutes_of_the_user(organizer, player):
     erase_user_data(player.id)
 
     assert organizer.get("/mutes").json["items"] == []
+
+
+def test_thread_shows_the_newest_message_that_remains(organizer, player, outsider):
+    thread = create_team_thread(organizer, [player, outsider])
+    send_message(outsider, thread, "Kept")
+    send_message(player, thread, "Erased")
+
+    erase_user_data(player.id)
+
+    assert outsider.get(f"/threads/{thread['id']}").json["lastMessage"]["body"] == "Kept"

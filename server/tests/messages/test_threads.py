@@ -150,3 +150,24 @@ def test_member_of_another_group_cannot_read_the_room(organizer, player, outside
     thread = list_rooms(player, event)[0]["thread"]
 
     assert outsider.get(f"/threads/{thread['id']}/messages").status_code == 404
+
+
+def test_deleted_event_hides_its_thread(organizer, player):
+    thread = create_direct_thread(organizer, player)
+    send_message(organizer, thread)
+
+    organizer.delete(f"/events/{thread['event']['id']}")
+
+    assert player.get(f"/threads/{thread['id']}").status_code == 404
+    assert player.get("/threads").json["items"] == []
+
+
+def test_room_lists_a_guest_without_a_user(organizer, player):
+    event = create_event(organizer)
+    create_group(event, [create_entry(event, player), *create_guest_entries(event, 1)])
+
+    (room,) = list_rooms(player, event)
+
+    users_by_name = {member["displayName"]: member["user"] for member in room["members"]}
+    assert users_by_name["Guest 1"] is None
+    assert users_by_name["Player"]["id"] == str(player.id)

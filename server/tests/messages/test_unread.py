@@ -121,3 +121,16 @@ def test_unmuting_restores_the_unread_count(organizer, player, thread):
 
 def test_user_cannot_mute_themselves(player):
     assert player.put(f"/mutes/{player.id}").status_code == 404
+
+
+def test_unread_message_of_a_muted_sender_does_not_suppress_a_notification(
+    organizer, player, create_user
+):
+    muted_member, other_member = create_user(), create_user()
+    thread = create_team_thread(organizer, [player, muted_member, other_member])
+    player.put(f"/mutes/{muted_member.id}")
+    send_message(muted_member, thread)
+
+    send_message(other_member, thread)
+
+    assert len(list_unread_notification_ids(player)) == 1

@@ -1,56 +1,86 @@
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 
+from roundcall.accounts.summaries import UserSummaryBundle
 from roundcall.core.clock import get_current_time
-from roundcall.core.database import db
+from roundcall.core.database import cast_to_text, db
 from roundcall.core.errors import ConflictError, NotFoundError
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.core.realtime import publish_message
 from roundcall.core.transactions import open_transaction
-from roundcall.messages.models import Message, Mute, Thread, ThreadKind
-from roundcall.messages.operations.unread import advance_read_mark, count_unread_by_member
-from roundcall.messages.permissions import list_member_ids
+from roundcall.messages.models import Message, Thread
+from roundcall.messages.operations.unread import (
+    advance_read_mark,
+    build_muted_condition,
+    build_unread_condition,
+)
+from roundcall.messages.permissions import MEMBERSHIPS
 from roundcall.messages.schemas import MessageSchema
 from roundcall.notifications.models import NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 
+MESSAGE_SCHEMA = MessageSchema()
+# What MessageSchema dumps, from Message joined to the User who sent it.
+MESSAGE_COLUMNS = (
+    *map(cast_to_text, (Message.id, Message.thread_id, Message.sender_id, Message.idempotency_key)),
+    *(Message.sequence, Message.body, Message.created_at),
+    UserSummaryBundle("sender"),
+)
+MESSAGES = select(*MESSAGE_COLUMNS).join(Message.sender)
+
+THREAD_LOCK_QUERY = (
+    select(Thread)
+    .where(Thread.id == bindparam("thread_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+STORED_MESSAGE_QUERY = select(Message).where(
+    Message.thread_id == bindparam("thread_id"),
+    Message.sender_id == bindparam("sender_id"),
+    Message.idempotency_key == bindparam("idempotency_key"),
+)
+
+MEMBER_ID = MEMBERSHIPS.c.user_id
+HAS_UNREAD_MESSAGE = (
+    exists()
+    .where(build_unread_condition(MEMBERSHIPS.c.id, MEMBERSHIPS.c.last_sequence, MEMBER_ID))
+    .correlate_except(Message)
+)
+HAS_MUTED_SENDER = build_muted_condition(MEMBER_ID, bindparam("sender_id"))
+# A member is notified only when the next message will be their first unread one.
+RECIPIENTS_QUERY = select(
+    MEMBER_ID, (~HAS_MUTED_SENDER & ~HAS_UNREAD_MESSAGE).label("needs_notification")
+).where(MEMBERSHIPS.c.id == bindparam("thread_id"), bindparam("sender_id") != MEMBER_ID)
+
 
 def list_messages(thread_id: UUID, query: dict[str, Any]) -> Page:
-    statement = select(Message).where(Message.thread_id == thread_id)
+    statement = MESSAGES.where(Message.thread_id == thread_id)
     return fetch_page(statement, [Message.sequence], query, is_descending=True)
 
 
 def lock_thread(thread_id: UUID) -> Thread:
-    thread = db.session.get(
-        Thread, thread_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    thread = db.session.scalar(THREAD_LOCK_QUERY, {"thread_id": thread_id})
     if thread is None:
         raise NotFoundError("Thread")
     return thread
 
 
-def notify_recipients(thread: Thread, sender_id: UUID) -> None:
-    """Notify only the members for whom the newest message is the first unread one."""
-    muting_user_ids = set(
-        db.session.scalars(select(Mute.user_id).where(Mute.muted_user_id == sender_id))
-    )
-    recipient_ids = [
-        user_id
-        for user_id, unread_count in count_unread_by_member(thread.id).items()
-        if unread_count == 1 and user_id not in muting_user_ids
-    ]
-    parameters = {"threadId": str(thread.id), "isRoom": thread.kind != ThreadKind.DIRECT}
-    create_notifications(recipient_ids, NotificationKind.MESSAGE_RECEIVED, thread.event, parameters)
+def notify_recipients(thread: Thread, user_ids: list[UUID]) -> None:
+    # The check avoids loading the event for each message of a busy thread.
+    if user_ids:
+        parameters = {"threadId": str(thread.id), "isRoom": not thread.is_direct}
+        create_notifications(user_ids, NotificationKind.MESSAGE_RECEIVED, thread.event, parameters)
 
 
-def broadcast_message(message: Message, member_ids: set[UUID]) -> None:
+def broadcast_message(message: Message, member_ids: Iterable[UUID]) -> None:
     thread = message.thread
     rooms = [f"thread:{thread.id}"]
     if thread.team_id:
         rooms.append(f"team:{thread.team_id}")
-    publish_message(rooms, "message:new", MessageSchema().dump(message))
+    publish_message(rooms, "message:new", MESSAGE_SCHEMA.dump(message))
     publish_message(
         (f"user:{user_id}" for user_id in member_ids),
         "thread:updated",
@@ -65,10 +95,12 @@ def send_message(
     """A repeated `idempotency_key` returns the stored message and has no other effect."""
     thread = lock_thread(thread_id)
     identity = {"thread_id": thread_id, "sender_id": sender_id, "idempotency_key": idempotency_key}
-    if idempotency_key and (stored := db.session.scalar(select(Message).filter_by(**identity))):
+    if idempotency_key and (stored := db.session.scalar(STORED_MESSAGE_QUERY, identity)):
         return stored
-    member_ids = list_member_ids(thread_id)
-    if thread.kind == ThreadKind.DIRECT and not member_ids - {sender_id}:
+    recipients = db.session.execute(
+        RECIPIENTS_QUERY, {"thread_id": thread_id, "sender_id": sender_id}
+    ).all()
+    if thread.is_direct and not recipients:
         raise ConflictError("thread_closed", "The other user has left the event.")
 
     thread.last_sequence += 1
@@ -77,6 +109,6 @@ def send_message(
     db.session.add(message)
     db.session.flush()
     advance_read_mark(thread_id, sender_id, message.sequence)
-    notify_recipients(thread, sender_id)
-    broadcast_message(message, member_ids)
+    notify_recipients(thread, [row.user_id for row in recipients if row.needs_notification])
+    broadcast_message(message, [sender_id, *(row.user_id for row in recipients)])
     return message

@@ -1,91 +1,87 @@
 """Read marks and unread counts."""
 
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from roundcall.core.database import db
 from roundcall.core.transactions import open_transaction
 from roundcall.messages.models import Message, Mute, ReadMark, Thread
-from roundcall.messages.permissions import MEMBERSHIPS
+from roundcall.messages.permissions import USER_THREADS
 from roundcall.notifications.operations.inbox import mark_thread_notification_read
 
 # Only a thread's newest messages are counted, so a count costs the same in any thread.
 MAX_UNREAD_COUNT = 500
 
-READ_SEQUENCE = (
-    select(ReadMark.sequence)
-    .where(ReadMark.thread_id == Thread.id, ReadMark.user_id == MEMBERSHIPS.c.user_id)
-    .correlate(Thread, MEMBERSHIPS)
-    .scalar_subquery()
+
+def build_muted_condition(
+    user_id: SQLColumnExpression[UUID], sender_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """A scalar subquery probes the index. For EXISTS, PostgreSQL hashes all mutes per thread."""
+    return (
+        select(Mute.user_id)
+        .where(Mute.user_id == user_id, Mute.muted_user_id == sender_id)
+        .correlate_except(Mute)
+        .scalar_subquery()
+        .is_not(None)
+    )
+
+
+def build_unread_condition(
+    thread_id: SQLColumnExpression[UUID],
+    last_sequence: SQLColumnExpression[int],
+    user_id: SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
+    """Return the condition that Message is in the thread, and is unread for `user_id`."""
+    read_sequence = (
+        select(ReadMark.sequence)
+        .where(ReadMark.thread_id == thread_id, ReadMark.user_id == user_id)
+        .correlate_except(ReadMark)
+        .scalar_subquery()
+    )
+    return (
+        (Message.thread_id == thread_id)
+        # GREATEST ignores the null of a missing read mark.
+        & (Message.sequence > func.greatest(read_sequence, last_sequence - MAX_UNREAD_COUNT))
+        & ~build_muted_condition(user_id, Message.sender_id)
+    )
+
+
+def build_unread_count(
+    thread_id: SQLColumnExpression[UUID], last_sequence: SQLColumnExpression[int]
+) -> ColumnElement[int]:
+    """Count the thread's unread messages for the parameter `user_id`."""
+    is_unread = build_unread_condition(thread_id, last_sequence, bindparam("user_id"))
+    return select(func.count()).where(is_unread).correlate_except(Message).scalar_subquery()
+
+
+UNREAD_TOTAL_QUERY = select(
+    func.sum(build_unread_count(USER_THREADS.c.id, USER_THREADS.c.last_sequence)).cast(Integer)
+).select_from(USER_THREADS)
+
+READ_MARK_INSERT = insert(ReadMark).from_select(
+    [ReadMark.thread_id, ReadMark.user_id, ReadMark.sequence],
+    select(
+        Thread.id,
+        bindparam("user_id", type_=ReadMark.user_id.type),
+        func.least(Thread.last_sequence, bindparam("sequence")),
+    ).where(Thread.id == bindparam("thread_id")),
 )
-# A scalar subquery probes the index. For EXISTS, PostgreSQL hashes all mutes again for each thread.
-IS_SENDER_MUTED = (
-    select(Mute.user_id)
-    .where(Mute.user_id == MEMBERSHIPS.c.user_id, Mute.muted_user_id == Message.sender_id)
-    .correlate(Message, MEMBERSHIPS)
-    .scalar_subquery()
-    .is_not(None)
+READ_MARK_UPSERT = READ_MARK_INSERT.on_conflict_do_update(
+    index_elements=[ReadMark.thread_id, ReadMark.user_id],
+    set_={"sequence": func.greatest(ReadMark.sequence, READ_MARK_INSERT.excluded.sequence)},
 )
-# The unread count of one row of MEMBERSHIPS. GREATEST ignores the null of a missing read mark.
-UNREAD_COUNT = (
-    select(func.count())
-    .where(
-        Message.thread_id == Thread.id,
-        Message.sequence > func.greatest(READ_SEQUENCE, Thread.last_sequence - MAX_UNREAD_COUNT),
-        ~IS_SENDER_MUTED,
-    )
-    .correlate(Thread, MEMBERSHIPS)
-    .scalar_subquery()
-)
-
-
-def fetch_unread_counts(
-    key_column: ColumnElement[UUID], *conditions: ColumnElement[bool]
-) -> dict[UUID, int]:
-    """Map `key_column` to the unread count, for the memberships that meet `conditions`."""
-    statement = (
-        select(key_column, UNREAD_COUNT)
-        .select_from(MEMBERSHIPS)
-        .join(Thread, Thread.id == MEMBERSHIPS.c.thread_id)
-        .where(*conditions)
-    )
-    return {key: unread_count for key, unread_count in db.session.execute(statement)}  # noqa: C416
-
-
-def count_unread_by_thread(user_id: UUID, thread_ids: Collection[UUID]) -> dict[UUID, int]:
-    return fetch_unread_counts(
-        MEMBERSHIPS.c.thread_id,
-        MEMBERSHIPS.c.user_id == user_id,
-        MEMBERSHIPS.c.thread_id.in_(thread_ids),
-    )
-
-
-def count_unread_by_member(thread_id: UUID) -> dict[UUID, int]:
-    return fetch_unread_counts(
-        MEMBERSHIPS.c.user_id,
-        MEMBERSHIPS.c.thread_id == thread_id,
-        MEMBERSHIPS.c.user_id.is_not(None),
-    )
 
 
 def count_unread_messages(user_id: UUID) -> int:
-    unread_counts = fetch_unread_counts(MEMBERSHIPS.c.thread_id, MEMBERSHIPS.c.user_id == user_id)
-    return sum(unread_counts.values())
+    return db.session.scalar(UNREAD_TOTAL_QUERY, {"user_id": user_id}) or 0
 
 
 @open_transaction()
 def advance_read_mark(thread_id: UUID, user_id: UUID, sequence: int) -> None:
     """The mark never moves back, and never past the thread's newest message."""
-    read_sequence = min(sequence, db.session.get_one(Thread, thread_id).last_sequence)
-    db.session.execute(
-        insert(ReadMark)
-        .values(thread_id=thread_id, user_id=user_id, sequence=read_sequence)
-        .on_conflict_do_update(
-            index_elements=[ReadMark.thread_id, ReadMark.user_id],
-            set_={"sequence": func.greatest(ReadMark.sequence, read_sequence)},
-        )
+    db.session.connection().execute(
+        READ_MARK_UPSERT, {"thread_id": thread_id, "user_id": user_id, "sequence": sequence}
     )
     mark_thread_notification_read(user_id, thread_id)
