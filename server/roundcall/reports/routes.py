@@ -12,7 +12,11 @@ from roundcall.core.api import Blueprint, authorize
 from roundcall.core.pagination import Page, PageQuerySchema
 from roundcall.core.rate_limits import limiter
 from roundcall.core.uploads import accept_images
-from roundcall.events.permissions import require_event_organizer, require_event_preview
+from roundcall.events.permissions import (
+    get_request_access,
+    require_event_organizer,
+    require_event_preview,
+)
 from roundcall.reports import schemas
 from roundcall.reports.models import Report
 from roundcall.reports.operations import review, submission, targets
@@ -36,7 +40,8 @@ def create_report(form: dict[str, Any]) -> Report:
 @authorize(require_event_preview)
 @blueprint.response(200, schemas.ReportTargetPageSchema)
 def list_report_targets(event_id: UUID) -> Page:
-    return Page(targets.list_report_targets(event_id, get_current_user_id()))
+    access = get_request_access(event_id)
+    return Page(targets.list_report_targets(event_id, get_current_user_id(), access))
 
 
 @blueprint.get("/events/<uuid:event_id>/reports")

@@ -134,3 +134,15 @@ def test_targets_hide_the_entrants_of_a_locked_event(organizer, player, outsider
     create_entry(event, player)
 
     assert list_target_names(outsider, event) == ["Organizer"]
+
+
+def test_organizer_can_target_a_pending_applicant(organizer, player, event):
+    create_entry(event, player, status=EntryStatus.PENDING)
+
+    assert list_target_names(organizer, event) == ["Player"]
+
+
+def test_organizer_who_plays_is_listed_as_one_target(organizer, player, event):
+    create_entry(event, organizer)
+
+    assert list_target_names(player, event) == ["Organizer"]

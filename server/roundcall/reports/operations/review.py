@@ -5,41 +5,44 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
+from roundcall.accounts.models import User
 from roundcall.core.database import db
 from roundcall.core.errors import ForbiddenError, NotFoundError
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.core.realtime import publish_message
 from roundcall.core.transactions import open_transaction
 from roundcall.core.uploads import send_image
-from roundcall.notifications.models import NotificationKind
+from roundcall.notifications.models import NOTIFICATION_EVENT_COLUMNS, NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 from roundcall.reports.models import EVIDENCE_CATEGORY, Report
 from roundcall.reports.permissions import build_reviewer_condition, list_reviewer_ids
 
-
-def fetch_report_page(query: dict[str, Any], *conditions: ColumnElement[bool]) -> Page:
-    statement = (
-        select(Report)
-        .where(*conditions)
-        .options(
-            joinedload(Report.event), joinedload(Report.reporter), joinedload(Report.target_user)
-        )
-    )
-    return fetch_page(statement, [Report.created_at, Report.id], query, is_descending=True)
+USER_SUMMARY_COLUMNS = (User.display_name, User.avatar_filename, User.is_deleted)
+REPORTS = select(Report).options(
+    joinedload(Report.event, innerjoin=True).load_only(*NOTIFICATION_EVENT_COLUMNS),
+    joinedload(Report.reporter, innerjoin=True).load_only(*USER_SUMMARY_COLUMNS),
+    joinedload(Report.target_user).load_only(*USER_SUMMARY_COLUMNS),
+)
+REVIEWABLE_REPORTS = REPORTS.where(build_reviewer_condition(bindparam("reviewer_id")))
+REPORT_LOCK_QUERY = REPORTS.where(Report.id == bindparam("report_id")).with_for_update(of=Report)
+REPORT_SORT_COLUMNS = [Report.created_at, Report.id]
 
 
 def list_own_reports(reporter_id: UUID, query: dict[str, Any]) -> Page:
-    return fetch_report_page(query, Report.reporter_id == reporter_id)
+    statement = REPORTS.where(Report.reporter_id == reporter_id)
+    return fetch_page(statement, REPORT_SORT_COLUMNS, query, is_descending=True)
 
 
 def list_event_reports(event_id: UUID, reviewer_id: UUID, query: dict[str, Any]) -> Page:
-    conditions = [Report.event_id == event_id, build_reviewer_condition(reviewer_id)]
+    statement = REVIEWABLE_REPORTS.where(Report.event_id == event_id).params(
+        reviewer_id=reviewer_id
+    )
     if "status" in query:
-        conditions.append(Report.status == query["status"])
-    return fetch_report_page(query, *conditions)
+        statement = statement.where(Report.status == query["status"])
+    return fetch_page(statement, REPORT_SORT_COLUMNS, query, is_descending=True)
 
 
 def publish_report_change(report: Report, user_ids: Iterable[UUID]) -> None:
@@ -50,7 +53,7 @@ def publish_report_change(report: Report, user_ids: Iterable[UUID]) -> None:
 
 @open_transaction()
 def update_report(report_id: UUID, reviewer_id: UUID, changes: dict[str, Any]) -> Report:
-    report = db.session.get_one(Report, report_id, with_for_update=True)
+    report = db.session.scalars(REPORT_LOCK_QUERY, {"report_id": report_id}).one()
     recipient_ids = list_reviewer_ids(report_id)
     if "organizer_note" in changes:
         if reviewer_id == report.reporter_id:

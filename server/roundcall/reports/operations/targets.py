@@ -4,13 +4,14 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, case, exists, select, union_all
 
 from roundcall.accounts.models import User
-from roundcall.core.database import db
+from roundcall.accounts.summaries import UserSummary, UserSummaryBundle
+from roundcall.core.database import db, match_any
 from roundcall.core.errors import InvalidInputError
 from roundcall.entries.models import Entry, EntryStatus
-from roundcall.events.models import Event
+from roundcall.events.models import Event, EventOrganizer
 from roundcall.events.permissions import EventAccess, get_event_access
 
 # Former entrants are included, so that leaving an event does not prevent a report.
@@ -21,11 +22,31 @@ REPORTABLE_STATUSES_BY_ACCESS: dict[EventAccess, list[EntryStatus]] = {
     EventAccess.ORGANIZER: list(EntryStatus),
     EventAccess.OWNER: list(EntryStatus),
 }
+LISTED_STATUSES_BY_ACCESS = REPORTABLE_STATUSES_BY_ACCESS | {
+    EventAccess.VIEWER: [EntryStatus.APPROVED]
+}
+
+ORGANIZER_IDS_QUERY = select(EventOrganizer.user_id).where(
+    EventOrganizer.event_id == bindparam("event_id")
+)
+ENTRANT_IDS = select(Entry.user_id).where(
+    Entry.event_id == bindparam("event_id"), match_any(Entry.status, "statuses")
+)
+IS_ORGANIZER = match_any(User.id, "organizer_ids")
+TARGETS_QUERY = (
+    select(UserSummaryBundle("user"), case((IS_ORGANIZER, User.id)).label("organizer_id"))
+    .where(
+        User.id.in_(union_all(ORGANIZER_IDS_QUERY, ENTRANT_IDS)),
+        User.id != bindparam("reporter_id"),
+        ~User.is_deleted,
+    )
+    .order_by(IS_ORGANIZER.desc(), User.display_name, User.id)
+)
 
 
 @dataclass
 class ReportTarget:
-    user: User
+    user: UserSummary
     is_organizer: bool
     is_for_operator: bool
 
@@ -34,32 +55,33 @@ def needs_operator(
     organizer_ids: Collection[UUID], reporter_id: UUID, target_user_id: UUID | None
 ) -> bool:
     """Return True without a reviewer. A report about an organizer needs a third organizer."""
-    excluded_ids = {reporter_id, target_user_id} if target_user_id in organizer_ids else set()
-    return set(organizer_ids) <= excluded_ids
+    if target_user_id not in organizer_ids:
+        return not organizer_ids
+    return set(organizer_ids) <= {reporter_id, target_user_id}
 
 
-def list_report_targets(event_id: UUID, reporter_id: UUID) -> list[ReportTarget]:
-    """List the organizers, then the entrants that the reporter may see."""
-    organizer_ids = db.session.get_one(Event, event_id).organizer_ids
-    access = get_event_access(event_id, reporter_id)
-    entrant_ids = select(Entry.user_id).where(Entry.event_id == event_id)
-    if access < EventAccess.ORGANIZER:
-        entrant_ids = entrant_ids.where(Entry.status == EntryStatus.APPROVED)
-    user_ids = list(organizer_ids)
-    if access >= EventAccess.VIEWER:
-        user_ids += [user_id for user_id in db.session.scalars(entrant_ids) if user_id]
-    users = db.session.scalars(
-        select(User)
-        .where(User.id.in_(user_ids), User.id != reporter_id, ~User.is_deleted)
-        .order_by(User.id.not_in(organizer_ids), User.display_name, User.id)
+def list_report_targets(
+    event_id: UUID, reporter_id: UUID, access: EventAccess
+) -> list[ReportTarget]:
+    """List the organizers, then the entrants that a reporter with `access` may see."""
+    organizer_ids = db.session.scalars(ORGANIZER_IDS_QUERY, {"event_id": event_id}).all()
+    rows = db.session.execute(
+        TARGETS_QUERY,
+        {
+            "event_id": event_id,
+            "reporter_id": reporter_id,
+            "organizer_ids": organizer_ids,
+            "statuses": LISTED_STATUSES_BY_ACCESS[access],
+        },
     )
     return [
         ReportTarget(
             user=user,
-            is_organizer=user.id in organizer_ids,
-            is_for_operator=needs_operator(organizer_ids, reporter_id, user.id),
+            is_organizer=organizer_id is not None,
+            # Every target who is not an organizer has the reviewers of a report without a target.
+            is_for_operator=needs_operator(organizer_ids, reporter_id, organizer_id),
         )
-        for user in users
+        for user, organizer_id in rows
     ]
 
 
