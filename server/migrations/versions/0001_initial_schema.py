@@ -597,6 +597,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("check_in_token", name=op.f("uq_entries_check_in_token")),
     )
     op.create_index(
+        "ix_entries_checked_in",
+        "entries",
+        ["event_id", "status", "id"],
+        unique=False,
+        postgresql_where=sa.text("checked_in_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_entries_registration_order", "entries", ["event_id", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_entries_team_id"), "entries", ["team_id"], unique=False)
@@ -833,6 +840,13 @@ def upgrade() -> None:
         op.f("ix_matches_competitor_b_id"), "matches", ["competitor_b_id"], unique=False
     )
     op.create_index(op.f("ix_matches_event_id"), "matches", ["event_id"], unique=False)
+    op.create_index(
+        "ix_matches_unscored",
+        "matches",
+        ["event_id"],
+        unique=False,
+        postgresql_where=sa.text("score_a IS NULL"),
+    )
     op.create_table(
         "score_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -859,6 +873,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index("ix_score_changes_match", table_name="score_changes")
     op.drop_table("score_changes")
+    op.drop_index(
+        "ix_matches_unscored", table_name="matches", postgresql_where=sa.text("score_a IS NULL")
+    )
     op.drop_index(op.f("ix_matches_event_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_competitor_b_id"), table_name="matches")
     op.drop_index(op.f("ix_matches_competitor_a_id"), table_name="matches")
@@ -885,6 +902,11 @@ def downgrade() -> None:
     op.drop_index("ix_entries_user_event", table_name="entries")
     op.drop_index(op.f("ix_entries_team_id"), table_name="entries")
     op.drop_index("ix_entries_registration_order", table_name="entries")
+    op.drop_index(
+        "ix_entries_checked_in",
+        table_name="entries",
+        postgresql_where=sa.text("checked_in_at IS NOT NULL"),
+    )
     op.drop_table("entries")
     op.drop_index(op.f("ix_teams_event_id"), table_name="teams")
     op.drop_table("teams")

@@ -58,6 +58,12 @@ class Entry(Entity):
         ),
         Index("ix_entries_registration_order", "event_id", "created_at", "id"),
         Index("ix_entries_user_event", "user_id", "event_id"),
+        # Analytics counts attendance from this index alone.
+        Index(
+            "ix_entries_checked_in",
+            *("event_id", "status", "id"),
+            postgresql_where=text("checked_in_at IS NOT NULL"),
+        ),
     )
 
     event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"))

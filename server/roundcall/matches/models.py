@@ -130,6 +130,8 @@ class Match(Model):
     __tablename__ = "matches"
     __table_args__ = (
         UniqueConstraint("bracket_id", "number"),
+        # Analytics reads only the byes, forfeits and void matches of a completed event.
+        Index("ix_matches_unscored", "event_id", postgresql_where=text("score_a IS NULL")),
         CheckConstraint("competitor_a_id <> competitor_b_id", name="distinct_sides"),
         CheckConstraint("(score_a IS NULL) = (score_b IS NULL)", name="both_scores"),
         CheckConstraint("score_a BETWEEN 0 AND 999 AND score_b BETWEEN 0 AND 999", name="scores"),

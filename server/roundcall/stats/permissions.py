@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, select
 from sqlalchemy.orm import aliased
 
 from roundcall.accounts.models import ProfileVisibility, User
@@ -13,28 +13,35 @@ from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import EventOrganizer
 
 
-def build_approved_condition(event_id: ColumnElement[UUID], user_id: UUID) -> ColumnElement[bool]:
+def build_approved_condition(event_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Return the condition that the parameter `viewer_id` is approved for the event."""
     entry = aliased(Entry)
     return exists().where(
-        entry.event_id == event_id, entry.user_id == user_id, entry.status == EntryStatus.APPROVED
+        entry.event_id == event_id,
+        entry.user_id == bindparam("viewer_id"),
+        entry.status == EntryStatus.APPROVED,
     )
 
 
-def build_organizer_condition(event_id: ColumnElement[UUID], user_id: UUID) -> ColumnElement[bool]:
-    return exists().where(EventOrganizer.event_id == event_id, EventOrganizer.user_id == user_id)
+def build_organizer_condition(event_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Return the condition that the parameter `viewer_id` organizes the event."""
+    return exists().where(
+        EventOrganizer.event_id == event_id, EventOrganizer.user_id == bindparam("viewer_id")
+    )
+
+
+IS_BOTH_APPROVED = (Entry.status == EntryStatus.APPROVED) & build_approved_condition(Entry.event_id)
+SHARED_ENTRY_QUERY = select(
+    exists().where(
+        Entry.user_id == bindparam("user_id"),
+        IS_BOTH_APPROVED | build_organizer_condition(Entry.event_id),
+    )
+)
 
 
 def is_fellow_participant(viewer_id: UUID, user_id: UUID) -> bool:
     """True when both are approved for one event, or `user_id` applied to the viewer's event."""
-    event_id = Entry.event_id.expression
-    is_both_approved = (Entry.status == EntryStatus.APPROVED) & build_approved_condition(
-        event_id, viewer_id
-    )
-    shared_entry = exists().where(
-        Entry.user_id == user_id,
-        is_both_approved | build_organizer_condition(event_id, viewer_id),
-    )
-    return bool(db.session.scalar(select(shared_entry)))
+    return bool(db.session.scalar(SHARED_ENTRY_QUERY, {"viewer_id": viewer_id, "user_id": user_id}))
 
 
 def can_view_field(viewer_id: UUID, user: User, visibility: ProfileVisibility) -> bool:

@@ -1,8 +1,17 @@
 """A match as one of its competitors sees it. Each expression reads Match and Competitor."""
 
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import BindParameter, ColumnElement, any_, case, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    any_,
+    bindparam,
+    case,
+    func,
+    select,
+)
 
 from roundcall.matches.models import Competitor, CompetitorMember, Match
 
@@ -21,9 +30,17 @@ IS_FORFEIT = Match.forfeit_side.is_not(None)
 IS_PLAYED_WIN = IS_WIN & ~IS_FORFEIT
 
 
-def build_user_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
-    """Select the user's competitors. With IN instead of an array, PostgreSQL scans all of them."""
-    competitor_ids = select(CompetitorMember.competitor_id).where(
-        CompetitorMember.user_id == user_id
-    )
-    return Competitor.id == any_(func.array(competitor_ids.scalar_subquery()))
+def match_any_row(column: SQLColumnExpression[Any], rows: Select[Any]) -> ColumnElement[bool]:
+    """Return the condition that `column` is in `rows`, for one index scan on an array.
+
+    With IN, PostgreSQL scans the whole table or starts an index scan for each of `rows`.
+    """
+    return column == any_(func.array(rows.scalar_subquery()))
+
+
+# The competitors of the parameter `user_id`.
+USER_COMPETITOR_IDS = (
+    select(CompetitorMember.competitor_id)
+    .where(CompetitorMember.user_id == bindparam("user_id"))
+    .correlate(None)
+)

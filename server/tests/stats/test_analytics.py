@@ -5,6 +5,7 @@ from roundcall.core.database import db
 from roundcall.entries.models import Entry
 from roundcall.events.models import EventFormat, EventStatus
 from tests.support.factories import create_event, create_guest_entries
+from tests.support.messages import create_team
 from tests.support.stats import confirm_result, generate_duel, play_duel
 
 
@@ -66,3 +67,23 @@ def test_popular_hours_use_the_events_time_zone(organizer):
     create_guest_entries(event, 5)
 
     assert get_analytics(organizer)["entryCountsByHour"][19] == 5
+
+
+def test_every_member_of_a_team_completes(organizer, create_user):
+    event = create_event(organizer, team_size=2)
+    for name in ("Owls", "Foxes"):
+        create_team(event, [create_user(), create_user()], name)
+    (match,) = organizer.post(f"/events/{event.id}/bracket", {}).json["matches"]
+    confirm_result(organizer, match, scoreA=1, scoreB=0)
+    check_in_everyone()
+
+    assert get_analytics(organizer)["completionRate"] == 1
+
+
+def test_entry_without_a_competitor_does_not_complete(organizer, player, opponent):
+    event, match = generate_duel(organizer, player, opponent)
+    create_guest_entries(event, 2)
+    confirm_result(organizer, match, scoreA=1, scoreB=0)
+    check_in_everyone()
+
+    assert get_analytics(organizer)["completionRate"] == 0.5

@@ -2,11 +2,11 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, tuple_, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, Uuid, bindparam, delete, func, select, tuple_, update
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from roundcall.accounts.models import User
-from roundcall.core.database import db
+from roundcall.core.database import db, match_any
 from roundcall.core.errors import InvalidInputError
 from roundcall.core.transactions import open_transaction
 from roundcall.entries.models import Entry
@@ -19,15 +19,33 @@ from roundcall.stats.operations.counters import compute_counters
 
 AchievementKey = tuple[UUID, str]
 
+ENTRANT_IDS_QUERY = (
+    select(User.id)
+    .join(Entry, Entry.user_id == User.id)
+    .where(Entry.event_id == bindparam("event_id"), ~User.is_deleted)
+)
+ACHIEVEMENTS_QUERY = select(Achievement.user_id, Achievement.code, Achievement.earned_at).where(
+    match_any(Achievement.user_id, "user_ids")
+)
+NEW_KEYS = select(
+    func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))).label("user_id"),
+    func.unnest(bindparam("codes", type_=ARRAY(Text))).label("code"),
+)
+# Sorted inserts avoid a deadlock between events that share users and complete together.
+ACHIEVEMENTS_INSERT = (
+    insert(Achievement)
+    .from_select([Achievement.user_id, Achievement.code], NEW_KEYS.order_by("user_id", "code"))
+    .on_conflict_do_nothing()
+    .returning(Achievement.user_id, Achievement.code)
+)
+
 
 def award_achievements(keys: set[AchievementKey]) -> None:
-    """Sorted inserts avoid a deadlock between events that share users and complete together."""
-    inserted_rows = db.session.execute(
-        insert(Achievement)
-        .on_conflict_do_nothing()
-        .returning(Achievement.user_id, Achievement.code),
-        [{"user_id": user_id, "code": code} for user_id, code in sorted(keys)],
-    ).all()
+    parameters = {
+        "user_ids": [user_id for user_id, _ in keys],
+        "codes": [code for _, code in keys],
+    }
+    inserted_rows = db.session.connection().execute(ACHIEVEMENTS_INSERT, parameters).all()
     for code in {row.code for row in inserted_rows}:
         user_ids = [row.user_id for row in inserted_rows if row.code == code]
         create_notifications(user_ids, NotificationKind.ACHIEVEMENT_EARNED, None, {"code": code})
@@ -48,8 +66,7 @@ def update_achievements(event: Event) -> None:
 
     Call it after `event` completes or reopens.
     """
-    has_entry = exists().where(Entry.event_id == event.id, Entry.user_id == User.id)
-    entrant_ids = db.session.scalars(select(User.id).where(has_entry, ~User.is_deleted))
+    entrant_ids = db.session.scalars(ENTRANT_IDS_QUERY, {"event_id": event.id})
     user_ids = {*entrant_ids, *event.organizer_ids}
     expected_keys = {
         (user_id, badge.code)
@@ -57,10 +74,8 @@ def update_achievements(event: Event) -> None:
         for badge in BADGES
         if counters[badge.counter] >= badge.target
     }
-    stored_rows = db.session.execute(
-        select(Achievement.user_id, Achievement.code).where(Achievement.user_id.in_(user_ids))
-    )
-    stored_keys = {(user_id, code) for user_id, code in stored_rows}
+    stored_rows = db.session.execute(ACHIEVEMENTS_QUERY, {"user_ids": list(user_ids)})
+    stored_keys = {(row.user_id, row.code) for row in stored_rows}
     if new_keys := expected_keys - stored_keys:
         award_achievements(new_keys)
     if lost_keys := stored_keys - expected_keys:
@@ -69,7 +84,7 @@ def update_achievements(event: Event) -> None:
 
 def get_achievements(user_id: UUID) -> dict[str, Any]:
     counters = compute_counters([user_id])[user_id]
-    achievements = db.session.scalars(select(Achievement).where(Achievement.user_id == user_id))
+    achievements = db.session.execute(ACHIEVEMENTS_QUERY, {"user_ids": [user_id]})
     earned_times = {achievement.code: achievement.earned_at for achievement in achievements}
     badges = [
         {

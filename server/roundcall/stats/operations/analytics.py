@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, case, exists, func, select
+from sqlalchemy import bindparam, case, exists, func, select, true
 
 from roundcall.core.database import db
 from roundcall.entries.models import Entry, EntryStatus
@@ -35,14 +35,39 @@ IRREGULAR_ENTRY_IDS = (
     .where(Match.event_id == Event.id, Match.score_a.is_(None))
     .correlate(Event)
 )
+CAPTAIN_ENTRY_IDS = (
+    select(Competitor.entry_id).where(Competitor.event_id == Event.id).correlate(Event)
+)
 IS_FINISHER = case(
     (Entry.id.in_(IRREGULAR_ENTRY_IDS), HAS_PLAYED_LAST_MATCH),
+    # Captains and solo players are found in one scan, the other entries by one lookup each.
+    (Entry.id.in_(CAPTAIN_ENTRY_IDS), true()),
     else_=exists().where(CompetitorMember.entry_id == Entry.id),
 )
-CHECKED_IN_COUNT = select(func.count(Entry.id)).where(
-    Entry.event_id == Event.id,
-    Entry.status == EntryStatus.APPROVED,
-    Entry.checked_in_at.is_not(None),
+ENTRY_COUNTS = (
+    select(
+        func.count().label("checked_in_count"),
+        func.count().filter(IS_FINISHER).label("finisher_count"),
+    )
+    .where(
+        Entry.event_id == Event.id,
+        Entry.status == EntryStatus.APPROVED,
+        Entry.checked_in_at.is_not(None),
+    )
+    .correlate(Event)
+    .lateral()
+)
+LATEST_EVENT_IDS = (
+    select(Event.id)
+    .join(EventOrganizer, EventOrganizer.event_id == Event.id)
+    .where(
+        EventOrganizer.user_id == bindparam("user_id"),
+        Event.status == EventStatus.COMPLETED,
+        ~Event.is_deleted,
+    )
+    .order_by(Event.start_at.desc())
+    .limit(MAX_EVENT_COUNT)
+    .correlate(None)
 )
 EVENT_QUERY = (
     select(
@@ -52,17 +77,11 @@ EVENT_QUERY = (
         Event.start_at,
         Event.time_zone,
         Event.approved_count,
-        CHECKED_IN_COUNT.label("checked_in_count"),
-        CHECKED_IN_COUNT.where(IS_FINISHER).label("finisher_count"),
+        ENTRY_COUNTS,
     )
-    .join(EventOrganizer, EventOrganizer.event_id == Event.id)
-    .where(
-        EventOrganizer.user_id == bindparam("user_id"),
-        Event.status == EventStatus.COMPLETED,
-        ~Event.is_deleted,
-    )
+    .join_from(Event, ENTRY_COUNTS, true())
+    .where(Event.id.in_(LATEST_EVENT_IDS))
     .order_by(Event.start_at.desc())
-    .limit(MAX_EVENT_COUNT)
 )
 
 

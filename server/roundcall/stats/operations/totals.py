@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Integer, bindparam, func, select
+from sqlalchemy import Integer, func, select
 
 from roundcall.core.database import db
 from roundcall.events.models import Event, EventStatus
@@ -14,7 +14,8 @@ from roundcall.stats.queries import (
     IS_OWN_MATCH,
     IS_PLAYED_WIN,
     IS_WIN,
-    build_user_condition,
+    USER_COMPETITOR_IDS,
+    match_any_row,
 )
 
 BRACKET_ROUND_POINTS = 10
@@ -37,7 +38,7 @@ EVENT_COUNTS = (
     )
     .join_from(Competitor, Event, Event.id == Competitor.event_id)
     .outerjoin(Match, IS_OWN_MATCH & IS_FINISHED)
-    .where(build_user_condition(bindparam("user_id")), Event.status != EventStatus.CANCELLED)
+    .where(match_any_row(Competitor.id, USER_COMPETITOR_IDS), Event.status != EventStatus.CANCELLED)
     .group_by(Competitor.id)
     .subquery()
 )
