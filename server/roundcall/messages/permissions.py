@@ -1,5 +1,6 @@
 """Who belongs to a thread. Membership follows the current entries, teams and groups."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -12,6 +13,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
+from sqlalchemy.orm import InstrumentedAttribute
 
 from roundcall.accounts.models import UserSession
 from roundcall.accounts.permissions import SESSION_QUERY, authenticate_request
@@ -25,9 +27,10 @@ from roundcall.messages.models import Message, Thread
 IS_OPEN_ENTRY = Entry.status.in_(OPEN_ENTRY_STATUSES)
 IS_GROUPED_ENTRY = (Entry.id == GroupMember.entry_id) & (Entry.status == EntryStatus.APPROVED)
 
-# Each pair is a column of user IDs, and the condition under which that user is a member of Thread.
-# A user meets at most one condition for a thread.
-MEMBER_RULES = (
+# A column of user IDs, and the condition under which that user is a member of Thread.
+MemberRule = tuple[InstrumentedAttribute[Any], ColumnElement[bool]]
+
+DIRECT_MEMBER_RULES: list[MemberRule] = [
     (
         EventOrganizer.user_id,
         (EventOrganizer.event_id == Thread.event_id)
@@ -39,18 +42,18 @@ MEMBER_RULES = (
         & (Entry.user_id == Thread.participant_id)
         & IS_OPEN_ENTRY,
     ),
+]
+# A user meets at most one rule for a thread.
+MEMBER_RULES: list[MemberRule] = [
+    *DIRECT_MEMBER_RULES,
     (Entry.user_id, (Entry.team_id == Thread.team_id) & IS_OPEN_ENTRY),
     (Entry.user_id, (GroupMember.group_id == Thread.group_id) & IS_GROUPED_ENTRY),
-)
+]
 
+THREAD_COLUMNS = (Thread.id, Thread.event_id, Thread.last_sequence, Thread.updated_at)
 # One row for each member of each thread. `user_id` is null for a guest.
 MEMBERSHIPS = union_all(
-    *(
-        select(
-            *(Thread.id, Thread.event_id, Thread.last_sequence, Thread.updated_at), member_id
-        ).where(condition)
-        for member_id, condition in MEMBER_RULES
-    )
+    *(select(*THREAD_COLUMNS, member_id).where(condition) for member_id, condition in MEMBER_RULES)
 ).subquery("memberships")
 # The threads of the parameter `user_id` that have had a message.
 USER_THREADS = (
@@ -65,14 +68,16 @@ USER_THREADS = (
 )
 
 
-def build_member_condition(user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
-    """Return the condition that `user_id` meets a rule for the enclosing statement's Thread."""
+def build_member_condition(
+    user_id: SQLColumnExpression[UUID | None], rules: list[MemberRule]
+) -> ColumnElement[bool]:
+    """Return the condition that `user_id` meets one of `rules` for the enclosing Thread."""
     return or_(
         *(
             exists()
             .where(condition, member_id == user_id)
             .correlate_except(EventOrganizer, Entry, GroupMember)
-            for member_id, condition in MEMBER_RULES
+            for member_id, condition in rules
         )
     )
 
@@ -83,7 +88,7 @@ def build_access_condition(user_id: SQLColumnExpression[UUID]) -> Exists:
         Thread.id == bindparam("thread_id"),
         Event.id == Thread.event_id,
         ~Event.is_deleted,
-        build_member_condition(user_id),
+        build_member_condition(user_id, MEMBER_RULES),
     )
 
 

@@ -9,14 +9,14 @@ from sqlalchemy.orm import Bundle, aliased
 
 from roundcall.accounts.models import User
 from roundcall.accounts.summaries import UserSummaryBundle
-from roundcall.core.database import db, match_any
+from roundcall.core.database import cast_to_text, db, match_any
 from roundcall.entries.models import Team
 from roundcall.events.models import Event, EventFormat
 from roundcall.matches.models import Group
 from roundcall.messages.models import Message, Thread, ThreadKind
 from roundcall.messages.operations.messages import MESSAGE_COLUMNS
 from roundcall.messages.operations.unread import build_unread_count
-from roundcall.messages.permissions import build_member_condition
+from roundcall.messages.permissions import DIRECT_MEMBER_RULES, build_member_condition
 
 # What ThreadSchema dumps.
 ThreadSummary = dict[str, Any]
@@ -37,6 +37,7 @@ NAME = func.coalesce(
 OTHER_USER_ID = case(
     (Thread.organizer_id == bindparam("user_id"), Thread.participant_id), else_=Thread.organizer_id
 )
+IS_CLOSED = IS_DIRECT & ~build_member_condition(OTHER_USER_ID, DIRECT_MEMBER_RULES)
 # It can be below `Thread.last_sequence`, because deleting an account deletes its messages.
 NEWEST_SEQUENCE = (
     select(func.max(Message.sequence))
@@ -49,9 +50,9 @@ SUMMARY_QUERY: Select[*tuple[Any, ...]] = (
         Thread.id,
         KIND.label("kind"),
         NAME.label("name"),
-        Bundle("event", Event.id, Event.title),
+        Bundle("event", cast_to_text(Event.id), Event.title),
         UserSummaryBundle("other_user", OtherUser),
-        (IS_DIRECT & ~build_member_condition(OTHER_USER_ID)).label("is_closed"),
+        IS_CLOSED.label("is_closed"),
         Bundle("last_message", *MESSAGE_COLUMNS),
         build_unread_count(Thread.id, Thread.last_sequence).label("unread_count"),
     )
@@ -72,6 +73,6 @@ def summarize_threads(thread_ids: Sequence[UUID], user_id: UUID) -> list[ThreadS
             "kind": ThreadKind(row.kind),
             "last_message": row.last_message if row.last_message.id else None,
         }
-        for row in rows
+        for row in rows.all()
     }
     return [summaries[thread_id] for thread_id in thread_ids if thread_id in summaries]

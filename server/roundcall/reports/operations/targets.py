@@ -81,7 +81,7 @@ def list_report_targets(
             # Every target who is not an organizer has the reviewers of a report without a target.
             is_for_operator=needs_operator(organizer_ids, reporter_id, organizer_id),
         )
-        for user, organizer_id in rows
+        for user, organizer_id in rows.all()
     ]
 
 

@@ -75,7 +75,7 @@ def update_achievements(event: Event) -> None:
         if counters[badge.counter] >= badge.target
     }
     stored_rows = db.session.execute(ACHIEVEMENTS_QUERY, {"user_ids": list(user_ids)})
-    stored_keys = {(row.user_id, row.code) for row in stored_rows}
+    stored_keys = {(row.user_id, row.code) for row in stored_rows.all()}
     if new_keys := expected_keys - stored_keys:
         award_achievements(new_keys)
     if lost_keys := stored_keys - expected_keys:

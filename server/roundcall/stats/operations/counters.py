@@ -65,7 +65,7 @@ def compute_counters(user_ids: Collection[UUID]) -> dict[UUID, dict[Counter, int
     for query in (JOINED_QUERY, RESULTS_QUERY, HOSTED_QUERY):
         result = db.session.execute(query, {"user_ids": list(user_ids)})
         _, *names = result.keys()
-        for user_id, *counts in result:
+        for user_id, *counts in result.all():
             for name, count in zip(names, counts, strict=True):
                 counters[user_id][Counter(name)] = int(count)
     return counters
