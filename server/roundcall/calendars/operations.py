@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 import icalendar
+from sqlalchemy import select
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
@@ -11,22 +12,23 @@ from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry
 from roundcall.events.links import EventDownload, build_event_url
 from roundcall.events.models import Event, EventStatus
 from roundcall.events.permissions import EventAccess
-from roundcall.events.views import build_event_views, select_events
+from roundcall.events.views import build_event_views
 
 CALENDAR_DOWNLOAD = EventDownload("/downloads/calendar", EventAccess.VIEWER)
 
+JOINED_EVENTS = (
+    select(Event)
+    .join(Entry, Entry.event_id == Event.id)
+    .where(
+        Entry.status.in_(OPEN_ENTRY_STATUSES),
+        Event.status != EventStatus.CANCELLED,
+        ~Event.is_deleted,
+    )
+)
+
 
 def list_joined_events(user_id: UUID, query: dict[str, Any]) -> Page:
-    statement = (
-        select_events()
-        .join(Entry, Entry.event_id == Event.id)
-        .where(
-            Entry.user_id == user_id,
-            Entry.status.in_(OPEN_ENTRY_STATUSES),
-            Event.status != EventStatus.CANCELLED,
-            ~Event.is_deleted,
-        )
-    )
+    statement = JOINED_EVENTS.where(Entry.user_id == user_id)
     if "min_end_at" in query:
         statement = statement.where(Event.end_at >= query["min_end_at"])
     if "max_start_at" in query:

@@ -137,10 +137,6 @@ class EventView:
         return [convert_to_camel_case(name) for name in get_lock_codes(self.event)]
 
 
-def select_events() -> Select[Event]:
-    return select(Event)
-
-
 def build_event_views(events: Sequence[Event], user_id: UUID) -> list[EventView]:
     """Run one query for any number of `events`."""
     parameters = {"event_ids": [event.id for event in events], "user_id": user_id}
