@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
+from sqlalchemy.orm import joinedload
 
 from roundcall.accounts.summaries import UserSummaryBundle
 from roundcall.core.clock import get_current_time
@@ -19,7 +20,7 @@ from roundcall.messages.operations.unread import (
 )
 from roundcall.messages.permissions import MEMBERSHIPS
 from roundcall.messages.schemas import MessageSchema
-from roundcall.notifications.models import NotificationKind
+from roundcall.notifications.models import NOTIFICATION_EVENT_COLUMNS, NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 
 MESSAGE_SCHEMA = MessageSchema()
@@ -34,7 +35,8 @@ MESSAGES = select(*MESSAGE_COLUMNS).join(Message.sender)
 THREAD_LOCK_QUERY = (
     select(Thread)
     .where(Thread.id == bindparam("thread_id"))
-    .with_for_update(key_share=True)
+    .options(joinedload(Thread.event, innerjoin=True).load_only(*NOTIFICATION_EVENT_COLUMNS))
+    .with_for_update(key_share=True, of=Thread)
     .execution_options(populate_existing=True)
 )
 STORED_MESSAGE_QUERY = select(Message).where(
@@ -69,10 +71,8 @@ def lock_thread(thread_id: UUID) -> Thread:
 
 
 def notify_recipients(thread: Thread, user_ids: list[UUID]) -> None:
-    # The check avoids loading the event for each message of a busy thread.
-    if user_ids:
-        parameters = {"threadId": str(thread.id), "isRoom": not thread.is_direct}
-        create_notifications(user_ids, NotificationKind.MESSAGE_RECEIVED, thread.event, parameters)
+    parameters = {"threadId": str(thread.id), "isRoom": not thread.is_direct}
+    create_notifications(user_ids, NotificationKind.MESSAGE_RECEIVED, thread.event, parameters)
 
 
 def broadcast_message(message: Message, member_ids: Iterable[UUID]) -> None:
