@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getToneColorNames, radii, spacing, useTheme } from '../../theme';
+import { useIsLargeText } from '../useFontScale';
 import Button from './Button';
 import Icon from './Icon';
-import { Fill, Row } from './layout';
+import { Row } from './layout';
 import Text from './Text';
 
 const DEFAULT_ICONS = {
@@ -23,16 +24,19 @@ const Banner = ({
   style,
 }) => {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = getToneColorNames(tone);
 
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
       gap="md"
+      wrap={isLargeText}
+      justify="flex-end"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} color={foreground} />
-      <Fill style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         {Boolean(title) && (
           <Text variant="label" color={foreground}>
             {title}
@@ -41,17 +45,24 @@ const Banner = ({
         <Text variant={title ? 'bodySmall' : 'label'} color={foreground}>
           {message}
         </Text>
-      </Fill>
+      </View>
       {Boolean(actionLabel) && (
-        <Button variant="text" label={actionLabel} onPress={onAction} style={styles.action} />
+        <Button
+          variant="text"
+          label={actionLabel}
+          onPress={onAction}
+          style={!isLargeText && styles.action}
+        />
       )}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  text: { paddingVertical: spacing.md },
+  banner: { rowGap: 0, paddingHorizontal: spacing.md, borderRadius: radii.input },
+  text: { flexGrow: 1, flexBasis: 0, minWidth: 0, paddingVertical: spacing.md },
+  // A short action still fits beside this width. A longer one goes below.
+  wideText: { flexBasis: '55%' },
   action: { maxWidth: '40%' },
 });
 

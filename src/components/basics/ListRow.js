@@ -23,6 +23,7 @@ const ListRow = ({
   ...touchableProps
 }) => {
   const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const valueText = value !== undefined && (
     <Text variant="bodySmall" color="textSecondary" style={!isLargeText && styles.trailingValue}>
       {value}
@@ -52,13 +53,13 @@ const ListRow = ({
   );
 
   return (
-    <Row style={style}>
+    <Row wrap={isLargeText} justify="flex-end" style={[isLargeText && styles.wrappedRow, style]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content} {...touchableProps}>
+        <Touchable onPress={onPress} style={contentStyle} {...touchableProps}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </Row>
@@ -67,13 +68,18 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: spacing.sm,
   },
+  // A switch or an icon button still fits beside this width. Anything wider goes below.
+  wideContent: { flexBasis: '75%' },
+  wrappedRow: { rowGap: 0, paddingVertical: spacing.xs },
   trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });
 

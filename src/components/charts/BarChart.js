@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
-import { useStyles, useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, useTheme } from '../../theme';
+import Text from '../basics/Text';
 import ChartFrame from './ChartFrame';
 
 /** The height in dp of the margin above the plot and the labels below it. */
@@ -10,8 +11,20 @@ const BAR_WIDTH_RATIO = 0.68;
 
 const BarChart = ({ bars, label, height = 150, style }) => {
   const { colors } = useTheme();
-  const styles = useStyles(createStyles);
   const maxValue = Math.max(...bars.map((bar) => bar.value), 1);
+
+  const renderAxisLabel = (bar) => (
+    <Text
+      variant="micro"
+      color="textSecondary"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.axisLabel}
+    >
+      {bar.label}
+    </Text>
+  );
 
   const renderChart = (width) => {
     const slotWidth = width / bars.length;
@@ -21,7 +34,7 @@ const BarChart = ({ bars, label, height = 150, style }) => {
       <GiftedBarChart
         data={bars.map((bar) => ({
           value: bar.value,
-          label: bar.label,
+          labelComponent: () => renderAxisLabel(bar),
           frontColor: bar.value === maxValue ? colors.brand : colors.chartBar,
         }))}
         width={width}
@@ -34,7 +47,6 @@ const BarChart = ({ bars, label, height = 150, style }) => {
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}
         xAxisColor={colors.border}
-        xAxisLabelTextStyle={styles.axisLabel}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         hideRules
@@ -48,15 +60,8 @@ const BarChart = ({ bars, label, height = 150, style }) => {
   return <ChartFrame label={label} height={height} renderChart={renderChart} style={style} />;
 };
 
-const createStyles = ({ colors, typography }) =>
-  StyleSheet.create({
-    axisLabel: {
-      ...typography.micro,
-      width: LABEL_WIDTH,
-      maxWidth: LABEL_WIDTH,
-      alignSelf: 'center',
-      color: colors.textSecondary,
-    },
-  });
+const styles = StyleSheet.create({
+  axisLabel: { width: LABEL_WIDTH, maxWidth: LABEL_WIDTH, alignSelf: 'center' },
+});
 
 export default BarChart;

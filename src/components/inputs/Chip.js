@@ -4,6 +4,7 @@ import { useStyles } from '../../theme';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 import Touchable from '../basics/Touchable';
+import { useIsLargeText } from '../useFontScale';
 
 /** With `onRemove`, the chip shows a cross and a press anywhere on it removes it. */
 const Chip = ({
@@ -18,11 +19,12 @@ const Chip = ({
 }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'onBrand' : 'textSecondary';
   const pill = (
     <View style={[styles.pill, isSelected && styles.selected]}>
       {Boolean(icon) && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="label" color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
         {label}
       </Text>
       {count !== undefined && (
@@ -57,6 +59,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       maxWidth: '100%',
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
+      paddingVertical: spacing.xs,
     },
     pill: {
       flexDirection: 'row',
@@ -65,6 +68,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       gap: spacing.xs,
       minHeight: 36,
       paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xxs,
       borderRadius: radii.pill,
       backgroundColor: colors.inset,
     },

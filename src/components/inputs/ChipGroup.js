@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../theme';
 import Chip from './Chip';
+import { useCenteredSelection } from './useCenteredSelection';
 
 /**
  * With `isMultiple`, `value` is an array. With `isScrollable`, the chips form one
@@ -18,28 +17,13 @@ const ChipGroup = ({
   disabled,
   style,
 }) => {
-  const scrollRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
-  const [chipCenters, setChipCenters] = useState({});
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
   const selectedValues = isMultiple ? (value ?? []) : [value];
-  const selectedCenter = isMultiple ? undefined : chipCenters[value];
-
-  useEffect(() => {
-    if (selectedCenter !== undefined && viewportWidth > 0) {
-      const offset = Math.min(selectedCenter - viewportWidth / 2, contentWidth - viewportWidth);
-      scrollRef.current.scrollTo({ x: Math.max(offset, 0), animated: !isMotionReduced });
-    }
-  }, [selectedCenter, viewportWidth, contentWidth, isMotionReduced]);
+  const { scrollProps, createLayoutHandler } = useCenteredSelection(isMultiple ? undefined : value);
 
   const toggleValue = (optionValue) =>
     selectedValues.includes(optionValue)
       ? selectedValues.filter((selectedValue) => selectedValue !== optionValue)
       : [...selectedValues, optionValue];
-
-  const recordCenter = (optionValue, { x, width }) =>
-    setChipCenters((current) => ({ ...current, [optionValue]: x + width / 2 }));
 
   const chips = (
     <View
@@ -58,26 +42,14 @@ const ChipGroup = ({
           count={option.count}
           disabled={disabled || option.disabled}
           onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
-          onLayout={
-            isScrollable
-              ? ({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)
-              : undefined
-          }
+          onLayout={isScrollable ? createLayoutHandler(option.value) : undefined}
         />
       ))}
     </View>
   );
 
   return isScrollable ? (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-      onContentSizeChange={setContentWidth}
-      style={[styles.scroll, style]}
-    >
+    <ScrollView {...scrollProps} style={[styles.scroll, style]}>
       {chips}
     </ScrollView>
   ) : (

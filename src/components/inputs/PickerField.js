@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.input - 2 * sizes.border,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
 });

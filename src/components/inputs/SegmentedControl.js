@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useStyles } from '../../theme';
+import { MAX_BAR_FONT_SCALE, useStyles } from '../../theme';
 import Text from '../basics/Text';
 import Touchable from '../basics/Touchable';
+import { useIsLargeText } from '../useFontScale';
 
 const SegmentedControl = ({
   options,
@@ -13,6 +14,7 @@ const SegmentedControl = ({
   style,
 }) => {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   const renderOption = (option) => {
     const isSelected = option.value === value;
@@ -27,15 +29,21 @@ const SegmentedControl = ({
         key={String(option.value)}
         disabled={disabled}
         onPress={() => onChange(option.value)}
-        style={styles.target}
+        style={[styles.target, isLargeText && styles.fittedTarget]}
         {...accessibilityProps}
       >
         <View style={[styles.segment, isSelected && styles.selected]}>
-          <Text variant="label" color={color} align="center" style={styles.label}>
+          <Text
+            variant="label"
+            color={color}
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
             {option.label}
           </Text>
           {option.count !== undefined && (
-            <Text variant="caption" color={color}>
+            <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {option.count}
             </Text>
           )}
@@ -55,11 +63,19 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       paddingHorizontal: spacing.xs,
       borderRadius: radii.md,
       backgroundColor: colors.inset,
     },
-    target: { flex: 1, minHeight: sizes.touchTarget + spacing.xxs, paddingVertical: spacing.xs },
+    target: {
+      flexGrow: 1,
+      flexBasis: 0,
+      minHeight: sizes.touchTarget + spacing.xxs,
+      paddingVertical: spacing.xs,
+    },
+    // Each segment is as wide as its label, and moves to another line if it must.
+    fittedTarget: { flexBasis: 'auto', maxWidth: '100%' },
     segment: {
       flexGrow: 1,
       flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +35,12 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
+  // Disabling KeyboardAvoidingView while the keyboard is open would leave its padding in place,
+  // so it stays enabled after the footer is removed.
+  const [hasHadFooter, setHasHadFooter] = useState(Boolean(footer));
+  if (footer && !hasHadFooter) {
+    setHasHadFooter(true);
+  }
   const offlineBanner = (
     <ConnectionBanner
       style={[
@@ -46,7 +53,7 @@ const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={Boolean(footer) && !isScrollable}
+      enabled={hasHadFooter && !isScrollable}
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, !isEdgeToEdge && { paddingTop: insets.top }, style]}
     >
