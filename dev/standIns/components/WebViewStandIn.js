@@ -10,7 +10,9 @@ const WebViewStandIn = ({ url, onLoadEnd, style }) => {
 
   return (
     <View testID="web-view" style={[styles.page, style]}>
-      <Text style={styles.url}>{url}</Text>
+      <Text allowFontScaling={false} style={styles.url}>
+        {url}
+      </Text>
     </View>
   );
 };

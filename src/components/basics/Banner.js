@@ -61,8 +61,8 @@ const Banner = ({
 const styles = StyleSheet.create({
   banner: { rowGap: 0, paddingHorizontal: spacing.md, borderRadius: radii.input },
   text: { flexGrow: 1, flexBasis: 0, minWidth: 0, paddingVertical: spacing.md },
-  // A short action still fits beside this width. A longer one goes below.
-  wideText: { flexBasis: '55%' },
+  // This width leaves room for the icon, and moves the action below.
+  wideText: { flexBasis: '80%' },
   action: { maxWidth: '40%' },
 });
 

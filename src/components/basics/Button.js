@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useStyles, useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useStyles, useTheme } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -20,6 +20,7 @@ const Button = ({
   isLoading = false,
   disabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...touchableProps
 }) => {
@@ -44,6 +45,7 @@ const Button = ({
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, variant === 'primary' && styles.primaryLabel]}
       >
         {label}
