@@ -3,6 +3,8 @@
 import gc
 import os
 
+import gevent
+
 wsgi_app = "roundcall:create_app(socket_async_mode='gevent')"
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
@@ -11,6 +13,9 @@ worker_connections = 4000
 keepalive = 75
 # Open WebSockets never finish by themselves, and phones reconnect.
 graceful_timeout = 5
+
+# This debugging aid keeps a stack trace for each of a socket's greenlets.
+gevent.config.track_greenlet_tree = False
 
 # A large bracket creates thousands of objects that reference counting frees. At the default
 # threshold of 700, the collector would scan them many times in each request.

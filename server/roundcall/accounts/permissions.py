@@ -8,8 +8,10 @@ from flask_jwt_extended import decode_token
 from sqlalchemy import Row, Select, bindparam, select
 
 from roundcall.accounts.models import User, UserSession
+from roundcall.core.api import READ_METHODS
 from roundcall.core.database import db
 from roundcall.core.errors import UnauthorizedError
+from roundcall.core.transactions import start_autocommit
 
 SessionQuery = Select[*tuple[Any, ...]]
 SessionRow = Row[*tuple[Any, ...]]
@@ -42,6 +44,8 @@ def get_session_id(token_type: str = "access") -> UUID:
 
 
 def fetch_session_row(query: SessionQuery, session_id: UUID, **parameters: object) -> SessionRow:
+    if request.method in READ_METHODS:
+        start_autocommit()
     row = db.session.connection().execute(query, {"session_id": session_id, **parameters}).first()
     if row is None:
         raise UnauthorizedError("The session has been revoked.")

@@ -15,6 +15,17 @@ class TransactionCallbacks:
     after_rollback: list[Callback] = field(default_factory=list)
 
 
+def start_autocommit() -> None:
+    """Run the session's queries without BEGIN and ROLLBACK, until `open_transaction` is called.
+
+    Under READ COMMITTED, queries see the same rows either way. This saves two round trips, and
+    keeps the connection's prepared statements, which psycopg discards at each ROLLBACK.
+    """
+    if not db.session().in_transaction():
+        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        db.session.info["is_autocommit"] = True
+
+
 @contextmanager
 def open_transaction() -> Iterator[None]:
     """Commit when the outermost block ends, and roll back when it raises.
@@ -25,6 +36,9 @@ def open_transaction() -> Iterator[None]:
     if "callbacks" in db.session.info:
         yield
         return
+    if db.session.info.pop("is_autocommit", False):
+        # Returns the connection to the pool, which restores its isolation level.
+        db.session.commit()
     callbacks = db.session.info["callbacks"] = TransactionCallbacks()
     try:
         try:

@@ -15,7 +15,7 @@ from roundcall.core.translations import translate_text
 from roundcall.events.models import Event
 from roundcall.events.sharing import describe_shared_event, get_page_language
 from roundcall.matches.models import Bracket
-from roundcall.matches.operations.bracket_reads import get_serialized_bracket
+from roundcall.matches.operations.bracket_reads import fetch_revisions, get_serialized_bracket
 from roundcall.matches.operations.lists import list_placings
 from roundcall.matches.page_layout import arrange_bracket
 from roundcall.matches.responses import send_revalidated
@@ -93,12 +93,12 @@ def render_bodies(key: PageKey) -> tuple[bytes, bytes]:
     tabs = split_tabs(list_brackets(key.event_id))
     tab_names = [(tab[0].kind, tab[0].name, tab[-1].name) for tab in tabs]
     bracket_ids = [bracket.id for bracket in tabs[key.tab_index]] if tabs else []
-    layouts = [
-        arrange_bracket(
-            json.loads(get_serialized_bracket(key.event_id, bracket_id).body), key.shows_all_rounds
-        )
+    revisions = fetch_revisions(key.event_id)
+    bodies = [
+        get_serialized_bracket(key.event_id, bracket_id, revisions).body
         for bracket_id in bracket_ids
     ]
+    layouts = [arrange_bracket(json.loads(body), key.shows_all_rounds) for body in bodies]
     winners = [item["competitor"] for item in list_placings(key.event_id) if item["placing"] == 1]
     body = render_template(
         "matches/results_page.html",

@@ -22,13 +22,11 @@ from roundcall.matches.storage import get_revision_floor, list_brackets
 MAX_CACHE_BYTES = 32_000_000
 GZIP_LEVEL = 4
 
-FIRST_REVISION_QUERY = (
+REVISIONS_QUERY = (
     select(Bracket.id, Bracket.revision)
     .where(Bracket.event_id == bindparam("event_id"))
     .order_by(Bracket.index)
-    .limit(1)
 )
-SELECTED_REVISION_QUERY = FIRST_REVISION_QUERY.where(Bracket.id == bindparam("bracket_id"))
 
 
 class SerializedBracket(NamedTuple):
@@ -45,24 +43,28 @@ serialized_brackets = VersionedCache[SerializedBracket](
 serialization_lock = Lock()
 
 
-def get_serialized_bracket(event_id: UUID, bracket_id: UUID | None) -> SerializedBracket:
-    """Return bracket `bracket_id`, or the event's first. Call it outside `open_transaction`."""
-    current = (
-        db.session.connection()
-        .execute(
-            SELECTED_REVISION_QUERY if bracket_id else FIRST_REVISION_QUERY,
-            {"event_id": event_id, "bracket_id": bracket_id},
-        )
-        .first()
-    )
-    if current is None:
+def fetch_revisions(event_id: UUID) -> dict[UUID, int]:
+    """Map the ID of each of the event's brackets to its revision, in the brackets' order."""
+    return dict(db.session.execute(REVISIONS_QUERY, {"event_id": event_id}).all())
+
+
+def get_serialized_bracket(
+    event_id: UUID, bracket_id: UUID | None, revisions: dict[UUID, int]
+) -> SerializedBracket:
+    """Return bracket `bracket_id`, or the event's first. Call it outside `open_transaction`.
+
+    `revisions` is what `fetch_revisions` returns, read during this request.
+    """
+    key = bracket_id or next(iter(revisions), None)
+    if key not in revisions:
         return serialize_bracket(event_id, bracket_id)
-    if cached := serialized_brackets.find_value(*current):
+    if cached := serialized_brackets.find_value(key, revisions[key]):
         return cached
     # A waiting request must not hold a pooled connection that the lock's holder may need.
     db.session.rollback()
     with serialization_lock:
-        return serialized_brackets.find_value(*current) or serialize_bracket(event_id, bracket_id)
+        cached = serialized_brackets.find_value(key, revisions[key])
+        return cached or serialize_bracket(event_id, bracket_id)
 
 
 @contextmanager

@@ -7,7 +7,8 @@ from roundcall.accounts.permissions import get_current_user_id
 from roundcall.core.api import Blueprint, authorize
 from roundcall.events.permissions import require_event_organizer, require_event_viewer
 from roundcall.matches.operations import competitor_status, generation, lists, rounds, scheduling
-from roundcall.matches.operations.bracket_reads import get_serialized_bracket
+from roundcall.matches.operations.bracket_reads import fetch_revisions, get_serialized_bracket
+from roundcall.matches.permissions import get_authorized_revisions, require_bracket_viewer
 from roundcall.matches.responses import send_revalidated
 from roundcall.matches.schemas import requests
 from roundcall.matches.schemas.responses import (
@@ -19,19 +20,23 @@ from roundcall.matches.schemas.responses import (
 blueprint = Blueprint("brackets", __name__)
 
 
-def send_bracket(event_id: UUID, group_id: UUID | None) -> Response:
-    bracket = get_serialized_bracket(event_id, group_id)
+def send_bracket(event_id: UUID, group_id: UUID | None, revisions: dict[UUID, int]) -> Response:
+    bracket = get_serialized_bracket(event_id, group_id, revisions)
     return send_revalidated(bracket.etag, "application/json", bracket.body, bracket.gzipped_body)
 
 
+def send_changed_bracket(event_id: UUID, group_id: UUID | None) -> Response:
+    return send_bracket(event_id, group_id, fetch_revisions(event_id))
+
+
 @blueprint.get("/events/<uuid:event_id>/bracket")
-@authorize(require_event_viewer)
+@authorize(require_bracket_viewer)
 @blueprint.arguments(requests.GroupSelectionSchema, location="query")
 @blueprint.response(200, BracketSchema)
 @blueprint.alt_response(304, description="If-None-Match names the current revision.")
 def get_bracket(query: dict[str, Any], event_id: UUID) -> Response:
     """Get one group or the playoff. Without `groupId`, get the first."""
-    return send_bracket(event_id, query["group_id"])
+    return send_bracket(event_id, query["group_id"], get_authorized_revisions(event_id))
 
 
 @blueprint.post("/events/<uuid:event_id>/bracket")
@@ -41,7 +46,7 @@ def get_bracket(query: dict[str, Any], event_id: UUID) -> Response:
 def generate_bracket(body: dict[str, Any], event_id: UUID) -> Response:
     """Generate all matches and return the first group. Repeatable until the first result."""
     generation.generate_brackets(event_id, body)
-    return send_bracket(event_id, None)
+    return send_changed_bracket(event_id, None)
 
 
 @blueprint.delete("/events/<uuid:event_id>/bracket")
@@ -59,7 +64,7 @@ def discard_bracket(event_id: UUID) -> None:
 def pair_next_round(body: dict[str, Any], event_id: UUID) -> Response:
     """Pair the next Swiss round of a group."""
     rounds.pair_next_round(event_id, body["group_id"])
-    return send_bracket(event_id, body["group_id"])
+    return send_changed_bracket(event_id, body["group_id"])
 
 
 @blueprint.put("/events/<uuid:event_id>/tie-break")
@@ -76,7 +81,7 @@ def resolve_qualification_tie(body: dict[str, Any], event_id: UUID) -> Response:
         body["entry_ids"],
         body["clear_match_ids"],
     )
-    return send_bracket(event_id, body["group_id"])
+    return send_changed_bracket(event_id, body["group_id"])
 
 
 @blueprint.put("/events/<uuid:event_id>/schedule")
