@@ -12,14 +12,18 @@ import useLiveBracket from './useLiveBracket';
 const useSelectedBracket = (eventId, initialGroupId) => {
   const [groupId, selectGroup] = useState(initialGroupId);
   const query = useLiveBracket({ eventId, groupId });
-  const nextMatch = useGetNextMatchesQuery().data?.items.find(
-    ({ match }) => match.eventId === eventId,
-  )?.match;
+  // Selecting only IDs spares the whole bracket a render at the start and end of each refetch.
+  const nextMatch = useGetNextMatchesQuery(undefined, {
+    selectFromResult: ({ data }) => {
+      const match = data?.items.find((item) => item.match.eventId === eventId)?.match;
+      return { id: match?.id, groupId: match?.groupId };
+    },
+  });
   const placings = useListPlacingsQuery({ eventId }).currentData?.items ?? [];
   // `query.data` is the previous group's while the selected one loads.
   const groups = query.data?.groups ?? [];
   const playoffId = groups.find(({ kind }) => kind === 'playoff')?.id;
-  const defaultGroupId = placings.length > 0 ? playoffId : nextMatch?.groupId;
+  const defaultGroupId = placings.length > 0 ? playoffId : nextMatch.groupId;
   const bracket = useProvisionalBracket(query.currentData);
 
   useEffect(() => selectGroup(initialGroupId), [initialGroupId]);
@@ -40,7 +44,7 @@ const useSelectedBracket = (eventId, initialGroupId) => {
     placings,
     groupId: groupId ?? bracket?.groupId,
     selectGroup,
-    nextMatch,
+    nextMatch: nextMatch.id ? nextMatch : undefined,
   };
 };
 

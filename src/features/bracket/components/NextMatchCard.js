@@ -11,6 +11,8 @@ import { useGetNextMatchesQuery } from '../api';
 import { formatMatchTime } from '../matchText';
 import { getMatchLabel } from '../names';
 
+const selectFirstDetail = ({ data }) => ({ detail: data?.items[0] });
+
 const getHeadline = ({ status, station, scheduledAt }, t) => {
   const parts =
     status === 'live'
@@ -53,7 +55,7 @@ const NextMatchCard = ({ style }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const detail = useGetNextMatchesQuery().data?.items[0];
+  const { detail } = useGetNextMatchesQuery(undefined, { selectFromResult: selectFirstDetail });
 
   if (!detail) {
     return null;
