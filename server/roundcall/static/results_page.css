@@ -55,7 +55,7 @@ a {
 }
 h1 {
   margin: 0.5rem 0 0.2rem;
-  font-size: 1.9rem;
+  font-size: min(1.9rem, 7.5vw);
   line-height: 1.15;
   overflow-wrap: anywhere;
 }
@@ -145,9 +145,9 @@ nav a[aria-current] {
   align-items: center;
   gap: 0.75rem;
   padding: 0.6rem 1.25rem 0.6rem 0.9rem;
-  border: 1px solid var(--brand);
   border-radius: 0.875rem;
-  background: var(--brand-tint);
+  background: var(--brand);
+  color: #000;
   font-size: 1.4rem;
   font-weight: 700;
   line-height: 1.15;
@@ -155,7 +155,6 @@ nav a[aria-current] {
 }
 .champion small {
   display: block;
-  color: var(--brand-text);
   font-size: 0.75rem;
   letter-spacing: 0.06em;
   text-transform: uppercase;
@@ -163,7 +162,11 @@ nav a[aria-current] {
 .champion svg {
   flex: none;
   width: 2.5rem;
-  fill: var(--brand-text);
+}
+@media (max-width: 700px) {
+  .champion {
+    flex-basis: 100%;
+  }
 }
 footer {
   display: flex;

@@ -24,16 +24,22 @@
   }
   main { overflow: hidden; border: 1px solid var(--border); border-radius: 20px; background: var(--card); }
   header { display: grid; align-content: end; gap: 8px; min-height: 220px; padding: 20px; color: #fff; }
-  h1 { font-size: 28px; line-height: 1.15; word-break: auto-phrase; }
+  h1 { font-size: min(28px, 7.5vw); line-height: 1.15; word-break: auto-phrase; }
   section, dl { display: grid; gap: 16px; }
   section { padding: 20px; }
   dt, .note, footer { color: var(--secondary); font-size: 14px; }
-  dd { font-weight: 600; }
+  dd { font-weight: 600; text-wrap: balance; }
   footer { text-align: center; text-wrap: balance; }
   .chips { display: flex; flex-wrap: wrap; gap: 6px; }
   .chips span { padding: 4px 12px; border-radius: 99px; background: rgb(0 0 0 / 45%); font-size: 12px; font-weight: 600; }
   .description { white-space: pre-line; }
   .button { padding: 15px; border-radius: 14px; background: #fc0; color: #000; font-weight: 700; text-align: center; text-decoration: none; }
+  .missing { justify-items: center; gap: 8px; padding: 40px 20px; text-align: center; text-wrap: balance; }
+  .missing h1 { font-size: 24px; }
+  .missing svg {
+    width: 80px; margin-bottom: 16px; padding: 16px; border-radius: 24px; background: #fc0; rotate: -8deg;
+    fill: none; stroke: #000; stroke-width: 2.5; stroke-linecap: round;
+  }
   {% if share %}
   header {
     background: linear-gradient(transparent, rgb(0 0 0 / 45%)),
@@ -79,7 +85,8 @@
     {% endif %}
   </section>
   {% else %}
-  <section>
+  <section class="missing">
+    <svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="10.5" cy="10.5" r="6"/><path d="m15 15 5 5"/></svg>
     <h1>{{ translate("events.not_found_title") }}</h1>
     <p class="note">{{ translate("events.not_found_message") }}</p>
   </section>

@@ -72,6 +72,7 @@
 
 {% macro render_table(layout) %}
 {% set is_swiss = layout.bracket.format == "swiss" %}
+{% set has_played_matches = layout.bracket.standings | selectattr("played") | first is defined %}
 <section class="league">
   <table>
     <thead>
@@ -93,7 +94,7 @@
       {% set difference = row.scoreFor - row.scoreAgainst %}
       {% set is_leading = row.played and loop.index <= layout.bracket.advanceCount and competitor.status == "active" %}
       <tr class="{{ 'advancing' if (row.isQualified if layout.bracket.progress.isFinished else is_leading) }}">
-        <td class="rank">{{ row.rank }}</td>
+        <td class="rank">{{ row.rank if has_played_matches else "–" }}</td>
         <th scope="row" class="name {{ 'muted' if competitor.status != 'active' }}">{{ render_name(competitor) }}</th>
         <td>{{ row.played }}</td>
         <td class="wide">{{ row.wins }}</td>
