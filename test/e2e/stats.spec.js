@@ -39,6 +39,15 @@ test('a champion shows the title on the profile', async ({ factories, openApp })
   await expect(page.getByText('Champion', { exact: true })).toBeVisible();
 });
 
+test('a link to a badge opens its sheet', async ({ factories, openApp }) => {
+  const { organizer, player, event } = await generateDuel(factories, 'single_elim');
+  await factories.playMatches(organizer, event);
+
+  const page = await openApp(player, '/achievements?badgeCode=championships_1');
+
+  await expect(page.getByRole('dialog')).toContainText('Win a tournament');
+});
+
 test("analytics list the organizer's completed event", async ({ factories, openApp }) => {
   const { organizer, event } = await generateDuel(factories, 'single_elim');
   await factories.playMatches(organizer, event);

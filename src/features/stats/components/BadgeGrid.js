@@ -23,7 +23,7 @@ const BadgeGrid = ({ badges, onSelect }) => {
           label={t(`stats.badges.${badge.code}`)}
           accessibilityHint={t('stats.achievements.progress', badge)}
           style={styles.tile}
-          onPress={() => onSelect(badge)}
+          onPress={() => onSelect(badge.code)}
         >
           <Animated.View entering={badge.earnedAt ? createEntrance(index) : undefined}>
             <BadgeRosette badge={badge} />
@@ -39,7 +39,7 @@ const BadgeGrid = ({ badges, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, padding: spacing.xs },
+  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
 });
 
 export default BadgeGrid;

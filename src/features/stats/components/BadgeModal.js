@@ -10,21 +10,19 @@ import BadgeRosette from './BadgeRosette';
 
 const ROSETTE_SIZE = 128;
 
-const BadgeModal = ({ badge, isVisible, onClose }) => {
+const TitleButton = ({ badgeCode, onSaved }) => {
   const { t } = useTranslation();
-  const isShownAsTitle = useCurrentUser().titleCode === badge.code;
+  const isShownAsTitle = useCurrentUser().titleCode === badgeCode;
   const [selectTitle, { isLoading }] = useAction(useSelectTitleMutation);
 
   const toggleTitle = async () => {
-    const { error } = await selectTitle({
-      body: { titleCode: isShownAsTitle ? null : badge.code },
-    });
+    const { error } = await selectTitle({ body: { titleCode: isShownAsTitle ? null : badgeCode } });
     if (!error) {
-      onClose();
+      onSaved();
     }
   };
 
-  const titleButton = (
+  return (
     <Button
       variant={isShownAsTitle ? 'secondary' : 'primary'}
       label={t(isShownAsTitle ? 'stats.achievements.hideTitle' : 'stats.achievements.showTitle')}
@@ -32,26 +30,36 @@ const BadgeModal = ({ badge, isVisible, onClose }) => {
       onPress={toggleTitle}
     />
   );
+};
+
+/** The sheet is closed while `badge` is undefined. */
+const BadgeModal = ({ badge, onClose }) => {
+  const { t } = useTranslation();
 
   return (
     <BottomSheet
-      isVisible={isVisible}
+      isVisible={Boolean(badge)}
       onClose={onClose}
-      title={t(`stats.badges.${badge.code}`)}
-      subtitle={t(`stats.requirements.${badge.counter}`, { count: badge.target })}
-      footer={badge.grantsTitle && badge.earnedAt ? titleButton : null}
+      title={badge && t(`stats.badges.${badge.code}`)}
+      subtitle={badge && t(`stats.requirements.${badge.counter}`, { count: badge.target })}
+      footer={
+        badge?.grantsTitle &&
+        badge.earnedAt && <TitleButton badgeCode={badge.code} onSaved={onClose} />
+      }
     >
-      <Stack align="center">
-        <Animated.View entering={badge.earnedAt ? ZoomIn.springify() : undefined}>
-          <BadgeRosette badge={badge} size={ROSETTE_SIZE} />
-        </Animated.View>
-        <BadgeProgress badge={badge} />
-        {badge.grantsTitle && (
-          <Text variant="bodySmall" color="textSecondary" align="center">
-            {t('stats.achievements.grantsTitle')}
-          </Text>
-        )}
-      </Stack>
+      {badge && (
+        <Stack align="center">
+          <Animated.View entering={badge.earnedAt ? ZoomIn.springify() : undefined}>
+            <BadgeRosette badge={badge} size={ROSETTE_SIZE} />
+          </Animated.View>
+          <BadgeProgress badge={badge} />
+          {badge.grantsTitle && (
+            <Text variant="bodySmall" color="textSecondary" align="center">
+              {t('stats.achievements.grantsTitle')}
+            </Text>
+          )}
+        </Stack>
+      )}
     </BottomSheet>
   );
 };

@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  QueryState,
-  Row,
-  Screen,
-  ScrollBody,
-  SectionHeader,
-  StatTile,
-  useSelection,
-} from '../../../components';
+import { QueryState, Row, Screen, ScrollBody, SectionHeader, StatTile } from '../../../components';
 import { useGetAchievementsQuery } from '../api';
 import BadgeGrid from '../components/BadgeGrid';
 import BadgeModal from '../components/BadgeModal';
@@ -18,16 +10,19 @@ import { formatNumber } from '../figures';
 
 const DISPLAYED_COUNTERS = ['matchesWon', 'hosted', 'participantsHosted'];
 
-const AchievementsScreen = () => {
+/** `badgeCode` opens that badge, as the notification of a newly earned one does. */
+const AchievementsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const query = useGetAchievementsQuery();
-  const selection = useSelection();
+  const selectedBadge = query.data?.badges.find(({ code }) => code === route.params?.badgeCode);
+
+  const selectBadge = (badgeCode) => navigation.setParams({ badgeCode });
 
   const renderSection = (name, badges) =>
     badges.length > 0 && (
       <>
         <SectionHeader title={t(`stats.achievements.sections.${name}`, { total: badges.length })} />
-        <BadgeGrid badges={badges} onSelect={selection.selectItem} />
+        <BadgeGrid badges={badges} onSelect={selectBadge} />
       </>
     );
 
@@ -57,13 +52,7 @@ const AchievementsScreen = () => {
           </ScrollBody>
         )}
       </QueryState>
-      {selection.item && (
-        <BadgeModal
-          badge={selection.item}
-          isVisible={selection.isOpen}
-          onClose={selection.closeSelection}
-        />
-      )}
+      <BadgeModal badge={selectedBadge} onClose={() => selectBadge(undefined)} />
     </Screen>
   );
 };
