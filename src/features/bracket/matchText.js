@@ -3,7 +3,7 @@ import moment from 'moment';
 import { formatDateTime, formatTime } from '../../utils/dates';
 import { getDisplayName } from '../../utils/displayName';
 import { joinDetails } from '../../utils/text';
-import { getMatchBadge } from '../scoring/components/MatchBadge';
+import { getMatchBadge } from '../scoring/badges';
 import { hasForfeited } from '../scoring/results';
 import { getGroupName, getMatchLabel } from './names';
 

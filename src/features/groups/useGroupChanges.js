@@ -30,7 +30,7 @@ const useGroupChanges = (eventId, groups, kind) => {
   const removeGroups = () =>
     setPendingChange({
       title: t(`groups.${kind}.removeTitle`),
-      confirmLabel: t('common.actions.remove'),
+      confirmLabel: t(`groups.${kind}.remove`),
       applyChange: () => deleteGroups({ eventId }),
     });
 

@@ -23,6 +23,13 @@ export const isSameResult = (first, second) =>
 export const hasSameSides = (first, second) =>
   first.sideA === second.sideA && first.sideB === second.sideB;
 
+/** Returns the request fields that make the server refuse a write once `match` has changed. */
+export const getMatchPrecondition = ({ version, sideA, sideB }) => ({
+  version,
+  expectedSideA: sideA,
+  expectedSideB: sideB,
+});
+
 export const hasBothSides = (match) => match.sideA !== null && match.sideB !== null;
 
 export const isPlayable = (match) =>

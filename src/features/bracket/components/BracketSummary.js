@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button, QueryState, SkeletonList, Stack } from '../../../components';
+import { QueryState, SkeletonList, Stack } from '../../../components';
 import useEventRole from '../../events/useEventRole';
 import TableSummary from '../../groups/components/TableSummary';
 import { BracketProvider } from '../BracketContext';
-import { findChampion, isTableFormat } from '../rounds';
+import { findChampion } from '../rounds';
 import useSelectedBracket from '../useSelectedBracket';
 import BracketPreview from './BracketPreview';
 import GroupTabs from './GroupTabs';
 import NoBracketState from './NoBracketState';
+import OpenBracketButton from './OpenBracketButton';
 import ChampionBanner from './results/ChampionBanner';
 import Podium from './results/Podium';
 
 const CompetitionSummary = ({ event }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const eventId = event.id;
   const { canManage } = useEventRole(event);
@@ -29,14 +28,9 @@ const CompetitionSummary = ({ event }) => {
   const renderBracket = () =>
     bracket.groupId ? (
       <BracketProvider bracket={bracket} onSelectMatch={openBracket}>
-        <Button
+        <OpenBracketButton
           variant="secondary"
-          icon={isTableFormat(bracket.format) ? 'table' : 'tournament'}
-          label={t(
-            isTableFormat(bracket.format)
-              ? 'bracket.summary.openStandings'
-              : 'bracket.summary.openBracket',
-          )}
+          format={bracket.format}
           onPress={() => openBracket()}
         />
         <BracketPreview onOpen={() => openBracket()} />

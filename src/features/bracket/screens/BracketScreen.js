@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FloatingButton, IconButton, QueryState, Screen, ScrollBody } from '../../../components';
+import { Button, FloatingButton, IconButton, Screen, ScrollBody } from '../../../components';
 import { isTeamEvent } from '../../events/eventRules';
 import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
@@ -10,6 +10,7 @@ import BracketBody from '../components/BracketBody';
 import BracketMenu from '../components/BracketMenu';
 import BracketSkeleton from '../components/BracketSkeleton';
 import CompetitorSearch from '../components/CompetitorSearch';
+import EventQueryState from '../components/EventQueryState';
 import GroupTabs from '../components/GroupTabs';
 import NoBracketState from '../components/NoBracketState';
 import ChampionBanner from '../components/results/ChampionBanner';
@@ -101,8 +102,21 @@ const BracketScreen = ({ navigation, route }) => {
       </ScrollBody>
     );
 
-  const refetchAll = () => [eventQuery, query].forEach(({ refetch }) => refetch());
-  const skeleton = <BracketSkeleton isTable={isTable} />;
+  const hasOwnMatch = isGenerated && Boolean(ownMatch);
+  const canPairRound = canManage && bracket?.progress.canPairNextRound;
+  const ownMatchButtonProps = {
+    icon: 'crosshairs-gps',
+    label: t('bracket.myMatch'),
+    onPress: focusOwnMatch,
+  };
+
+  // A floating button would cover a table's points and legend.
+  const renderTableFooter = () =>
+    canPairRound ? (
+      <PairRoundButton bracket={bracket} />
+    ) : (
+      hasOwnMatch && <Button {...ownMatchButtonProps} />
+    );
 
   return (
     <Screen
@@ -111,28 +125,16 @@ const BracketScreen = ({ navigation, route }) => {
       actions={actions}
       bannerComponent={ScoreQueueBanner}
       toolbar={toolbar}
-      footer={
-        canManage && bracket?.progress.canPairNextRound && <PairRoundButton bracket={bracket} />
-      }
-      floating={
-        isGenerated &&
-        ownMatch && (
-          <FloatingButton
-            isExtended
-            icon="crosshairs-gps"
-            label={t('bracket.myMatch')}
-            onPress={focusOwnMatch}
-          />
-        )
-      }
+      footer={isTable && renderTableFooter()}
+      floating={!isTable && hasOwnMatch && <FloatingButton isExtended {...ownMatchButtonProps} />}
     >
-      <QueryState query={eventQuery} skeleton={skeleton} onRetry={refetchAll}>
-        {() => (
-          <QueryState query={query} skeleton={skeleton}>
-            {renderBracket}
-          </QueryState>
-        )}
-      </QueryState>
+      <EventQueryState
+        eventQuery={eventQuery}
+        query={query}
+        skeleton={<BracketSkeleton isTable={isTable} />}
+      >
+        {renderBracket}
+      </EventQueryState>
     </Screen>
   );
 };

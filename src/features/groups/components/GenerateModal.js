@@ -25,12 +25,7 @@ const GenerateModal = ({ event, isVisible, onClose, onGenerated }) => {
   };
 
   const footer = options && (
-    <>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('groups.generate.note')}
-      </Text>
-      <Button label={t('groups.generate.confirm')} isLoading={isLoading} onPress={handleGenerate} />
-    </>
+    <Button label={t('groups.generate.confirm')} isLoading={isLoading} onPress={handleGenerate} />
   );
 
   return (
@@ -55,6 +50,9 @@ const GenerateModal = ({ event, isVisible, onClose, onGenerated }) => {
           />
         )}
       </QueryState>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('groups.generate.note')}
+      </Text>
     </BottomSheet>
   );
 };

@@ -6,11 +6,11 @@ import {
   Button,
   ConfirmDialog,
   IconButton,
-  QueryState,
   Screen,
   SkeletonList,
 } from '../../../components';
-import { isTableFormat } from '../../bracket/rounds';
+import EventQueryState from '../../bracket/components/EventQueryState';
+import OpenBracketButton from '../../bracket/components/OpenBracketButton';
 import useEventRole from '../../events/useEventRole';
 import useLiveEvent from '../../events/useLiveEvent';
 import GenerateModal from '../components/GenerateModal';
@@ -37,17 +37,13 @@ const GroupsScreen = ({ navigation, route }) => {
   const [menuRow, setMenuRow] = useState(null);
   const hasGroups = groups?.items.length > 0;
   const isEditable = canManage && groups?.hasResults === false;
-  const refetchAll = () => [eventQuery, query].forEach(({ refetch }) => refetch());
   const closeModal = () => setOpenModal(null);
   const openSplitModal = () => setOpenModal('split');
   const openBracket = () => navigation.navigate('Bracket', { eventId }, { pop: true });
 
   const renderFooter = () => {
     if (groups?.isGenerated) {
-      const labelKey = isTableFormat(event?.format)
-        ? 'bracket.summary.openStandings'
-        : 'bracket.summary.openBracket';
-      return <Button label={t(labelKey)} onPress={openBracket} />;
+      return <OpenBracketButton format={event?.format} onPress={openBracket} />;
     }
     return (
       isEditable &&
@@ -122,8 +118,6 @@ const GroupsScreen = ({ navigation, route }) => {
     </>
   );
 
-  const skeleton = <SkeletonList variant="block" count={3} height={200} isPadded />;
-
   return (
     <Screen
       title={t(`groups.${kind}.title`)}
@@ -141,13 +135,13 @@ const GroupsScreen = ({ navigation, route }) => {
       toolbar={canManage && hasGroups && <GroupsStatus groups={groups} />}
       footer={renderFooter()}
     >
-      <QueryState query={eventQuery} skeleton={skeleton} onRetry={refetchAll}>
-        {() => (
-          <QueryState query={query} skeleton={skeleton}>
-            {renderGroups}
-          </QueryState>
-        )}
-      </QueryState>
+      <EventQueryState
+        eventQuery={eventQuery}
+        query={query}
+        skeleton={<SkeletonList variant="block" count={3} height={200} isPadded />}
+      >
+        {renderGroups}
+      </EventQueryState>
     </Screen>
   );
 };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import { STATUS_TONES } from '../options';
 import ReportDetails from './ReportDetails';
 
@@ -32,7 +33,7 @@ const OwnReportModal = ({ report, onClose }) => {
     <BottomSheet
       isVisible={Boolean(report)}
       title={report && t(`reports.categories.${report.category}`)}
-      subtitle={report && `${report.event.title} · ${formatDateTime(report.createdAt)}`}
+      subtitle={report && joinDetails([report.event.title, formatDateTime(report.createdAt)])}
       onClose={onClose}
     >
       {report && <StatusBanner report={report} />}

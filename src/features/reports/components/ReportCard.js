@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Fill, IconTile, Row, Stack, StatusBadge, Text } from '../../../components';
 import { formatRelativeTime } from '../../../utils/dates';
 import { getDisplayName } from '../../../utils/displayName';
-import { joinLabelParts } from '../../../utils/text';
+import { joinDetails, joinLabelParts } from '../../../utils/text';
 import { CATEGORY_ICONS, STATUS_TONES } from '../options';
 
 /** `source` names where the report comes from: its reporter or its event. */
@@ -39,7 +39,7 @@ const ReportCard = ({ report, source, onPress }) => {
         <Row>
           <Fill>
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {`${source} · ${formatRelativeTime(report.createdAt)}`}
+              {joinDetails([source, formatRelativeTime(report.createdAt)])}
             </Text>
           </Fill>
           {imageUrls.length > 0 && (

@@ -1,39 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatusBadge } from '../../../components';
-import { formatDateTime } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
-
-/** Returns the props of the most urgent status of `match`, or null. */
-export const getMatchBadge = (match, t) => {
-  const { syncStatus, report, status, station, scheduledAt } = match;
-  if (syncStatus) {
-    const isError = ['conflict', 'failing'].includes(syncStatus);
-    return {
-      label: t(`scoring.syncStatuses.${syncStatus}`),
-      tone: isError ? 'error' : 'warning',
-      icon: isError ? 'alert-circle-outline' : 'cloud-off-outline',
-    };
-  }
-  if (report) {
-    return report.isDisputed
-      ? { label: t('scoring.states.disputed'), tone: 'error', icon: 'flag-outline' }
-      : { label: t('scoring.report.unconfirmed'), tone: 'warning' };
-  }
-  if (status === 'live') {
-    const label = joinDetails([
-      t('scoring.states.live'),
-      station && t('scoring.start.stationName', { station }),
-    ]);
-    return { label, tone: 'live' };
-  }
-  if (status === 'void') {
-    return { label: t('scoring.notPlayed') };
-  }
-  return status === 'scheduled' && scheduledAt
-    ? { label: formatDateTime(scheduledAt), icon: 'clock-outline' }
-    : null;
-};
+import { getMatchBadge } from '../badges';
 
 const MatchBadge = ({ match }) => {
   const { t } = useTranslation();

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Row, Stack, Text } from '../../../components';
 import { joinDetails } from '../../../utils/text';
+import { getMatchBadge } from '../badges';
 import { describePairing, describeResult, describeStage } from '../descriptions';
 import { hasResult } from '../results';
-import MatchBadge, { getMatchBadge } from './MatchBadge';
+import MatchBadge from './MatchBadge';
 import ResultRows from './ResultRows';
 
 const MatchRow = ({ match, group, competitorA, competitorB, onPress }) => {

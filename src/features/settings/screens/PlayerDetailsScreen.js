@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ChipGroup,
   FieldFrame,
-  ListSection,
+  ListGroup,
   OptionRow,
   Screen,
   SelectField,
@@ -60,9 +60,9 @@ const PlayerDetailsScreen = () => {
         />
       </FieldFrame>
       {Object.keys(account.ranks).length > 0 && (
-        <ListSection title={t('settings.playerDetails.ranks')}>
-          {Object.entries(account.ranks).map(renderRank)}
-        </ListSection>
+        <FieldFrame label={t('settings.playerDetails.ranks')}>
+          <ListGroup>{Object.entries(account.ranks).map(renderRank)}</ListGroup>
+        </FieldFrame>
       )}
     </Screen>
   );

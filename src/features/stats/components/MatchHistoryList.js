@@ -25,7 +25,7 @@ const MatchHistoryList = ({ userId, stats, header, emptyStateProps, onRefresh })
           {header}
           <StatsTiles stats={stats} />
           <RecordCard stats={stats} />
-          <SectionHeader title={t('stats.history.title')} />
+          {query.items.length > 0 && <SectionHeader title={t('stats.history.title')} />}
         </>
       }
       empty={

@@ -6,8 +6,7 @@ import { formatShortDate } from '../../../utils/dates';
 import { getDisplayName } from '../../../utils/displayName';
 import { joinDetails } from '../../../utils/text';
 import { getMatchLabel } from '../../bracket/names';
-
-const OUTCOME_TONES = { win: 'success', draw: 'neutral', loss: 'error' };
+import { getOutcomeBadge } from '../../scoring/badges';
 
 const PlayedMatchCard = ({ match }) => {
   const { t } = useTranslation();
@@ -38,10 +37,7 @@ const PlayedMatchCard = ({ match }) => {
           <Text variant={match.isForfeit ? 'label' : 'subheading'}>
             {match.isForfeit ? t('stats.history.forfeit') : `${match.score}–${match.opponentScore}`}
           </Text>
-          <StatusBadge
-            tone={OUTCOME_TONES[match.outcome]}
-            label={t(`stats.history.outcomes.${match.outcome}`)}
-          />
+          <StatusBadge {...getOutcomeBadge(match.outcome, t)} />
         </Stack>
       </Row>
     </Card>

@@ -5,13 +5,12 @@ import { Button, Fill, StatusBadge, Text, Touchable } from '../../../../componen
 import { useStyles } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
 import { joinLabelParts } from '../../../../utils/text';
+import { getOutcomeBadge } from '../../../scoring/badges';
 import { getOppositeSide } from '../../../scoring/results';
 import { useBracket } from '../../BracketContext';
 import { getStateBadge, getMatchCaption, getScoreText } from '../../matchText';
 import { getMatchLabel } from '../../names';
 import { hasCompetitor, sortByNumber } from '../../rounds';
-
-const OUTCOME_TONES = { win: 'success', draw: 'neutral', loss: 'error' };
 
 const getOutcome = ({ winner }, side) => {
   if (winner === 'draw') {
@@ -29,9 +28,7 @@ const MatchLine = ({ match, entryId }) => {
   const opponent = getCompetitor(getOppositeSide(side));
   const opponentName = opponent ? getDisplayName(opponent, t) : t('scoring.bye');
   const outcome = match.status === 'done' && getOutcome(match, side);
-  const badge =
-    getStateBadge(match, t) ??
-    (outcome && { tone: OUTCOME_TONES[outcome], label: t(`bracket.outcomes.${outcome}`) });
+  const badge = getStateBadge(match, t) ?? (outcome && getOutcomeBadge(outcome, t));
   const scoreText =
     outcome && opponent
       ? [side, getOppositeSide(side)]

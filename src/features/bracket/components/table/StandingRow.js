@@ -6,7 +6,7 @@ import { useStyles } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
 import { joinLabelParts } from '../../../../utils/text';
 import { useBracket } from '../../BracketContext';
-import { formatCompetitorName } from '../../matchText';
+import { formatCompetitorName, NO_SCORE } from '../../matchText';
 import useStandingColumns from './useStandingColumns';
 
 const DIFFERENCE_STYLES = {
@@ -45,6 +45,7 @@ const StandingRow = ({ standing, isLast, onPress, children }) => {
   const isOwn = standing.entryId === ownEntryId;
   const name = formatCompetitorName(competitor, isOwn, t);
   const note = getNote(standing, competitor, bracket.progress.isFinished, t);
+  const hasPlayedMatches = bracket.standings.some(({ played }) => played > 0);
   const isAdvancing = bracket.progress.isFinished
     ? standing.isQualified
     : standing.played > 0 &&
@@ -68,7 +69,7 @@ const StandingRow = ({ standing, isLast, onPress, children }) => {
         {isAdvancing && <View style={styles.advancing} />}
         <View style={styles.cells}>
           <Text variant="caption" color="textSecondary" style={styles.rank}>
-            {standing.rank}
+            {hasPlayedMatches ? standing.rank : NO_SCORE}
           </Text>
           {!isCompact && (
             <Avatar

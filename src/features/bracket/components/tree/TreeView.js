@@ -48,6 +48,7 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
   const sections = [...new Set(rounds.map(({ section }) => section))];
   const listSectionRounds = (section) =>
     rounds.filter((candidate) => candidate.section === section);
+  const sectionRounds = listSectionRounds(round.section);
 
   const selectRound = ({ key }, matchId) => setSelection({ roundKey: key, matchId });
 
@@ -81,12 +82,9 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
             onChange={(section) => selectRound(findCurrentRound(listSectionRounds(section)))}
           />
         )}
-        <RoundTabs
-          isTree
-          rounds={listSectionRounds(round.section)}
-          selectedRound={round}
-          onSelect={selectRound}
-        />
+        {sectionRounds.length > 1 && (
+          <RoundTabs isTree rounds={sectionRounds} selectedRound={round} onSelect={selectRound} />
+        )}
       </Stack>
       <GestureDetector gesture={swipeGesture}>
         <Fill collapsable={false}>

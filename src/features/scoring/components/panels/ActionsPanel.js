@@ -8,7 +8,7 @@ import {
   useUpdateCompetitorMutation,
 } from '../../api';
 import { getSideName } from '../../descriptions';
-import { hasResult } from '../../results';
+import { getMatchPrecondition, hasResult } from '../../results';
 import ConfirmedActionRow from '../ConfirmedActionRow';
 
 const STATUS_ICONS = {
@@ -28,7 +28,7 @@ const listNextStatuses = (competitor, group) => {
 const ActionsPanel = ({ match, group, competitorsBySide, onSelectPanel, onClose }) => {
   const { t } = useTranslation();
   const [stopMatch] = useAction(useStopMatchMutation);
-  const { id: matchId, eventId, version, sideA: expectedSideA, sideB: expectedSideB } = match;
+  const { id: matchId, eventId } = match;
 
   const handleStop = async () => {
     if (!(await stopMatch({ matchId })).error) {
@@ -79,7 +79,7 @@ const ActionsPanel = ({ match, group, competitorsBySide, onSelectPanel, onClose 
           confirmLabel={t('common.actions.clear')}
           isDestructive
           useMutation={useClearMatchResultMutation}
-          args={{ matchId, body: { version, expectedSideA, expectedSideB } }}
+          args={{ matchId, body: getMatchPrecondition(match) }}
           onDone={onClose}
         />
       )}

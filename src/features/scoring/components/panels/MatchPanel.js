@@ -40,7 +40,8 @@ const MatchPanel = ({ name, hasBackButton, ...context }) => {
       <Panel {...context} {...submission} />
       {hasBackButton && (
         <Button
-          variant="secondary"
+          variant="text"
+          icon="chevron-left"
           label={t('common.actions.back')}
           onPress={() => context.onSelectPanel(null)}
         />

@@ -8,7 +8,7 @@ import {
   useReportMatchResultMutation,
 } from '../../api';
 import { getSideName } from '../../descriptions';
-import { getOppositeSide, pickResult } from '../../results';
+import { getMatchPrecondition, getOppositeSide, pickResult } from '../../results';
 import ResultRows from '../ResultRows';
 import ScoreForm from '../ScoreForm';
 
@@ -28,8 +28,7 @@ const ReportPanel = ({ match, competitorsBySide, userSide, onClose }) => {
   const closeOnSuccess = ({ error }) => !error && onClose();
 
   const handleReport = (scores) => {
-    const { version, sideA: expectedSideA, sideB: expectedSideB } = match;
-    const body = { ...scores, version, expectedSideA, expectedSideB };
+    const body = { ...scores, ...getMatchPrecondition(match) };
     return reportResult({ matchId, body }).then(closeOnSuccess);
   };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { createFieldRules } from '../../../../api/formRules';
 import { constraints } from '../../../../api/generated/constraints';
 import useAction from '../../../../api/useAction';
-import { Button, Card, ChipGroup, FormTextField } from '../../../../components';
+import { Banner, Button, Card, ChipGroup, FormTextField } from '../../../../components';
 import { useStartMatchMutation } from '../../api';
 import { listStations } from '../../stations';
 import useEventMatches from '../../useEventMatches';
@@ -22,6 +22,7 @@ const StartPanel = ({ match, competitorsBySide, onClose }) => {
     rows.filter(({ id }) => id !== match.id).map((row) => row.match),
   );
   const typedStation = useWatch({ control: form.control, name: 'station' }).trim();
+  const isStationBusy = busyStations.includes(typedStation);
 
   const handleSubmit = form.handleSubmit(async ({ station }) => {
     const body = { station: station.trim() || null };
@@ -40,11 +41,13 @@ const StartPanel = ({ match, competitorsBySide, onClose }) => {
         name="station"
         rules={createFieldRules(constraints.MatchStart.station)}
         label={t('scoring.start.station')}
-        hint={t(busyStations.includes(typedStation) ? 'scoring.start.busy' : 'scoring.start.hint')}
+        hint={isStationBusy ? undefined : t('scoring.start.hint')}
+        placeholder={t('scoring.start.placeholder')}
         icon="monitor"
         enterKeyHint="go"
         onSubmitEditing={handleSubmit}
       />
+      {isStationBusy && <Banner message={t('scoring.start.busy')} />}
       {freeStations.length > 0 && (
         <ChipGroup
           label={t('scoring.start.freeStations')}
