@@ -1,4 +1,12 @@
-import { defineScenarios, loadStressData } from '../support';
+import { getMatchPrecondition } from '../../../src/features/scoring/results';
+import {
+  ALL_STATES,
+  defineScenarios,
+  pressButtons,
+  runSteps,
+  selectRadio,
+  selectTab,
+} from '../support';
 
 const NAMES = [
   'Ada',
@@ -24,7 +32,7 @@ const getVariedScores = ({ number }) =>
     [2, 1],
   ][number % 3];
 
-const seed = async (factories) => {
+async function seedCompetitions(factories) {
   const organizer = await factories.createUser({ displayName: 'Olga' });
   const player = await factories.createUser({ displayName: 'Mika' });
 
@@ -57,8 +65,9 @@ const seed = async (factories) => {
   await playEvent(double, {}, { count: 12 });
 
   const league = await createEvent('Winter Cup', 'league', 9);
-  await factories.splitGroups(organizer, league, 2);
+  const [, playerGroup] = await factories.splitGroups(organizer, league, 2);
   await playEvent(league, { advanceCount: 2 }, { count: 7 });
+  await factories.playMatches(organizer, league, { groupId: playerGroup.id, count: 4 });
 
   const tied = await createEvent('Close Call League', 'league', 3);
   await playEvent(tied, { advanceCount: 2 }, { getScores: () => [1, 1] });
@@ -84,7 +93,31 @@ const seed = async (factories) => {
   }
   await playEvent(teams, {}, { count: 1 });
 
-  const stress = await loadStressData(factories);
+  const forfeits = await createEvent('No-Show Open', 'single_elim', 7);
+  const [forfeitedMatch, abandonedMatch] = factories.listReadyMatches(
+    await factories.generateBracket(organizer, forfeits),
+  );
+  await organizer.api.put(`/matches/${forfeitedMatch.id}`, {
+    ...getMatchPrecondition(forfeitedMatch),
+    forfeitSide: 'B',
+  });
+  await organizer.api.patch(`/events/${forfeits.id}/competitors/${abandonedMatch.sideA}`, {
+    status: 'disqualified',
+  });
+
+  const sharedThird = await createEvent('Lunch Break Cup', 'single_elim', 3);
+  await playEvent(sharedThird);
+
+  const groupWinners = await createEvent('Club Night', 'league', 3);
+  const groups = await factories.splitGroups(organizer, groupWinners, 2);
+  await factories.generateBracket(organizer, groupWinners);
+  for (const { id } of groups) {
+    await factories.playMatches(organizer, groupWinners, { groupId: id });
+  }
+
+  const openSwiss = await createEvent('Spring Swiss', 'swiss', 7);
+  await factories.applyToEvent(await factories.createUser(), openSwiss);
+
   return {
     organizer,
     player,
@@ -99,107 +132,114 @@ const seed = async (factories) => {
     unplayed,
     meetup,
     teams,
-    stressPlayer: stress.player,
-    stressEvent: stress.event,
+    forfeits,
+    sharedThird,
+    groupWinners,
+    openSwiss,
+    openDouble: await createEvent('Spring Double', 'double_elim', 7),
+    openMeetup: await createEvent('Catan Evening', 'meetup', 3),
   };
-};
-
-/** `steps` are `[role, translationKey]` pairs, clicked in order. */
-const clickSteps =
-  (steps) =>
-  async ({ page, t }) => {
-    for (const [role, key] of steps) {
-      await page
-        .getByRole(role, { name: t(key), exact: role === 'radio' })
-        .first()
-        .click();
-    }
-  };
-
-const createScenario = (name, userName, eventName, steps, screen = 'bracket') => ({
-  name,
-  user: (data) => data[userName],
-  path: (data) => `/e/${data[eventName].id}/${screen}`,
-  prepare: steps && clickSteps(steps),
-});
-
-const GENERATE_STEP = ['button', 'groups.generate.actions.single_elim'];
-const SEED_ORDER_STEPS = [
-  GENERATE_STEP,
-  ['radio', 'groups.seedOrders.manual'],
-  ['button', 'groups.order.title'],
-];
-const MORE_STEP = ['button', 'common.actions.more'];
-
-const createContentScenario = (...options) => ({
-  ...createScenario(...options),
-  states: ['content'],
-});
-
-const createSummaryScenario = (name, eventName) => ({
-  ...createScenario(name, 'player', eventName, undefined, ''),
-  prepare: ({ page }) => page.getByRole('tab').last().click(),
-});
-
-async function closeChangedOrder({ page, t }) {
-  await clickSteps(SEED_ORDER_STEPS)({ page, t });
-  await page.getByRole('button', { name: t('groups.order.moveDown', { name: 'Ada' }) }).click();
-  await page
-    .getByRole('button', { name: t('common.actions.close') })
-    .last()
-    .click();
 }
 
-const expandStanding = ({ page }) => page.getByText('Ada', { exact: true }).click();
+const createScenarioFactory = (screenPath) => (name, userName, eventName, prepare) => ({
+  name,
+  user: (data) => data[userName],
+  path: (data) => `/e/${data[eventName].id}${screenPath}`,
+  states: ['content'],
+  prepare,
+});
+
+const createBracketScenario = createScenarioFactory('/bracket');
+const createResultsScenario = createScenarioFactory('/results');
+const createDetailScenario = createScenarioFactory('');
+
+const createSummaryScenario = (name, eventName) =>
+  createDetailScenario(name, 'player', eventName, ({ page }) =>
+    page.getByRole('tab').last().click(),
+  );
+
+const QUERY_STATES = ['content', 'loading', 'error', 'offline'];
+
+const chooseManualSeeding = runSteps(
+  pressButtons('groups.generate.actions.single_elim'),
+  selectRadio('groups.seedOrders.manual'),
+);
+const openSeedOrder = runSteps(chooseManualSeeding, pressButtons('groups.order.title'));
+const closeChangedOrder = runSteps(
+  openSeedOrder,
+  pressButtons(['groups.order.moveDown', { name: 'Ada' }], 'common.actions.close'),
+);
 
 defineScenarios('bracket', {
-  seed,
+  seed: seedCompetitions,
   scenarios: [
-    createScenario('tree', 'player', 'knockout', [['radio', 'bracket.roundNames.quarter_final']]),
-    createScenario('tree-current', 'organizer', 'knockout'),
-    createScenario('my-match', 'player', 'knockout', [['button', 'bracket.myMatch']]),
-    createScenario('search', 'player', 'knockout', [['button', 'bracket.findPlayer']]),
-    createScenario('menu', 'organizer', 'knockout', [MORE_STEP]),
-    createScenario('discard', 'organizer', 'unplayed', [
-      MORE_STEP,
-      ['button', 'bracket.discard.action'],
-    ]),
-    createContentScenario('full-size', 'stressPlayer', 'stressEvent'),
-    createContentScenario('teams', 'organizer', 'teams'),
-    createContentScenario('double-finished', 'player', 'doubleFinished'),
-    createScenario('final', 'player', 'finished', [['radio', 'bracket.roundNames.final']]),
-    {
-      ...createScenario('results', 'organizer', 'finished', undefined, 'results'),
-      states: ['content', 'empty', 'loading', 'error', 'offline'],
-    },
-    createScenario('losers', 'player', 'double', [['tab', 'bracket.sections.losers']]),
-    createScenario('grand-final', 'player', 'double', [['tab', 'bracket.sections.grand_final']]),
-    createScenario('league', 'player', 'league'),
-    {
-      ...createScenario('league-expanded', 'organizer', 'league'),
-      prepare: expandStanding,
-    },
-    {
-      ...createScenario('swiss-drop', 'organizer', 'swiss'),
-      prepare: async (context) => {
-        await expandStanding(context);
-        await clickSteps([['button', 'bracket.drop.action']])(context);
-      },
-    },
-    createScenario('league-rounds', 'player', 'league', [['tab', 'bracket.rounds']]),
-    createScenario('playoff', 'player', 'league', [['radio', 'bracket.groupKinds.playoff']]),
-    createScenario('tie', 'organizer', 'tied', [['button', 'bracket.tie.action']]),
-    createContentScenario('swiss', 'organizer', 'swiss'),
-    createContentScenario('not-generated', 'organizer', 'open'),
-    createScenario('generate', 'organizer', 'open', [
-      GENERATE_STEP,
-      ['radio', 'groups.seedOrders.manual'],
-    ]),
-    createScenario('seed-order', 'organizer', 'open', SEED_ORDER_STEPS),
-    { ...createScenario('seed-order-discard', 'organizer', 'open'), prepare: closeChangedOrder },
+    createBracketScenario(
+      'tree',
+      'player',
+      'knockout',
+      selectRadio('bracket.roundNames.quarter_final'),
+    ),
+    { ...createBracketScenario('tree-current', 'organizer', 'knockout'), states: QUERY_STATES },
+    createBracketScenario('my-match', 'player', 'knockout', pressButtons('bracket.myMatch')),
+    createBracketScenario('search', 'player', 'knockout', pressButtons('bracket.findPlayer')),
+    createBracketScenario('menu', 'organizer', 'unplayed', pressButtons('common.actions.more')),
+    createBracketScenario(
+      'discard',
+      'organizer',
+      'unplayed',
+      pressButtons('common.actions.more', 'bracket.discard.action'),
+    ),
+    createBracketScenario('teams', 'organizer', 'teams'),
+    createBracketScenario('forfeits', 'organizer', 'forfeits'),
+    createBracketScenario('final', 'player', 'finished', selectRadio('bracket.roundNames.final')),
+    createBracketScenario('losers', 'player', 'double', selectTab('bracket.sections.losers')),
+    createBracketScenario(
+      'grand-final',
+      'player',
+      'double',
+      selectTab('bracket.sections.grand_final'),
+    ),
+    createBracketScenario('double-finished', 'player', 'doubleFinished'),
+    { ...createBracketScenario('league', 'player', 'league'), states: ['content', 'offline'] },
+    createBracketScenario('league-expanded', 'organizer', 'league', pressButtons('Ada')),
+    createBracketScenario('league-rounds', 'player', 'league', selectTab('bracket.rounds')),
+    createBracketScenario('playoff', 'player', 'league', selectRadio('bracket.groupKinds.playoff')),
+    createBracketScenario('tie', 'organizer', 'tied'),
+    createBracketScenario('tie-viewer', 'player', 'tied'),
+    createBracketScenario('tie-order', 'organizer', 'tied', pressButtons('bracket.tie.action')),
+    createBracketScenario('swiss', 'organizer', 'swiss'),
+    createBracketScenario(
+      'swiss-drop',
+      'organizer',
+      'swiss',
+      pressButtons('Ada', 'bracket.drop.action'),
+    ),
+    createBracketScenario('not-generated', 'organizer', 'open'),
+    createBracketScenario('not-generated-viewer', 'player', 'open'),
+    createBracketScenario('meetup', 'player', 'meetup'),
+    createBracketScenario('generate', 'organizer', 'open', chooseManualSeeding),
+    createBracketScenario(
+      'generate-double',
+      'organizer',
+      'openDouble',
+      pressButtons('groups.generate.actions.double_elim'),
+    ),
+    createBracketScenario(
+      'generate-swiss',
+      'organizer',
+      'openSwiss',
+      pressButtons('groups.generate.actions.swiss'),
+    ),
+    createBracketScenario('seed-order', 'organizer', 'open', openSeedOrder),
+    createBracketScenario('seed-order-discard', 'organizer', 'open', closeChangedOrder),
+    { ...createResultsScenario('results', 'organizer', 'finished'), states: ALL_STATES },
+    createResultsScenario('results-shared-third', 'player', 'sharedThird'),
+    createResultsScenario('results-groups', 'player', 'groupWinners'),
     createSummaryScenario('summary', 'league'),
     createSummaryScenario('summary-finished', 'finished'),
+    createSummaryScenario('summary-not-generated', 'open'),
     createSummaryScenario('summary-meetup', 'meetup'),
+    createSummaryScenario('summary-meetup-empty', 'openMeetup'),
     { name: 'next-match', user: (data) => data.player, path: '/', states: ['content'] },
   ],
 });

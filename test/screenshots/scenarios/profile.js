@@ -1,4 +1,4 @@
-import { defineScenarios } from '../support';
+import { defineScenarios, pressButtons, runSteps } from '../support';
 
 const PAST_EVENTS = [
   { title: 'Autumn Open', guestCount: 2, hoursAgo: 1500, format: 'league' },
@@ -41,19 +41,23 @@ async function seedCareer(factories) {
   await player.api.put('/account/title', { titleCode: 'championships_1' });
   await factories.createEvent(player, { title: 'Board Game Sunday' });
   await factories.addApprovedEntry(organizer, await factories.createEvent(organizer), player);
-  return { organizer, player, opponent, newUser: await factories.createUser() };
+  const deletedUser = await factories.createUser();
+  await deletedUser.api.delete('/account');
+  return { organizer, player, opponent, deletedUser, newUser: await factories.createUser() };
 }
 
 const getPlayer = (data) => data.player;
 const getNewUser = (data) => data.newUser;
 const getPlayerPath = (data) => `/users/${data.player.id}`;
-const pressButton =
-  (key) =>
-  ({ page, t }) =>
-    page
-      .getByRole('button', { name: t(key) })
-      .first()
-      .click();
+
+const closeEditedProfile = runSteps(
+  pressButtons('profile.edit.title'),
+  ({ page }) => page.getByRole('textbox').first().fill('Mika K.'),
+  pressButtons('common.actions.back'),
+);
+
+const achievementsScreen = { user: getPlayer, path: '/achievements' };
+const settingsScreen = { user: getPlayer, path: '/settings' };
 
 const CONTENT_ONLY = ['content'];
 const WITHOUT_QUERY = ['content', 'offline'];
@@ -64,31 +68,50 @@ defineScenarios('profile', {
     { name: 'profile', user: getPlayer, path: '/profile' },
     { name: 'profile-new', user: getNewUser, path: '/profile', states: CONTENT_ONLY },
     { name: 'edit', user: getPlayer, path: '/edit-profile', states: WITHOUT_QUERY },
+    { name: 'edit-discard', user: getPlayer, path: '/profile', prepare: closeEditedProfile },
     { name: 'other-user', user: (data) => data.opponent, path: getPlayerPath },
     { name: 'other-user-private', user: getNewUser, path: getPlayerPath, states: CONTENT_ONLY },
+    {
+      name: 'other-user-deleted',
+      user: getPlayer,
+      path: (data) => `/users/${data.deletedUser.id}`,
+      states: CONTENT_ONLY,
+    },
     { name: 'stats', user: getPlayer, path: '/stats' },
     { name: 'stats-empty', user: getNewUser, path: '/stats', states: CONTENT_ONLY },
-    { name: 'achievements', user: getPlayer, path: '/achievements' },
+    { name: 'achievements', ...achievementsScreen },
+    { name: 'achievements-none', ...achievementsScreen, user: getNewUser, states: CONTENT_ONLY },
     {
-      name: 'badge',
+      name: 'achievements-title',
+      ...achievementsScreen,
+      prepare: pressButtons('stats.achievements.titleLabel'),
+    },
+    { name: 'badge', ...achievementsScreen, prepare: pressButtons('stats.badges.matches_won_1') },
+    {
+      name: 'badge-locked',
+      ...achievementsScreen,
+      prepare: pressButtons('stats.badges.championships_5'),
+    },
+    {
+      name: 'badge-earned',
       user: getPlayer,
-      path: '/achievements',
-      prepare: pressButton('stats.badges.matches_won_1'),
+      path: '/achievements?badgeCode=championships_1',
+      states: CONTENT_ONLY,
     },
     { name: 'analytics', user: (data) => data.organizer, path: '/analytics' },
     { name: 'analytics-empty', user: getNewUser, path: '/analytics', states: CONTENT_ONLY },
-    { name: 'settings', user: getPlayer, path: '/settings', states: WITHOUT_QUERY },
+    { name: 'settings', ...settingsScreen, states: WITHOUT_QUERY },
+    { name: 'settings-language', ...settingsScreen, prepare: pressButtons('settings.language') },
+    { name: 'settings-theme', ...settingsScreen, prepare: pressButtons('settings.theme') },
     {
       name: 'settings-visibility',
-      user: getPlayer,
-      path: '/settings',
-      prepare: pressButton('settings.visibilityFields.stats'),
+      ...settingsScreen,
+      prepare: pressButtons('settings.visibilityFields.stats'),
     },
     {
       name: 'settings-sign-out',
-      user: getPlayer,
-      path: '/settings',
-      prepare: pressButton('settings.signOut.action'),
+      ...settingsScreen,
+      prepare: pressButtons('settings.signOut.action'),
     },
     {
       name: 'notification-settings',
@@ -102,12 +125,18 @@ defineScenarios('profile', {
       path: '/settings/player-details',
       states: WITHOUT_QUERY,
     },
+    {
+      name: 'player-details-rank',
+      user: getPlayer,
+      path: '/settings/player-details',
+      prepare: pressButtons('Street Fighter 6'),
+    },
     { name: 'delete-account', user: getPlayer, path: '/settings/delete-account' },
     {
       name: 'delete-account-confirmation',
       user: getPlayer,
       path: '/settings/delete-account',
-      prepare: pressButton('settings.deletion.action'),
+      prepare: pressButtons('settings.deletion.action'),
     },
   ],
 });

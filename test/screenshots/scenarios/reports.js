@@ -1,5 +1,17 @@
-import { EVIDENCE_IMAGE_PATH, submitReport } from '../../../dev/client/community';
-import { defineScenarios } from '../support';
+import {
+  EVIDENCE_IMAGE_PATH,
+  getDirectThread,
+  sendMessage,
+  submitReport,
+} from '../../../dev/client/community';
+import {
+  ALL_STATES,
+  defineScenarios,
+  fillField,
+  pressButtons,
+  runSteps,
+  selectRadio,
+} from '../support';
 
 async function seedReports(factories) {
   const organizer = await factories.createUser({ displayName: 'Mika' });
@@ -23,7 +35,9 @@ async function seedReports(factories) {
     organizerNote: 'Replayed both matches.',
   });
   await submitReport(reporter, event, { targetUserId: target.id, imageCount: 3 });
-  return { organizer, reporter, event };
+  const thread = await getDirectThread(target, event, organizer);
+  const message = await sendMessage(target, thread, 'Fix the bracket or you will regret it.');
+  return { organizer, reporter, event, message };
 }
 
 const getOrganizer = (data) => data.organizer;
@@ -31,64 +45,86 @@ const getReporter = (data) => data.reporter;
 const getFormPath = (data) => `/e/${data.event.id}/report`;
 const getListPath = (data) => `/e/${data.event.id}/reports`;
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const openReport = pressButtons('Their inputs repeated');
 
-const openReport = ({ page }) => page.getByText(/^Their inputs repeated/).click();
-
-async function fillForm({ page, t }) {
-  await page.getByRole('radio', { name: t('reports.categories.harassment') }).click();
-  await page.getByRole('textbox').fill('I was mocked on the microphone after my match.');
+async function addImages(context) {
+  const { page, t } = context;
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('reports.form.addImages'));
+  await pressButtons('reports.form.addImages')(context);
   await (await fileChooser).setFiles([EVIDENCE_IMAGE_PATH, EVIDENCE_IMAGE_PATH]);
   await page.getByRole('button', { name: t('reports.form.removeImage', { number: 2 }) }).waitFor();
 }
 
-const ALL_STATES = ['content', 'loading', 'empty', 'error', 'offline'];
+const abortImageDownloads = ({ page }) =>
+  page.route('**/reports/*/images/*', (route) => route.abort());
+
+const formScreen = { user: getReporter, path: getFormPath };
+const listScreen = { user: getOrganizer, path: getListPath };
+const ownListScreen = { user: getReporter, path: '/my-reports' };
 
 defineScenarios('reports', {
   seed: seedReports,
   scenarios: [
-    { name: 'form', user: getReporter, path: getFormPath },
+    { name: 'form', ...formScreen },
     {
       name: 'form-operator',
       user: getReporter,
       path: (data) => `${getFormPath(data)}?targetUserId=${data.organizer.id}`,
-      prepare: fillForm,
+      prepare: runSteps(
+        selectRadio('reports.categories.harassment'),
+        fillField('reports.form.text', 'I was mocked on the microphone after my match.'),
+        addImages,
+      ),
     },
     {
-      name: 'form-invalid',
-      user: getReporter,
-      path: getFormPath,
-      prepare: ({ page, t }) => pressButton(page, t('reports.form.submit')),
+      name: 'form-message',
+      user: getOrganizer,
+      path: (data) =>
+        `${getFormPath(data)}?targetUserId=${data.message.senderId}&messageId=${data.message.id}`,
+      states: ['content'],
     },
-    {
-      name: 'form-targets',
-      user: getReporter,
-      path: getFormPath,
-      prepare: ({ page, t }) => page.getByText(t('reports.form.noTarget')).click(),
-    },
+    { name: 'form-invalid', ...formScreen, prepare: pressButtons('reports.form.submit') },
+    { name: 'form-targets', ...formScreen, prepare: pressButtons('reports.form.target') },
     {
       name: 'form-discard',
-      user: getReporter,
-      path: getFormPath,
-      prepare: async ({ page, t }) => {
-        await page.getByRole('textbox').fill('In the second game');
-        await pressButton(page, t('common.actions.close'));
-      },
+      ...formScreen,
+      prepare: runSteps(
+        fillField('reports.form.text', 'In the second game'),
+        pressButtons('common.actions.close'),
+      ),
     },
-    { name: 'list', user: getOrganizer, path: getListPath, states: ALL_STATES },
-    { name: 'review', user: getOrganizer, path: getListPath, prepare: openReport },
+    { name: 'list', ...listScreen, states: ALL_STATES },
+    { name: 'list-filtered', ...listScreen, prepare: selectRadio('reports.statuses.dismissed') },
+    { name: 'review', ...listScreen, prepare: openReport },
+    {
+      name: 'review-discard',
+      ...listScreen,
+      prepare: runSteps(
+        openReport,
+        selectRadio('reports.statuses.resolved'),
+        pressButtons('common.actions.close'),
+      ),
+    },
     {
       name: 'evidence',
-      user: getOrganizer,
-      path: getListPath,
-      prepare: async ({ page, t }) => {
-        await openReport({ page });
-        await pressButton(page, t('reports.evidence.image', { number: 1, total: 3 }));
-      },
+      ...listScreen,
+      prepare: runSteps(
+        openReport,
+        pressButtons(['reports.evidence.image', { number: 1, total: 3 }]),
+      ),
     },
-    { name: 'own-list', user: getReporter, path: '/my-reports', states: ALL_STATES },
-    { name: 'own-detail', user: getReporter, path: '/my-reports', prepare: openReport },
+    {
+      name: 'evidence-unavailable',
+      ...listScreen,
+      prepare: runSteps(abortImageDownloads, openReport),
+    },
+    { name: 'own-list', ...ownListScreen, states: ALL_STATES },
+    { name: 'own-detail', ...ownListScreen, prepare: openReport },
+    { name: 'own-detail-resolved', ...ownListScreen, prepare: pressButtons('Station 4') },
+    {
+      name: 'own-detail-operator',
+      ...ownListScreen,
+      prepare: pressButtons('The organizer mocked'),
+    },
   ],
 });

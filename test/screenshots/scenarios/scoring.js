@@ -1,172 +1,213 @@
+import { getMatchPrecondition } from '../../../src/features/scoring/results';
 import { goOffline, goOnline } from '../../e2e/support';
 import { addCoOrganizer } from '../../e2e/support/scoring';
-import { defineScenarios, loadStressData } from '../support';
+import { defineScenarios, fillField, pressButtons, runSteps } from '../support';
+import { enterScores } from '../support/enterScores';
 
 const GUEST_NAMES = ['Night Owls', 'Noor', 'Tomo', 'Maximiliana Oyelaran', 'Kai', 'Redline'];
 
-async function seedTournament(factories) {
+async function seedTournaments(factories) {
   const organizer = await factories.createUser({ displayName: 'Mika' });
-  const event = await factories.createEvent(organizer, {
-    title: 'Friday Night Fights #42',
-    bestOf: 3,
-    allowsPlayerReports: true,
-  });
   const player = await factories.createUser({ displayName: 'Renji' });
   const opponent = await factories.createUser({ displayName: 'Sol' });
-  await factories.addGuests(organizer, event, GUEST_NAMES.slice(0, 2));
-  await factories.addApprovedEntry(organizer, event, player);
-  await factories.addGuests(organizer, event, GUEST_NAMES.slice(2, 4));
-  await factories.addApprovedEntry(organizer, event, opponent);
-  await factories.addGuests(organizer, event, GUEST_NAMES.slice(4));
-  const matches = factories.listReadyMatches(await factories.generateBracket(organizer, event));
-  const { id, version, sideA: expectedSideA, sideB: expectedSideB } = matches[3];
-  const report = { scoreA: 2, scoreB: 1, version, expectedSideA, expectedSideB };
-  await player.api.put(`/matches/${id}/report`, report);
-  await organizer.api.post(`/matches/${matches[2].id}/start`, { station: '4' });
 
-  const finishedEvent = await factories.createEvent(organizer, { title: 'Winter Cup' });
-  await factories.addGuests(organizer, finishedEvent, GUEST_NAMES.slice(0, 4));
-  await factories.generateBracket(organizer, finishedEvent);
-  await factories.playMatches(organizer, finishedEvent);
-  const coOrganizer = await addCoOrganizer(factories, { organizer, event }, 'Jun');
-  const stress = await loadStressData(factories);
-  return { organizer, coOrganizer, player, opponent, event, finishedEvent, stress };
-}
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-
-const openMatch = (page, name) => page.getByRole('button', { name }).first().click();
-
-async function enterScore(page, sideIndex, score) {
-  const input = page.getByRole('dialog').getByRole('textbox').nth(sideIndex);
-  await input.fill(String(score));
-  await input.blur();
-}
-
-async function saveScores({ page, t }, name, scores) {
-  await openMatch(page, name);
-  for (const [index, score] of scores.entries()) {
-    await enterScore(page, index, score);
+  /** Creates a knockout of 8 whose fourth match is between `player` and `opponent`. */
+  async function createKnockout(title) {
+    const event = await factories.createEvent(organizer, {
+      title,
+      bestOf: 3,
+      allowsPlayerReports: true,
+    });
+    await factories.addGuests(organizer, event, GUEST_NAMES.slice(0, 2));
+    await factories.addApprovedEntry(organizer, event, player);
+    await factories.addGuests(organizer, event, GUEST_NAMES.slice(2, 4));
+    await factories.addApprovedEntry(organizer, event, opponent);
+    await factories.addGuests(organizer, event, GUEST_NAMES.slice(4));
+    const matches = factories.listReadyMatches(await factories.generateBracket(organizer, event));
+    return { ...event, matches };
   }
-  await pressButton(page, `${t('common.actions.save')} ·`);
+
+  async function createPlayedEvent(fields, { options, getScores } = {}) {
+    const event = await factories.createEvent(organizer, fields);
+    await factories.addGuests(organizer, event, GUEST_NAMES.slice(0, 4));
+    await factories.generateBracket(organizer, event, options);
+    await factories.playMatches(organizer, event, { getScores });
+    return event;
+  }
+
+  const startMatch = (match, station) =>
+    organizer.api.post(`/matches/${match.id}/start`, { station });
+  const reportScore = (match) =>
+    player.api.put(`/matches/${match.id}/report`, {
+      ...getMatchPrecondition(match),
+      scoreA: 2,
+      scoreB: 1,
+    });
+
+  const current = await createKnockout('Friday Night Fights #42');
+  await reportScore(current.matches[3]);
+  await startMatch(current.matches[2], '4');
+
+  const disputed = await createKnockout('Saturday Showdown');
+  await reportScore(disputed.matches[3]);
+  await opponent.api.post(`/matches/${disputed.matches[3].id}/report/dispute`);
+  await startMatch(disputed.matches[1], '2');
+  await factories.saveScore(organizer, disputed.matches[1], 2, 0);
+  await startMatch(disputed.matches[2], '4');
+
+  return {
+    organizer,
+    player,
+    opponent,
+    coOrganizer: await addCoOrganizer(factories, { organizer, event: current }, 'Jun'),
+    current,
+    disputed,
+    unplayed: await createKnockout('Sunday Skirmish'),
+    notGenerated: await factories.createEvent(organizer, { title: 'Spring Open' }),
+    finished: await createPlayedEvent({ title: 'Winter Cup' }),
+    swiss: await createPlayedEvent({ title: 'Swiss Sunday', format: 'swiss' }),
+    tied: await createPlayedEvent(
+      { title: 'Close Call League', format: 'league' },
+      { options: { advanceCount: 2 }, getScores: () => [1, 1] },
+    ),
+  };
 }
+
+const openFirstMatch = pressButtons(/^Night Owls/);
+const openPlayerMatch = pressButtons(/^Renji/);
+const openFirstMatchOptions = runSteps(openFirstMatch, pressButtons('common.actions.more'));
+const openStartPanel = runSteps(openFirstMatch, pressButtons('scoring.panels.start'));
+
+const saveFirstMatch = (...scores) =>
+  runSteps(openFirstMatch, enterScores(...scores), pressButtons('common.actions.save'));
+
+const waitUntilSheetCloses = ({ page }) => page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+const scoreOffline = runSteps(
+  ({ page }) => goOffline(page),
+  saveFirstMatch(2, 1),
+  waitUntilSheetCloses,
+);
+const openUnsentScores = runSteps(scoreOffline, pressButtons('scoring.queue.view'));
+
+const failScoreWrites = ({ page }) =>
+  page.route('**/matches/*', (route) =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 500, json: {} })
+      : route.fallback(),
+  );
+
+const createFailingScore = runSteps(failScoreWrites, saveFirstMatch(2, 1), ({ page, t }) =>
+  page
+    .getByRole('alert')
+    .getByText(t('scoring.queue.failingCount', { count: 1 }))
+    .waitFor(),
+);
 
 /** Scores a match offline while a co-organizer decides it the other way, then restores the seed. */
 async function createConflict(context) {
   const { page, t, data, factories } = context;
-  const fetchFirstMatch = async () =>
-    (await factories.getBracket(data.organizer, data.event)).matches.find(
-      ({ number }) => number === 1,
-    );
-  await goOffline(page);
-  await saveScores(context, /^Night Owls/, [2, 1]);
-  const match = await factories.saveScore(data.coOrganizer, await fetchFirstMatch(), 0, 2);
+  await scoreOffline(context);
+  const [firstMatch] = factories.listReadyMatches(
+    await factories.getBracket(data.organizer, data.current),
+  );
+  const savedMatch = await factories.saveScore(data.coOrganizer, firstMatch, 0, 2);
   await goOnline(page);
-  await pressButton(page, t('scoring.queue.review'));
-  const { version, sideA: expectedSideA, sideB: expectedSideB } = match;
-  await data.organizer.api.post(`/matches/${match.id}/clear`, {
-    version,
-    expectedSideA,
-    expectedSideB,
-  });
+  await page.getByRole('button', { name: t('scoring.queue.review') }).waitFor();
+  await data.organizer.api.post(
+    `/matches/${savedMatch.id}/clear`,
+    getMatchPrecondition(savedMatch),
+  );
+  const toastText = t('scoring.queue.refused', { eventTitle: data.current.title });
+  await page.getByText(toastText).waitFor({ state: 'hidden' });
 }
 
-const matchesScreen = {
-  user: (data) => data.organizer,
-  path: (data) => `/e/${data.event.id}/matches`,
-};
-const finishedMatchesScreen = {
-  ...matchesScreen,
-  path: (data) => `/e/${data.finishedEvent.id}/matches?state=done`,
-};
-
-const fullSizeMatchesScreen = {
-  user: (data) => data.stress.organizer,
-  path: (data) => `/e/${data.stress.event.id}/matches`,
-};
-
-/** Opens the first match, then presses the buttons whose translation keys are `labelKeys`. */
-const openPanel =
-  (...labelKeys) =>
-  async ({ page, t }) => {
-    await openMatch(page, /^Night Owls/);
-    for (const labelKey of labelKeys) {
-      await pressButton(page, t(labelKey));
-    }
-  };
-
-const openReportedMatch = ({ page }) => openMatch(page, /^Renji/);
+/** `state` selects the tab of the Matches screen. */
+const createScenario = (
+  name,
+  eventName,
+  { userName = 'organizer', state = 'ready', ...options } = {},
+) => ({
+  name,
+  user: (data) => data[userName],
+  path: (data) => `/e/${data[eventName].id}/matches?state=${state}`,
+  states: ['content'],
+  ...options,
+});
 
 defineScenarios('scoring', {
-  seed: seedTournament,
+  seed: seedTournaments,
   scenarios: [
-    { name: 'matches', ...matchesScreen },
-    { name: 'matches-finished', ...finishedMatchesScreen, states: ['content'] },
-    {
-      name: 'matches-empty',
-      ...matchesScreen,
-      path: (data) => `/e/${data.event.id}/matches?state=disputed`,
-      states: ['content'],
-    },
-    {
-      name: 'score',
-      ...matchesScreen,
-      prepare: async ({ page }) => {
-        await openMatch(page, /^Tomo/);
-        await enterScore(page, 1, 2);
-      },
-    },
-    { name: 'matches-full-size', ...fullSizeMatchesScreen, states: ['content'] },
-    {
-      name: 'score-long-names',
-      ...fullSizeMatchesScreen,
-      prepare: async ({ page }) => {
-        await openMatch(page, /^Maximiliano/);
-        await enterScore(page, 0, 999);
-      },
-    },
-    { name: 'score-reported', ...matchesScreen, prepare: openReportedMatch },
-    { name: 'forfeit', ...matchesScreen, prepare: openPanel('scoring.panels.forfeit') },
-    { name: 'start', ...matchesScreen, prepare: openPanel('scoring.panels.start') },
-    { name: 'options', ...matchesScreen, prepare: openPanel('common.actions.more') },
-    {
-      name: 'schedule',
-      ...matchesScreen,
-      prepare: openPanel('common.actions.more', 'scoring.panels.schedule'),
-    },
-    {
-      name: 'history',
-      ...finishedMatchesScreen,
-      prepare: openPanel('common.actions.more', 'scoring.panels.history'),
-    },
-    {
-      name: 'clear',
-      ...finishedMatchesScreen,
-      prepare: openPanel('common.actions.more', 'scoring.clear.title', 'common.actions.clear'),
-    },
-    {
-      name: 'correction',
-      ...finishedMatchesScreen,
-      prepare: (context) => saveScores(context, /^Night Owls/, [0, 2]),
-    },
-    { name: 'summary', ...matchesScreen, user: (data) => data.player, prepare: openPanel() },
-    { name: 'report', ...matchesScreen, user: (data) => data.player, prepare: openReportedMatch },
-    {
-      name: 'report-confirm',
-      ...matchesScreen,
-      user: (data) => data.opponent,
-      prepare: openReportedMatch,
-    },
-    {
-      name: 'unsent',
-      ...matchesScreen,
-      prepare: async (context) => {
-        await goOffline(context.page);
-        await saveScores(context, /^Night Owls/, [2, 1]);
-        await pressButton(context.page, context.t('scoring.queue.view'));
-      },
-    },
-    { name: 'unsent-empty', ...matchesScreen, path: '/unsent-scores', states: ['content'] },
-    { name: 'conflict', ...matchesScreen, prepare: createConflict },
+    createScenario('matches', 'current', { states: ['content', 'loading', 'error', 'offline'] }),
+    createScenario('matches-live', 'current', { state: 'live' }),
+    createScenario('matches-disputed', 'disputed', { state: 'disputed' }),
+    createScenario('matches-finished', 'finished', { state: 'done' }),
+    createScenario('matches-unsent', 'current', { prepare: scoreOffline }),
+    createScenario('matches-failing', 'current', { prepare: createFailingScore }),
+    createScenario('empty-live', 'unplayed', { state: 'live' }),
+    createScenario('empty-disputed', 'unplayed', { state: 'disputed' }),
+    createScenario('empty-finished', 'unplayed', { state: 'done' }),
+    createScenario('empty-not-generated', 'notGenerated'),
+    createScenario('empty-completed', 'finished'),
+    createScenario('empty-swiss', 'swiss'),
+    createScenario('empty-tie', 'tied'),
+    createScenario('empty-search', 'current', { prepare: fillField('scoring.list.search', 'Zoe') }),
+    createScenario('score', 'current', {
+      prepare: runSteps(pressButtons(/^Tomo/), enterScores(1, 2)),
+    }),
+    createScenario('score-live', 'current', { state: 'live', prepare: pressButtons(/^Noor/) }),
+    createScenario('score-reported', 'current', { prepare: openPlayerMatch }),
+    createScenario('score-disputed', 'disputed', { prepare: openPlayerMatch }),
+    createScenario('forfeit', 'current', {
+      prepare: runSteps(openFirstMatch, pressButtons('scoring.panels.forfeit')),
+    }),
+    createScenario('start', 'current', { prepare: openStartPanel }),
+    createScenario('start-busy', 'disputed', {
+      prepare: runSteps(openStartPanel, fillField('scoring.start.station', '4')),
+    }),
+    createScenario('options', 'current', { prepare: openFirstMatchOptions }),
+    createScenario('schedule', 'current', {
+      prepare: runSteps(openFirstMatchOptions, pressButtons('scoring.panels.schedule')),
+    }),
+    createScenario('disqualify', 'current', {
+      prepare: runSteps(
+        openFirstMatchOptions,
+        pressButtons(['scoring.competitor.disqualified.title', { name: 'Redline' }]),
+      ),
+    }),
+    createScenario('history', 'finished', {
+      state: 'done',
+      prepare: runSteps(openFirstMatchOptions, pressButtons('scoring.panels.history')),
+    }),
+    createScenario('history-empty', 'unplayed', {
+      prepare: runSteps(openFirstMatchOptions, pressButtons('scoring.panels.history')),
+    }),
+    createScenario('clear', 'finished', {
+      state: 'done',
+      prepare: runSteps(
+        openFirstMatchOptions,
+        pressButtons('scoring.clear.title', 'common.actions.clear'),
+      ),
+    }),
+    createScenario('correction', 'finished', { state: 'done', prepare: saveFirstMatch(0, 2) }),
+    createScenario('summary', 'current', { userName: 'player', prepare: openFirstMatch }),
+    createScenario('report', 'unplayed', { userName: 'player', prepare: openPlayerMatch }),
+    createScenario('report-waiting', 'current', { userName: 'player', prepare: openPlayerMatch }),
+    createScenario('report-confirm', 'current', { userName: 'opponent', prepare: openPlayerMatch }),
+    createScenario('report-disputed', 'disputed', { userName: 'player', prepare: openPlayerMatch }),
+    createScenario('unsent', 'current', { prepare: openUnsentScores }),
+    createScenario('unsent-discard', 'current', {
+      prepare: runSteps(openUnsentScores, pressButtons(/Night Owls/)),
+    }),
+    createScenario('unsent-failing', 'current', {
+      prepare: runSteps(createFailingScore, pressButtons('scoring.queue.view')),
+    }),
+    createScenario('unsent-empty', 'current', { path: '/unsent-scores' }),
+    createScenario('conflict', 'current', {
+      prepare: runSteps(createConflict, pressButtons('scoring.queue.review')),
+    }),
+    createScenario('conflict-sheet', 'current', {
+      prepare: runSteps(createConflict, openFirstMatch),
+    }),
   ],
 });

@@ -39,6 +39,7 @@ async function seedEvents(factories) {
       { format: 'league' },
       { groupCount: 4, options: { advanceCount: 2 }, playedCount: 3 },
     ),
+    'results-swiss': await createTournament({ format: 'swiss' }, { playedCount: 5 }),
     'results-full-size': await createTournament(
       { title: LONG_TITLE, maxParticipants: 512 },
       { names: listGuestNames(512), playedCount: 12 },
@@ -62,6 +63,7 @@ defineWebPageScenarios('webPages', {
     'results-finished',
     'results-double',
     'results-league',
+    'results-swiss',
     'results-full-size',
   ].map(createScenario),
 });
