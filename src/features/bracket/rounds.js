@@ -88,9 +88,3 @@ export const sortStandings = (standings, competitorsById) =>
       (first.rank ?? 0) - (second.rank ?? 0) ||
       competitorsById.get(first.entryId).seed - competitorsById.get(second.entryId).seed,
   );
-
-/** Returns the competitor placed first, unless several groups each have one. */
-export const findChampion = (placings) => {
-  const winners = placings.filter(({ placing }) => placing === 1);
-  return winners.length === 1 ? winners[0].competitor : undefined;
-};

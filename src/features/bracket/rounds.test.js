@@ -1,11 +1,5 @@
 import { buildEliminationBracket } from '../../../test/support/brackets';
-import {
-  findChampion,
-  findCurrentMatch,
-  findCurrentRound,
-  listBranches,
-  listRounds,
-} from './rounds';
+import { findCurrentMatch, findCurrentRound, listBranches, listRounds } from './rounds';
 
 const listNumbers = (branches) =>
   branches.map(({ matches, nextMatch }) => [
@@ -70,10 +64,4 @@ test.each([
   }));
 
   expect(findCurrentMatch(matches, 'ada').number).toBe(expectedNumber);
-});
-
-test('several first placings name no champion', () => {
-  const placings = ['ada', 'lu'].map((entryId) => ({ placing: 1, competitor: { entryId } }));
-
-  expect(findChampion(placings)).toBeUndefined();
 });

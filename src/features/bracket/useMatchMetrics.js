@@ -1,13 +1,12 @@
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_FONT_SCALE, sizes } from '../../theme';
+import { useFontScale } from '../../components';
+import { sizes } from '../../theme';
 
 const CAPTION_HEIGHT = 26;
 const SIDE_HEIGHT = 38;
 
 /** Returns the heights in dp that align a match card with the tree's connectors at any text size. */
 const useMatchMetrics = () => {
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const scale = useFontScale();
   const captionHeight = CAPTION_HEIGHT * scale;
   const sideHeight = SIDE_HEIGHT * scale;
   const cardHeight = 2 * sideHeight + 3 * sizes.border;

@@ -1,5 +1,9 @@
+const MIN_UNIT_COUNT = 2;
+
 export const countUnits = ({ items, ungrouped }) =>
   items.reduce((total, group) => total + group.members.length, ungrouped.length);
+
+export const hasEnoughUnits = (groups) => countUnits(groups) >= MIN_UNIT_COUNT;
 
 export const listUnits = ({ items, ungrouped }) => [
   ...items.flatMap(({ members }) => members),

@@ -5,7 +5,7 @@ import { QueryState, SkeletonList, Stack } from '../../../components';
 import useEventRole from '../../events/useEventRole';
 import TableSummary from '../../groups/components/TableSummary';
 import { BracketProvider } from '../BracketContext';
-import { findChampion } from '../rounds';
+import { findChampion } from '../placings';
 import useSelectedBracket from '../useSelectedBracket';
 import BracketPreview from './BracketPreview';
 import GroupTabs from './GroupTabs';

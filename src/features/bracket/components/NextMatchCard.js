@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, Fill, Icon, Row, Text } from '../../../components';
+import { Avatar, Card, Fill, Icon, Row, Text, useIsLargeText } from '../../../components';
 import { useStyles } from '../../../theme';
 import { getDisplayName } from '../../../utils/displayName';
 import { joinDetails, joinLabelParts } from '../../../utils/text';
@@ -55,6 +55,7 @@ const NextMatchCard = ({ style }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { detail } = useGetNextMatchesQuery(undefined, { selectFromResult: selectFirstDetail });
 
   if (!detail) {
@@ -94,23 +95,31 @@ const NextMatchCard = ({ style }) => {
         />
         <Fill>
           <Text variant="label" color="onBrand">
-            {headline}
+            {isLargeText ? joinDetails([headline, roundName]) : headline}
           </Text>
         </Fill>
-        <Text variant="bodySmall" color="onBrand" align="right" style={styles.round}>
-          {roundName}
-        </Text>
+        {!isLargeText && (
+          <Text variant="bodySmall" color="onBrand" align="right" style={styles.round}>
+            {roundName}
+          </Text>
+        )}
       </Row>
       <Row style={styles.body}>
-        <NextMatchSide
-          competitor={detail[`competitor${mySide}`]}
-          name={t('common.you')}
-          align="left"
-        />
+        {!isLargeText && (
+          <NextMatchSide
+            competitor={detail[`competitor${mySide}`]}
+            name={t('common.you')}
+            align="left"
+          />
+        )}
         <Text variant="captionStrong" color="textSecondary">
           {t('bracket.versus')}
         </Text>
-        <NextMatchSide competitor={opponent} name={opponentName} align="right" />
+        <NextMatchSide
+          competitor={opponent}
+          name={opponentName}
+          align={isLargeText ? 'left' : 'right'}
+        />
       </Row>
       <Text
         variant="caption"

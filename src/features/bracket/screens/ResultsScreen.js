@@ -18,7 +18,7 @@ import { useCreateResultsExportMutation, useListPlacingsQuery } from '../api';
 import ChampionBanner from '../components/results/ChampionBanner';
 import PlacingRow from '../components/results/PlacingRow';
 import Podium from '../components/results/Podium';
-import { findChampion } from '../rounds';
+import { findChampion } from '../placings';
 import useShareResults from '../useShareResults';
 
 const ResultsScreen = ({ route }) => {
@@ -32,10 +32,10 @@ const ResultsScreen = ({ route }) => {
   const [exportResults, { isLoading: isExporting }] = useDownload(useCreateResultsExportMutation);
   const hasResults = Boolean(event) && placings.length > 0;
 
-  const header = findChampion(placings) && (
+  const header = placings.length > 0 && (
     <Stack gap="xl">
       <ChampionBanner placings={placings} />
-      <Podium placings={placings} />
+      {findChampion(placings) && <Podium placings={placings} />}
       <SectionLabel>{t('bracket.results.placings')}</SectionLabel>
     </Stack>
   );

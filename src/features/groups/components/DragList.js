@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { Fill } from '../../../components';
+import { Fill, useFontScale } from '../../../components';
 import { useStyles } from '../../../theme';
 import useDragAndDrop from '../useDragAndDrop';
 
@@ -24,8 +24,7 @@ const DragList = ({
 }) => {
   const styles = useStyles(createStyles);
   const listRef = useRef(null);
-  const rowHeight =
-    ROW_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_ROW_SCALE);
+  const rowHeight = ROW_HEIGHT * Math.min(useFontScale(), MAX_ROW_SCALE);
   const { gesture, pointerY, draggedItem, targetIndex, handleScroll } = useDragAndDrop({
     listRef,
     items,

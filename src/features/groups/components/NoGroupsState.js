@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ScrollBody } from '../../../components';
-import { countUnits } from '../groupRows';
+import { hasEnoughUnits } from '../groupRows';
 
 const ICONS = { group: 'account-group', table: 'table-chair' };
-const MIN_UNIT_COUNT = 2;
 
 const NoGroupsState = ({ eventId, groups, kind, isEditable, onSplit }) => {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ const NoGroupsState = ({ eventId, groups, kind, isEditable, onSplit }) => {
     if (!isEditable) {
       return { message: t('groups.viewerMessage') };
     }
-    if (countUnits(groups) < MIN_UNIT_COUNT) {
+    if (!hasEnoughUnits(groups)) {
       return {
         message: t('groups.noEntrantsMessage'),
         actionLabel: t('groups.noEntrantsAction'),

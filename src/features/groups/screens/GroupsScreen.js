@@ -19,6 +19,7 @@ import GroupsStatus from '../components/GroupsStatus';
 import MoveModal from '../components/MoveModal';
 import NoGroupsState from '../components/NoGroupsState';
 import SplitModal from '../components/SplitModal';
+import { hasEnoughUnits } from '../groupRows';
 import { getGroupKind } from '../names';
 import useGroupChanges from '../useGroupChanges';
 import useLiveGroups from '../useLiveGroups';
@@ -47,6 +48,7 @@ const GroupsScreen = ({ navigation, route }) => {
     }
     return (
       isEditable &&
+      hasEnoughUnits(groups) &&
       kind === 'group' && (
         <Button
           variant={hasGroups ? 'primary' : 'secondary'}

@@ -1,12 +1,12 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { createFieldRules } from '../../../api/formRules';
 import { constraints } from '../../../api/generated/constraints';
-import { Banner, IconButton, Row, TextField } from '../../../components';
+import { Banner, IconButton, Row, TextField, useFontScale } from '../../../components';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
-import { sizes } from '../../../theme';
+import { sizes, useTheme } from '../../../theme';
 import { createUuid } from '../../../utils/uuid';
 import { getThreadTitle } from '../labels';
 import { draftChanged, selectDraft } from '../outboxSlice';
@@ -23,6 +23,8 @@ const Composer = ({ thread }) => {
   const userId = useSelector(selectCurrentUserId);
   const draft = useSelector((state) => selectDraft(state, thread.id));
   const sendMessage = useSendMessage();
+  const { lineHeight } = useTheme().typography.body;
+  const emptyInputStyle = { height: MIN_INPUT_HEIGHT + lineHeight * (useFontScale() - 1) };
   const body = draft.trim();
   const validationResult = BODY_RULES.validate(draft);
   const error = validationResult === true ? undefined : validationResult;
@@ -60,7 +62,7 @@ const Composer = ({ thread }) => {
         onChangeText={setDraft}
         error={error}
         style={styles.field}
-        inputStyle={[styles.input, !draft && styles.emptyInput]}
+        inputStyle={[styles.input, !draft && emptyInputStyle]}
       />
       <IconButton
         variant="primary"
@@ -77,7 +79,6 @@ const Composer = ({ thread }) => {
 const styles = StyleSheet.create({
   field: { flex: 1 },
   input: { minHeight: MIN_INPUT_HEIGHT, maxHeight: MAX_INPUT_HEIGHT },
-  emptyInput: { height: MIN_INPUT_HEIGHT * PixelRatio.getFontScale() },
   send: { width: sizes.input, height: sizes.input },
 });
 

@@ -60,7 +60,7 @@ const MessageList = ({ query, rows, renderRow }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   olderMessages: { height: sizes.button + spacing.lg, justifyContent: 'center' },
 });
 

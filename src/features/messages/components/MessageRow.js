@@ -25,7 +25,7 @@ const MessageRow = ({
   const hasSenderColumn = isRoom && !isOwn;
 
   return (
-    <View style={startsRun ? styles.runStart : styles.continuation}>
+    <View style={[styles.row, startsRun && styles.runStart]}>
       {startsDay && (
         <Row gap="md" style={styles.day}>
           <Divider style={styles.fill} />
@@ -78,8 +78,8 @@ const MessageRow = ({
 };
 
 const styles = StyleSheet.create({
-  runStart: { paddingTop: spacing.md },
-  continuation: { paddingTop: spacing.xs },
+  row: { paddingBottom: spacing.xs },
+  runStart: { paddingTop: spacing.sm },
   day: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   own: { paddingLeft: spacing.xxxl + spacing.lg },
   other: { paddingRight: spacing.xxxl },

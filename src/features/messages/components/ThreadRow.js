@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Avatar, Card, Fill, IconTile, Row, Text } from '../../../components';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
-import { useStyles } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, useStyles } from '../../../theme';
 import { getDisplayName } from '../../../utils/displayName';
 import { formatBadgeCount, joinLabelParts } from '../../../utils/text';
 import { formatActivityTime, getThreadTitle, ROOM_ICONS } from '../labels';
@@ -74,7 +74,11 @@ const ThreadRow = ({ thread, isSenderMuted, onPress }) => {
           </Text>
           {isUnread && (
             <View style={styles.badge}>
-              <Text variant="captionStrong" color="onBrand">
+              <Text
+                variant="captionStrong"
+                color="onBrand"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {formatBadgeCount(unreadCount)}
               </Text>
             </View>
@@ -93,7 +97,7 @@ const createStyles = ({ colors, radii, spacing }) =>
     badge: {
       minWidth: spacing.xl,
       alignItems: 'center',
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.xs + spacing.xxs,
       paddingVertical: spacing.xxs,
       borderRadius: radii.pill,
       backgroundColor: colors.brand,

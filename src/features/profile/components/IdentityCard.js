@@ -14,7 +14,11 @@ const IdentityCard = ({ user, action }) => {
     <Card>
       <Stack>
         <Row gap="md">
-          <Avatar name={name} avatarUrl={user.avatarUrl} size={AVATAR_SIZE} />
+          <Avatar
+            name={user.isDeleted ? undefined : name}
+            avatarUrl={user.avatarUrl}
+            size={AVATAR_SIZE}
+          />
           <Fill>
             <Stack gap="xs">
               <Text variant="heading">{name}</Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Icon, Spinner, Text, Touchable } from '../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import useEvidenceImage from '../useEvidenceImage';
 import ImageTile from './ImageTile';
 import ZoomableImage from './ZoomableImage';
@@ -17,7 +18,11 @@ const EvidenceImage = ({ path, label }) => {
       <Touchable label={t('reports.evidence.retry', { image: label })} onPress={retry}>
         <ImageTile>
           <Icon name="image-broken-variant" size={28} color="textSecondary" />
-          <Text variant="captionStrong" color="brandText">
+          <Text
+            variant="captionStrong"
+            color="brandText"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {t('common.actions.retry')}
           </Text>
         </ImageTile>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, Icon, IconButton, Text, Touchable } from '../../../components';
 import usePickImages from '../../../services/usePickImages';
-import { spacing } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../theme';
 import ImageRow, { MAX_IMAGE_COUNT } from './ImageRow';
 import ImageTile from './ImageTile';
 
@@ -41,7 +41,12 @@ const ImagesField = ({ control }) => {
           <Touchable label={t('reports.form.addImages')} onPress={addImages}>
             <ImageTile>
               <Icon name="image-plus-outline" size={28} color="brandText" />
-              <Text variant="captionStrong" align="center" style={styles.addLabel}>
+              <Text
+                variant="captionStrong"
+                align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.addLabel}
+              >
                 {t('reports.form.addImages')}
               </Text>
             </ImageTile>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Avatar, FieldFrame, Fill, Row, Text } from '../../../components';
+import { Avatar, FieldFrame, Fill, Row, Text, useIsLargeText } from '../../../components';
 import { getDisplayName } from '../../../utils/displayName';
 import EvidenceImage from './EvidenceImage';
 import ImageRow from './ImageRow';
@@ -8,22 +9,21 @@ import MessageQuote from './MessageQuote';
 
 const Person = ({ caption, user }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const name = getDisplayName(user, t);
 
   return (
-    <Fill>
-      <Row align="flex-start">
-        <Avatar name={name} avatarUrl={user.avatarUrl} size={36} />
-        <Fill>
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-        </Fill>
-      </Row>
-    </Fill>
+    <Row align="flex-start" style={isLargeText ? styles.fullWidth : styles.sharedWidth}>
+      <Avatar name={name} avatarUrl={user.avatarUrl} size={36} />
+      <Fill>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+        <Text variant="label" numberOfLines={2}>
+          {name}
+        </Text>
+      </Fill>
+    </Row>
   );
 };
 
@@ -34,7 +34,7 @@ const ReportDetails = ({ report: { reporter, targetUser, text, messageBody, imag
   return (
     <>
       {Boolean(targetUser ?? reporter) && (
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           {targetUser && <Person caption={t('reports.details.target')} user={targetUser} />}
           {reporter && <Person caption={t('reports.details.reporter')} user={reporter} />}
         </Row>
@@ -57,5 +57,7 @@ const ReportDetails = ({ report: { reporter, targetUser, text, messageBody, imag
     </>
   );
 };
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' }, sharedWidth: { flex: 1 } });
 
 export default ReportDetails;

@@ -7,10 +7,10 @@ import {
   Avatar,
   Button,
   Card,
-  Fill,
   Row,
   Stepper,
   Text,
+  useIsLargeText,
   useIsNarrowScreen,
 } from '../../../components';
 import { useStyles } from '../../../theme';
@@ -25,6 +25,7 @@ const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, 
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const [scores, setScores] = useState(() => {
     const { scoreA, scoreB } = match.report ?? match;
     return { scoreA: scoreA ?? 0, scoreB: scoreB ?? 0 };
@@ -39,13 +40,13 @@ const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, 
     const field = `score${side}`;
     return (
       <Card key={side} style={[styles.side, getWinner(scores) === side && styles.leading]}>
-        <Row>
-          {!isNarrowScreen && <Avatar name={name} avatarUrl={competitor.avatarUrl} size={36} />}
-          <Fill>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {name}
-            </Text>
-          </Fill>
+        <Row style={isLargeText && styles.stacked}>
+          {!isNarrowScreen && !isLargeText && (
+            <Avatar name={name} avatarUrl={competitor.avatarUrl} size={36} />
+          )}
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
           <Stepper
             label={t('scoring.score.inputLabel', { name })}
             value={scores[field]}
@@ -82,6 +83,8 @@ const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, 
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     side: { padding: spacing.md },
+    stacked: { flexDirection: 'column' },
+    name: { flexGrow: 1, flexShrink: 1 },
     leading: { borderColor: colors.brand },
   });
 

@@ -58,7 +58,12 @@ const MatchesScreen = ({ navigation, route }) => {
   };
 
   const emptyState = searchText.trim() ? (
-    <EmptyState icon="magnify" title={t('scoring.list.noneFound')} />
+    <EmptyState
+      icon="magnify"
+      title={t('scoring.list.noneFound')}
+      actionLabel={t('scoring.list.showAll')}
+      onAction={() => setSearchText('')}
+    />
   ) : (
     <NoMatchesState event={event} brackets={brackets} state={state} onOpenBracket={openBracket} />
   );

@@ -7,7 +7,7 @@ import { LANGUAGES } from '../../../i18n';
 import { selectThemePreference, themeSelected } from '../../../store/preferencesSlice';
 import useAccountSettings from '../useAccountSettings';
 
-const THEMES = ['system', 'light', 'dark'];
+const THEME_ICONS = { system: 'cellphone', light: 'white-balance-sunny', dark: 'weather-night' };
 
 const AppSection = () => {
   const { t } = useTranslation();
@@ -28,7 +28,11 @@ const AppSection = () => {
       <OptionRow
         icon="theme-light-dark"
         title={t('settings.theme')}
-        options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        options={Object.entries(THEME_ICONS).map(([value, icon]) => ({
+          value,
+          icon,
+          label: t(`settings.themes.${value}`),
+        }))}
         value={themePreference}
         onChange={(theme) => dispatch(themeSelected(theme))}
       />

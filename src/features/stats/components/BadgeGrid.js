@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { Row, Text, Touchable } from '../../../components';
+import { Row, Text, Touchable, useIsLargeText } from '../../../components';
 import { spacing } from '../../../theme';
 import BadgeProgress from './BadgeProgress';
 import BadgeRosette from './BadgeRosette';
@@ -14,6 +14,7 @@ const createEntrance = (index) => ZoomIn.delay(index * STAGGER_MS).springify();
 
 const BadgeGrid = ({ badges, onSelect }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row gap={null} align="flex-start" wrap>
@@ -22,7 +23,7 @@ const BadgeGrid = ({ badges, onSelect }) => {
           key={badge.code}
           label={t(`stats.badges.${badge.code}`)}
           accessibilityHint={t('stats.achievements.progress', badge)}
-          style={styles.tile}
+          style={[styles.tile, isLargeText && styles.wideTile]}
           onPress={() => onSelect(badge.code)}
         >
           <Animated.View entering={badge.earnedAt ? createEntrance(index) : undefined}>
@@ -40,6 +41,7 @@ const BadgeGrid = ({ badges, onSelect }) => {
 
 const styles = StyleSheet.create({
   tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  wideTile: { width: '50%' },
 });
 
 export default BadgeGrid;

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, Fill, Row, Stack, StatusBadge, Text } from '../../../components';
+import {
+  Avatar,
+  Card,
+  Fill,
+  Row,
+  Stack,
+  StatusBadge,
+  Text,
+  useIsLargeText,
+} from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import { getDisplayName } from '../../../utils/displayName';
 import { joinDetails } from '../../../utils/text';
@@ -11,8 +20,18 @@ import { getOutcomeBadge } from '../../scoring/badges';
 const PlayedMatchCard = ({ match }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const opponentName = getDisplayName(match.opponent, t);
   const openEvent = () => navigation.navigate('EventDetail', { eventId: match.eventId });
+
+  const result = (
+    <>
+      <Text variant={match.isForfeit ? 'label' : 'subheading'}>
+        {match.isForfeit ? t('stats.history.forfeit') : `${match.score}–${match.opponentScore}`}
+      </Text>
+      <StatusBadge {...getOutcomeBadge(match.outcome, t)} />
+    </>
+  );
 
   return (
     <Card onPress={match.isEventDeleted ? undefined : openEvent}>
@@ -32,13 +51,13 @@ const PlayedMatchCard = ({ match }) => {
               match.placing && t('stats.history.placing', { placing: match.placing }),
             ])}
           </Text>
+          {isLargeText && <Row wrap>{result}</Row>}
         </Fill>
-        <Stack gap="xs" align="flex-end">
-          <Text variant={match.isForfeit ? 'label' : 'subheading'}>
-            {match.isForfeit ? t('stats.history.forfeit') : `${match.score}–${match.opponentScore}`}
-          </Text>
-          <StatusBadge {...getOutcomeBadge(match.outcome, t)} />
-        </Stack>
+        {!isLargeText && (
+          <Stack gap="xs" align="flex-end">
+            {result}
+          </Stack>
+        )}
       </Row>
     </Card>
   );

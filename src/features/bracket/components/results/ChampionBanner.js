@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Fill, Icon, Text } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
-import { findChampion } from '../../rounds';
+import { findChampion } from '../../placings';
 
 /** Without a single champion, the banner only announces the results. */
 const ChampionBanner = ({ placings, onPress }) => {

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Icon, Row, Stack, Text } from '../../../../components';
-import { getMedalColor, useStyles, useTheme } from '../../../../theme';
+import { getMedalColor, MAX_BAR_FONT_SCALE, useStyles, useTheme } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
+import { listPodiumSteps } from '../../placings';
 
 const STEP_HEIGHTS = [96, 68, 48];
 const DISPLAY_ORDER = [1, 0, 2];
 
 /** `placings` are the competitors that share the step, such as two losing semi-finalists. */
-const PodiumStep = ({ placings, height }) => {
+const PodiumStep = ({ placings }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -28,32 +29,37 @@ const PodiumStep = ({ placings, height }) => {
           </View>
         ))}
       </Row>
-      <Text variant="label" align="center" numberOfLines={2}>
-        {names.join(' · ')}
-      </Text>
-      <View style={[styles.step, { minHeight: height, borderTopColor: medalColor }]}>
+      <View style={styles.names}>
+        {names.map((name, index) => (
+          <Text
+            key={index}
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={names.length > 1 ? 1 : 2}
+          >
+            {name}
+          </Text>
+        ))}
+      </View>
+      <View
+        style={[styles.step, { minHeight: STEP_HEIGHTS[placing - 1], borderTopColor: medalColor }]}
+      >
         <Text variant="display">{placing}</Text>
       </View>
     </Stack>
   );
 };
 
-const MAX_SHARED_STEP_COUNT = 2;
-
 const Podium = ({ placings }) => {
   const styles = useStyles(createStyles);
-  const steps = STEP_HEIGHTS.map((height, index) => ({
-    height,
-    placings: placings
-      .filter(({ placing }) => placing === index + 1)
-      .slice(0, MAX_SHARED_STEP_COUNT),
-  }));
+  const steps = listPodiumSteps(placings);
 
   return (
     <Row align="flex-end">
       {DISPLAY_ORDER.map((index) =>
-        steps[index].placings.length > 0 ? (
-          <PodiumStep key={index} {...steps[index]} />
+        steps[index].length > 0 ? (
+          <PodiumStep key={index} placings={steps[index]} />
         ) : (
           <View key={index} style={styles.column} />
         ),
@@ -65,6 +71,7 @@ const Podium = ({ placings }) => {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     column: { flex: 1 },
+    names: { alignSelf: 'stretch' },
     ring: { padding: spacing.xxs, borderWidth: 3, borderRadius: radii.pill },
     step: {
       alignSelf: 'stretch',

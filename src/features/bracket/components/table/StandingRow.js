@@ -148,7 +148,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       backgroundColor: colors.success,
     },
     cells: { flexDirection: 'row', alignItems: 'center' },
-    rank: { minWidth: RANK_WIDTH },
+    rank: { minWidth: RANK_WIDTH, paddingRight: spacing.xs },
     avatar: { marginRight: spacing.sm },
     note: { marginLeft: RANK_WIDTH + 26 + spacing.sm },
     compactNote: { marginLeft: RANK_WIDTH },

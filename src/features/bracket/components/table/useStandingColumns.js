@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale, useIsLargeText } from '../../../../components';
 import { useBracket } from '../../BracketContext';
 
 /** Below this width in dp, relative to the text size, the table shows fewer columns. */
@@ -18,10 +19,13 @@ const COLUMN_WIDTHS = {
 /** Returns `{columns: [{key, width}], isCompact}` for the table of the current bracket. */
 const useStandingColumns = () => {
   const { format } = useBracket().bracket;
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const isCompact = width / fontScale < COMPACT_WIDTH;
   const keys = [
-    ...(isCompact ? ['played'] : ['played', 'wins', 'draws', 'losses']),
+    ...(isLargeText ? [] : ['played']),
+    ...(isCompact ? [] : ['wins', 'draws', 'losses']),
     format === 'swiss' ? 'opponentPoints' : 'difference',
     'points',
   ];

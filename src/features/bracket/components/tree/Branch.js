@@ -14,8 +14,11 @@ import BracketMatch from '../BracketMatch';
 import { Connector, CONNECTOR_WIDTH, EdgeConnector } from './Connector';
 import WinnerCell from './WinnerCell';
 
-/** One row of the tree: one or two matches, connected to the match that their winners play. */
-const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
+/**
+ * One row of the tree: one or two matches, connected to the match that their winners play.
+ * Without `showsNextRound`, the connectors lead off screen.
+ */
+const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap, showsNextRound }) => {
   const { ownEntryId } = useBracket();
   const { matchHeight, cardCenter } = useMatchMetrics();
   const slotHeight = matchHeight + gap;
@@ -30,7 +33,7 @@ const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
 
   // Children are keyed by index so that the list can recycle them.
   return (
-    <View style={styles.branch}>
+    <View style={[styles.branch, !showsNextRound && styles.singleColumn]}>
       {matches.map(
         (match, index) =>
           listWinnerSourceIds(match).length > 0 && (
@@ -59,10 +62,12 @@ const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
           />
         ))}
       </View>
-      <Fill style={{ paddingTop: nextTop }}>
-        {isLast ? <WinnerCell match={matches[0]} /> : renderMatch(nextMatch)}
-      </Fill>
-      {!isLast && (
+      {showsNextRound && (
+        <Fill style={{ paddingTop: nextTop }}>
+          {isLast ? <WinnerCell match={matches[0]} /> : renderMatch(nextMatch)}
+        </Fill>
+      )}
+      {showsNextRound && !isLast && (
         <EdgeConnector
           edge="right"
           top={nextTop + cardCenter}
@@ -75,6 +80,7 @@ const Branch = ({ branch: { matches, nextMatch }, focusedMatchId, gap }) => {
 
 const styles = StyleSheet.create({
   branch: { flexDirection: 'row', paddingHorizontal: spacing.gutter },
+  singleColumn: { paddingRight: 0 },
   connectors: { width: CONNECTOR_WIDTH },
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { Fill, SegmentedControl, Stack } from '../../../../components';
+import { Fill, SegmentedControl, Stack, useIsLargeText } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { useBracket } from '../../BracketContext';
 import {
@@ -21,11 +21,10 @@ const SWIPE_DISTANCE = 48;
 const MAX_SPACIOUS_MATCH_COUNT = 4;
 
 /** The current round, except that the final is displayed beside the semi-finals. */
-const findOpeningRound = (rounds) => {
+const findOpeningRound = (rounds, showsNextRound) => {
   const round = findCurrentRound(rounds);
-  return round.label.endsWith('reset') || round.label === 'final'
-    ? (rounds.at(-2) ?? round)
-    : round;
+  const isLastRound = round.label.endsWith('reset') || round.label === 'final';
+  return isLastRound && showsNextRound ? (rounds.at(-2) ?? round) : round;
 };
 
 /**
@@ -35,11 +34,15 @@ const findOpeningRound = (rounds) => {
 const TreeView = ({ focusedMatchId, onRefresh }) => {
   const { t } = useTranslation();
   const { bracket } = useBracket();
+  // With large text, two columns would leave no room for the names.
+  const showsNextRound = !useIsLargeText();
   const listRef = useRef(null);
   const rounds = useMemo(() => listRounds(bracket.matches), [bracket.matches]);
   const [selection, setSelection] = useState(() => ({
-    roundKey: (focusedMatchId ? findRoundOfMatch(rounds, focusedMatchId) : findOpeningRound(rounds))
-      .key,
+    roundKey: (focusedMatchId
+      ? findRoundOfMatch(rounds, focusedMatchId)
+      : findOpeningRound(rounds, showsNextRound)
+    ).key,
     matchId: focusedMatchId,
   }));
   const round = rounds.find(({ key }) => key === selection.roundKey) ?? rounds.at(-1);
@@ -95,7 +98,12 @@ const TreeView = ({ focusedMatchId, onRefresh }) => {
             data={branches}
             keyExtractor={({ key }) => key}
             renderItem={({ item }) => (
-              <Branch branch={item} focusedMatchId={focusedMatchId} gap={gap} />
+              <Branch
+                branch={item}
+                focusedMatchId={focusedMatchId}
+                gap={gap}
+                showsNextRound={showsNextRound}
+              />
             )}
             focusIndex={branches.findIndex(({ matches }) =>
               matches.some(({ id }) => id === selection.matchId),
