@@ -7,7 +7,7 @@ const StatsTiles = ({ stats }) => {
   const { t } = useTranslation();
 
   return (
-    <Row>
+    <Row wrap>
       <StatTile label={t('stats.totals.winRate')} value={formatRate(stats.winRate)} />
       <StatTile
         label={t('stats.totals.averagePlacing')}

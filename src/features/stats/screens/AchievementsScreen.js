@@ -31,7 +31,7 @@ const AchievementsScreen = ({ navigation, route }) => {
       <QueryState query={query} skeleton={<FiguresSkeleton />}>
         {({ counters, badges }) => (
           <ScrollBody onRefresh={query.refetch}>
-            <Row>
+            <Row wrap>
               {DISPLAYED_COUNTERS.map((name) => (
                 <StatTile
                   key={name}

@@ -39,7 +39,7 @@ const AnalyticsScreen = ({ navigation }) => {
       >
         {(analytics) => (
           <ScrollBody onRefresh={query.refetch}>
-            <Row>
+            <Row wrap>
               <StatTile
                 label={t('stats.analytics.entries')}
                 value={formatNumber(analytics.entryCount)}
