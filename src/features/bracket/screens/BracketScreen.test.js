@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { FakeApiError } from '../../../../dev/fakeApi/FakeApiError';
 import { buildFromSchema } from '../../../../dev/fakeApi/schemas';
@@ -28,12 +29,27 @@ const openBracket = async (bracket) => {
   return environment;
 };
 
-beforeEach(() => MatchSide.mockClear());
+const setFontScale = (fontScale) =>
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+beforeEach(() => {
+  MatchSide.mockClear();
+  // React Native's Jest preset reports a font scale of 2.
+  setFontScale(1);
+});
 
 test('a bracket of 512 mounts only the matches near the viewport', async () => {
   await openBracket(buildEliminationBracket(512));
 
   expect(listRenderedMatchIds().length).toBeLessThan(60);
+});
+
+test('with large text the tree shows only the selected round', async () => {
+  setFontScale(2);
+
+  await openBracket(buildEliminationBracket(8));
+
+  expect(screen.queryByRole('button', { name: /^Semi-final: / })).toBeNull();
 });
 
 test('one score re-renders only the matches that it changed', async () => {
