@@ -36,6 +36,25 @@ def decline_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
     return call_wsgi_app
 
 
+def release_closed_sockets(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Free a WebSocket's state when it closes.
+
+    Under gunicorn, python-engineio ends the request with an exception that skips its own cleanup.
+    Its periodic sweep falls minutes behind while phones keep reconnecting.
+    """
+
+    def call_wsgi_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        try:
+            return wsgi_app(environ, start_response)
+        except StopIteration:
+            engine = socketio.server.eio
+            for socket_id in [key for key, socket in engine.sockets.items() if socket.closed]:
+                engine.disconnect(socket_id)
+            raise
+
+    return call_wsgi_app
+
+
 def initialize_realtime(app: Flask, async_mode: str) -> None:
     socketio.init_app(
         app,
@@ -48,7 +67,7 @@ def initialize_realtime(app: Flask, async_mode: str) -> None:
             app.config["REDIS_URL"], channel=f"{app.config['REDIS_NAMESPACE']}:socketio"
         ),
     )
-    app.wsgi_app = decline_websocket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+    app.wsgi_app = release_closed_sockets(decline_websocket_compression(app.wsgi_app))  # type: ignore[method-assign, assignment]
 
 
 def emit_message(rooms: list[str], name: str, payload: dict[str, Any]) -> None:

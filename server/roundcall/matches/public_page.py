@@ -60,7 +60,7 @@ def render_results_page(event: Event) -> Response:
         select_tab_index(brackets),
         request.args.get("rounds") == "all",
     )
-    response = send_revalidated(key.etag, "text/html; charset=utf-8", *render_bodies(key))
+    response = send_revalidated(key.etag, "text/html; charset=utf-8", render_gzipped_page(key))
     response.headers.update(PAGE_HEADERS)
     response.vary.add("Accept-Language")
     return response
@@ -87,15 +87,14 @@ def select_tab_index(brackets: Sequence[Bracket]) -> int:
 
 
 @lru_cache(MAX_CACHED_PAGE_COUNT)
-def render_bodies(key: PageKey) -> tuple[bytes, bytes]:
-    """Return the page, plain and gzipped."""
+def render_gzipped_page(key: PageKey) -> bytes:
     share = describe_shared_event(db.session.get_one(Event, key.event_id), key.language)
     tabs = split_tabs(list_brackets(key.event_id))
     tab_names = [(tab[0].kind, tab[0].name, tab[-1].name) for tab in tabs]
     bracket_ids = [bracket.id for bracket in tabs[key.tab_index]] if tabs else []
     revisions = fetch_revisions(key.event_id)
     bodies = [
-        get_serialized_bracket(key.event_id, bracket_id, revisions).body
+        gzip.decompress(get_serialized_bracket(key.event_id, bracket_id, revisions).gzipped_body)
         for bracket_id in bracket_ids
     ]
     layouts = [arrange_bracket(json.loads(body), key.shows_all_rounds) for body in bodies]
@@ -109,4 +108,4 @@ def render_bodies(key: PageKey) -> tuple[bytes, bytes]:
         champion=winners[0] if len(winners) == 1 else None,
         translate=partial(translate_text, key.language),
     ).encode()
-    return body, gzip.compress(body, compresslevel=4)
+    return gzip.compress(body, compresslevel=4)

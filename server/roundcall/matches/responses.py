@@ -1,9 +1,11 @@
 """Responses whose bytes are prepared once and served many times."""
 
+import gzip
+
 from flask import Response, request
 
 
-def send_revalidated(etag: str, content_type: str, body: bytes, gzipped_body: bytes) -> Response:
+def send_revalidated(etag: str, content_type: str, gzipped_body: bytes) -> Response:
     """Answer 304 to a GET that names `etag`, and otherwise send the encoding that it accepts."""
     headers = {
         "ETag": f'W/"{etag}"',
@@ -15,4 +17,4 @@ def send_revalidated(etag: str, content_type: str, body: bytes, gzipped_body: by
     if request.accept_encodings["gzip"]:
         headers["Content-Encoding"] = "gzip"
         return Response(gzipped_body, headers=headers, content_type=content_type)
-    return Response(body, headers=headers, content_type=content_type)
+    return Response(gzip.decompress(gzipped_body), headers=headers, content_type=content_type)

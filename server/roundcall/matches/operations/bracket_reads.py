@@ -19,7 +19,7 @@ from roundcall.matches.operations.guards import select_bracket
 from roundcall.matches.payloads import build_empty_bracket, fetch_bracket
 from roundcall.matches.storage import get_revision_floor, list_brackets
 
-MAX_CACHE_BYTES = 32_000_000
+MAX_CACHE_BYTES = 8_000_000
 GZIP_LEVEL = 4
 
 REVISIONS_QUERY = (
@@ -30,14 +30,12 @@ REVISIONS_QUERY = (
 
 
 class SerializedBracket(NamedTuple):
-    revision: int
     etag: str
-    body: bytes
     gzipped_body: bytes
 
 
 serialized_brackets = VersionedCache[SerializedBracket](
-    MAX_CACHE_BYTES, lambda serialized: len(serialized.body)
+    MAX_CACHE_BYTES, lambda serialized: len(serialized.gzipped_body)
 )
 # After a change, one request serializes the bracket while the others wait for its result.
 serialization_lock = Lock()
@@ -95,4 +93,4 @@ def serialize_bracket(event_id: UUID, bracket_id: UUID | None) -> SerializedBrac
 def encode_bracket(payload: Payload) -> SerializedBracket:
     body = orjson.dumps(payload)
     etag = f"{payload['groupId']}.{payload['revision']}"
-    return SerializedBracket(payload["revision"], etag, body, gzip.compress(body, GZIP_LEVEL))
+    return SerializedBracket(etag, gzip.compress(body, GZIP_LEVEL))

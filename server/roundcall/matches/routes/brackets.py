@@ -22,7 +22,7 @@ blueprint = Blueprint("brackets", __name__)
 
 def send_bracket(event_id: UUID, group_id: UUID | None, revisions: dict[UUID, int]) -> Response:
     bracket = get_serialized_bracket(event_id, group_id, revisions)
-    return send_revalidated(bracket.etag, "application/json", bracket.body, bracket.gzipped_body)
+    return send_revalidated(bracket.etag, "application/json", bracket.gzipped_body)
 
 
 def send_changed_bracket(event_id: UUID, group_id: UUID | None) -> Response:
