@@ -604,6 +604,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("checked_in_at IS NOT NULL"),
     )
     op.create_index(
+        "ix_entries_pending",
+        "entries",
+        ["event_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
         "ix_entries_registration_order", "entries", ["event_id", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_entries_team_id"), "entries", ["team_id"], unique=False)
@@ -902,6 +909,9 @@ def downgrade() -> None:
     op.drop_index("ix_entries_user_event", table_name="entries")
     op.drop_index(op.f("ix_entries_team_id"), table_name="entries")
     op.drop_index("ix_entries_registration_order", table_name="entries")
+    op.drop_index(
+        "ix_entries_pending", table_name="entries", postgresql_where=sa.text("status = 'pending'")
+    )
     op.drop_index(
         "ix_entries_checked_in",
         table_name="entries",

@@ -1,7 +1,9 @@
 """The SQLAlchemy extension and the base classes of all models."""
 
 import enum
+from collections import namedtuple
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -22,12 +24,27 @@ def cast_to_text(column: QueryableAttribute[Any]) -> sa.Label[Any]:
     return sa.cast(column, sa.Text).label(column.key)
 
 
+def inline_enum(member: enum.StrEnum) -> sa.ColumnElement[str]:
+    """Write `member` into the SQL, so that a prepared statement can match a partial index."""
+    return sa.literal_column(f"'{member}'", sa.Text)
+
+
 def match_any(column: QueryableAttribute[Any], parameter_name: str) -> sa.ColumnElement[bool]:
     """Return the condition that `column` is in the list `parameter_name`.
 
     With `in_`, SQLAlchemy would render the statement again for each execution.
     """
     return column == sa.any_(sa.bindparam(parameter_name, type_=ARRAY(column.type)))
+
+
+@cache
+def create_record_class(names: tuple[str, ...]) -> Any:
+    return namedtuple("Record", names, rename=True)
+
+
+def list_records(result: sa.Result[*tuple[Any, ...]]) -> list[Any]:
+    """Return the rows as named tuples, whose attributes are read ten times as fast as a Row's."""
+    return list(map(create_record_class(tuple(result.keys()))._make, result.all()))
 
 
 class Model(DeclarativeBase):

@@ -12,7 +12,7 @@ from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.sql.elements import KeyedColumnElement
 
-from roundcall.core.database import db
+from roundcall.core.database import db, list_records
 from roundcall.core.errors import InvalidInputError
 from roundcall.core.schemas import RequestSchema, ResponseSchema
 from roundcall.core.validators import Length, Range
@@ -66,6 +66,20 @@ def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
     )
 
 
+def apply_cursor(
+    statement: Select[*tuple[Any, ...]],
+    sort_columns: SortColumns,
+    query: dict[str, Any],
+    *,
+    is_descending: bool = False,
+) -> Select[*tuple[Any, ...]]:
+    """Restrict `statement` to the rows after the cursor of `query`, if it has one."""
+    if not query.get("cursor"):
+        return statement
+    sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(query["cursor"], sort_columns)
+    return statement.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
+
+
 def fetch_page(
     statement: Select[*tuple[Any, ...]],
     sort_columns: SortColumns,
@@ -76,16 +90,12 @@ def fetch_page(
     """Return the page of `statement` that `query` (a loaded PageQuerySchema) selects.
 
     `sort_columns` must be non-null, unique together, and attributes of the selected items.
-    Items are entities when `statement` selects one entity, and rows otherwise.
+    Items are entities when `statement` selects one entity, and named tuples otherwise.
     """
-    if query.get("cursor"):
-        sort_key, cursor_key = tuple_(*sort_columns), decode_cursor(query["cursor"], sort_columns)
-        statement = statement.where(
-            sort_key < cursor_key if is_descending else sort_key > cursor_key
-        )
+    statement = apply_cursor(statement, sort_columns, query, is_descending=is_descending)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
     limit = query["limit"]
-    rows = db.session.execute(statement.order_by(*ordering).limit(limit + 1)).all()
+    rows = list_records(db.session.execute(statement.order_by(*ordering).limit(limit + 1)))
     items = [row[0] if len(row) == 1 else row for row in rows[:limit]]
     if len(rows) <= limit:
         return Page(items)

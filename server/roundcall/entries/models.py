@@ -56,6 +56,7 @@ class Entry(Entity):
             unique=True,
             postgresql_where=text("status <> 'withdrawn'"),
         ),
+        Index("ix_entries_pending", "event_id", postgresql_where=text("status = 'pending'")),
         Index("ix_entries_registration_order", "event_id", "created_at", "id"),
         Index("ix_entries_user_event", "user_id", "event_id"),
         # Analytics counts attendance from this index alone.

@@ -4,7 +4,7 @@ from enum import IntEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, SQLColumnExpression, Text, bindparam, exists, literal_column, select
+from sqlalchemy import Row, SQLColumnExpression, bindparam, exists, select
 
 from roundcall.accounts.models import UserSession
 from roundcall.accounts.permissions import (
@@ -13,7 +13,7 @@ from roundcall.accounts.permissions import (
     SessionRow,
     authenticate_request,
 )
-from roundcall.core.database import db
+from roundcall.core.database import db, inline_enum
 from roundcall.core.errors import ForbiddenError, NotFoundError
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
@@ -33,7 +33,7 @@ class EventAccess(IntEnum):
 def list_access_columns(user_id: SQLColumnExpression[UUID]) -> list[SQLColumnExpression[Any]]:
     """Return the columns that `resolve_row_access` reads."""
     # With `in_(values)`, SQLAlchemy would render the statement again for every request.
-    open_statuses = [literal_column(f"'{status}'", Text) for status in OPEN_ENTRY_STATUSES]
+    open_statuses = list(map(inline_enum, OPEN_ENTRY_STATUSES))
     is_organizer = exists().where(
         EventOrganizer.event_id == Event.id, EventOrganizer.user_id == user_id
     )

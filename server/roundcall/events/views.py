@@ -8,8 +8,9 @@ from uuid import UUID
 from sqlalchemy import Row, Select, bindparam, case, exists, func, select
 from sqlalchemy.orm import Bundle, aliased, joinedload
 
-from roundcall.accounts.models import User, build_avatar_url
-from roundcall.core.database import db, match_any
+from roundcall.accounts.models import User
+from roundcall.accounts.summaries import UserSummary, UserSummaryBundle
+from roundcall.core.database import db, inline_enum, match_any
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.events.catalog import Genre, get_game
@@ -25,7 +26,7 @@ IS_ORGANIZER = exists().where(
 )
 PENDING_COUNT = (
     select(func.count())
-    .where(Entry.event_id == Event.id, Entry.status == EntryStatus.PENDING)
+    .where(Entry.event_id == Event.id, Entry.status == inline_enum(EntryStatus.PENDING))
     .scalar_subquery()
 )
 # Each event's owner and the user's part in it. Without a current entry, its columns are null.
@@ -33,7 +34,7 @@ RELATION_QUERY: Select[*tuple[Any, ...]] = (
     select(
         Event.id,
         case((IS_ORGANIZER, PENDING_COUNT)),
-        Bundle("owner", User.id, User.display_name, User.avatar_filename, User.is_deleted),
+        UserSummaryBundle("owner"),
         Bundle(
             "own_entry",
             *(OWN_ENTRY.id, OWN_ENTRY.status, OWN_ENTRY.team_id),
@@ -45,7 +46,7 @@ RELATION_QUERY: Select[*tuple[Any, ...]] = (
         OWN_ENTRY,
         (OWN_ENTRY.event_id == Event.id)
         & (OWN_ENTRY.user_id == bindparam("user_id"))
-        & (OWN_ENTRY.status != EntryStatus.WITHDRAWN),
+        & (OWN_ENTRY.status != inline_enum(EntryStatus.WITHDRAWN)),
     )
     .where(match_any(Event.id, "event_ids"))
 )
@@ -62,7 +63,7 @@ class EventView:
 
     event: Event
     user_id: UUID
-    owner: dict[str, Any]
+    owner: UserSummary
     my_entry: Row[*tuple[Any, ...]] | None
     # Null unless the user is an organizer.
     pending_count: int | None
@@ -144,9 +145,8 @@ def build_event_views(events: Sequence[Event], user_id: UUID) -> list[EventView]
     views = []
     for event in events:
         _, pending_count, owner, entry = rows_by_event_id[event.id]
-        owner_summary = {**owner._mapping, "avatar_url": build_avatar_url(owner.avatar_filename)}
         my_entry = entry if entry.id else None
-        views.append(EventView(event, user_id, owner_summary, my_entry, pending_count))
+        views.append(EventView(event, user_id, owner, my_entry, pending_count))
     return views
 
 

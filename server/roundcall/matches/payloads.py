@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, bindparam, select
 
-from roundcall.core.database import cast_to_text, db, match_any
+from roundcall.core.database import cast_to_text, db, list_records, match_any
 from roundcall.events.models import Event
 from roundcall.formats.advancement import Destination
 from roundcall.formats.bracket import Summary
@@ -108,7 +108,7 @@ def fetch_matches(
         BRACKET_MATCH_QUERY if numbers is None else SELECTED_MATCH_QUERY,
         {"bracket_id": bracket_id, "numbers": list(numbers or ())},
     )
-    payloads = [build_match(row, bracket.entry_ids) for row in rows.all()]
+    payloads = [build_match(row, bracket.entry_ids) for row in list_records(rows)]
     for payload in payloads:
         match = bracket.state.matches[payload["number"] - 1]
         payload["sourceA"] = build_source(match.source_a)

@@ -9,6 +9,7 @@ from roundcall.events.models import EventStatus, EventVisibility
 from tests.support.concurrency import run_concurrently
 from tests.support.entries import apply_to_event, get_error, list_entries, set_status
 from tests.support.factories import create_entry, create_event
+from tests.support.notifications import list_inbox
 
 RANKS = ["Bronze", "Silver", "Gold"]
 
@@ -39,6 +40,12 @@ def test_auto_approval_waitlists_past_the_maximum(organizer, create_user):
     statuses = [apply_to_event(create_user(), event).json["status"] for _ in range(3)]
 
     assert statuses == ["approved", "approved", "waitlisted"]
+
+
+def test_auto_approval_reaches_the_inbox(organizer, player):
+    apply_to_event(player, create_event(organizer, auto_approve=True))
+
+    assert [item["kind"] for item in list_inbox(player)] == ["entry_approved"]
 
 
 def test_concurrent_applications_of_one_user_create_one_entry(organizer, player):

@@ -5,6 +5,7 @@ import pytest
 from roundcall.core.clock import get_current_time
 from roundcall.entries.models import EntryStatus
 from roundcall.events.models import EventStatus, EventVisibility
+from roundcall.events.operations import listing
 from tests.support.events import list_titles
 from tests.support.factories import create_entry, create_event
 
@@ -145,3 +146,20 @@ def test_hosting_includes_co_organized_events(organizer, player):
     create_event(organizer)
 
     assert list_titles(player, "/account/events", relation="hosting") == ["Shared"]
+
+
+@pytest.mark.parametrize("scanned_event_count", [1, 5, 1000])
+def test_search_pages_do_not_depend_on_the_scanned_event_count(
+    organizer, monkeypatch, scanned_event_count
+):
+    monkeypatch.setattr(listing, "SCANNED_EVENT_COUNT", scanned_event_count)
+    titles = ["Cup 1", "Open", "Cup 2", "Cup 3", "Open", "Open", "Open", "Cup 4", "Cup 5"]
+    for index, title in enumerate(titles):
+        create_event(organizer, title=title, start_at=add_hours(index + 1))
+
+    pages = [organizer.get("/events?searchText=cup&limit=2").json]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(organizer.get(f"/events?searchText=cup&limit=2&cursor={cursor}").json)
+
+    page_titles = [[event["title"] for event in page["items"]] for page in pages]
+    assert page_titles == [["Cup 1", "Cup 2"], ["Cup 3", "Cup 4"], ["Cup 5"]]

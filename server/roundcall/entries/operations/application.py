@@ -42,7 +42,7 @@ def apply_to_event(event_id: UUID, user_id: UUID, application: dict[str, Any]) -
         raise UnauthorizedError("The account has been deleted.")
     require_eligibility(event, user)
 
-    entry = Entry(event_id=event_id, user=user, status=EntryStatus.PENDING)
+    entry = Entry(event_id=event_id, user_id=user_id, user=user, status=EntryStatus.PENDING)
     db.session.add(entry)
     changed_entries = [entry]
     if "team_name" in application or "join_code" in application:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, func, or_, select
 
 from roundcall.accounts.models import User
-from roundcall.core.database import cast_to_text, db
+from roundcall.core.database import cast_to_text, db, inline_enum, list_records
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.core.text import normalize_search_text
 from roundcall.entries.models import (
@@ -26,7 +26,7 @@ from roundcall.matches.models import CompetitorMember
 CURRENT_ENTRY_QUERY = select(Entry).where(
     Entry.event_id == bindparam("event_id"),
     Entry.user_id == bindparam("user_id"),
-    Entry.status != EntryStatus.WITHDRAWN,
+    Entry.status != inline_enum(EntryStatus.WITHDRAWN),
 )
 # Lists read rows with the attributes of Entry, because ORM objects cost several times as much.
 ENTRY_ROW_QUERY = (
@@ -123,7 +123,7 @@ def get_team(event: Event, team_id: UUID) -> dict[str, Any]:
 def list_teams(event_id: UUID, *, viewer_id: UUID, is_organizer: bool) -> dict[str, Any]:
     """Other viewers than organizers get the approved teams and their own."""
     event = db.session.get_one(Event, event_id)
-    entries = db.session.execute(OPEN_ENTRY_QUERY, {"event_id": event_id}).all()
+    entries = list_records(db.session.execute(OPEN_ENTRY_QUERY, {"event_id": event_id}))
     teams = []
     for members in units.group_into_units(entry for entry in entries if entry.team_id):
         shows_private_fields = is_organizer or str(viewer_id) in {

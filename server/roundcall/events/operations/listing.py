@@ -5,17 +5,19 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, TextClause, func, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, TextClause, and_, func, select
 
 from roundcall.core.clock import get_current_time
 from roundcall.core.database import db
-from roundcall.core.pagination import Page, fetch_page
+from roundcall.core.pagination import Page, apply_cursor, fetch_page
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry
 from roundcall.events.models import LISTED_PREDICATE, Event, EventOrganizer, EventStatus
 from roundcall.events.search_index import list_query_ngrams, split_search_words
 from roundcall.events.views import build_event_views
 
 MAX_EVENT_COUNT = 100
+SCANNED_EVENT_COUNT = 1000
+SORT_COLUMNS = (Event.start_at, Event.id)
 
 Conditions = Iterator[ColumnElement[bool] | TextClause]
 
@@ -36,10 +38,7 @@ def build_listing_conditions(status: str | None) -> Conditions:
         yield Event.start_at <= current_time
 
 
-def build_search_conditions(query: dict[str, Any]) -> Conditions:
-    if words := split_search_words(query.get("search_text", "")):
-        yield Event.search_ngrams.contains(list_query_ngrams(words))
-        yield from (Event.search_text.contains(word, autoescape=True) for word in words)
+def build_filter_conditions(query: dict[str, Any]) -> Conditions:
     if "min_start_at" in query:
         yield Event.start_at >= query["min_start_at"]
     if "max_start_at" in query:
@@ -53,12 +52,49 @@ def build_search_conditions(query: dict[str, Any]) -> Conditions:
         yield Event.team_size > 1 if query["is_team"] else Event.team_size == 1
 
 
+def build_text_condition(column: SQLColumnExpression[str], words: list[str]) -> ColumnElement[bool]:
+    return and_(*(column.contains(word, autoescape=True) for word in words))
+
+
+def fetch_text_page(statement: Select[Event], words: list[str], query: dict[str, Any]) -> Page:
+    """Return the page of the events of `statement` that contain all `words`.
+
+    The n-gram index yields every match before sorting, which is slow for a common word, and
+    PostgreSQL cannot estimate how common one is. Such a word fills its page from the next few
+    events, so those are scanned first.
+    """
+    scanned = (
+        apply_cursor(statement, SORT_COLUMNS, query)
+        .with_only_columns(*SORT_COLUMNS, Event.search_text)
+        .order_by(*SORT_COLUMNS)
+        .limit(SCANNED_EVENT_COUNT)
+        .subquery()
+    )
+    scanned_ids = (
+        select(scanned.c.id)
+        .where(build_text_condition(scanned.c.search_text, words))
+        .order_by(scanned.c.start_at, scanned.c.id)
+        .limit(query["limit"] + 1)
+    )
+    page = fetch_page(select(Event).where(Event.id.in_(scanned_ids)), SORT_COLUMNS, query)
+    if page.next_cursor:
+        return page
+    indexed = statement.where(
+        Event.search_ngrams.contains(list_query_ngrams(words)),
+        build_text_condition(Event.search_text, words),
+    )
+    return fetch_page(indexed, SORT_COLUMNS, query)
+
+
 def search_events(user_id: UUID, query: dict[str, Any]) -> Page:
     """Return public events that have not ended, earliest first."""
     statement = select(Event).where(
-        *build_listing_conditions(query.get("status")), *build_search_conditions(query)
+        *build_listing_conditions(query.get("status")), *build_filter_conditions(query)
     )
-    page = fetch_page(statement, [Event.start_at, Event.id], query)
+    if words := split_search_words(query.get("search_text", "")):
+        page = fetch_text_page(statement, words, query)
+    else:
+        page = fetch_page(statement, SORT_COLUMNS, query)
     return Page(build_event_views(page.items, user_id), page.next_cursor)
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, delete, exists, select, update
 
 from roundcall.core.database import db
 from roundcall.entries.models import Entry
@@ -93,9 +93,14 @@ def raise_revisions(condition: ColumnElement[bool]) -> None:
     bracket_ids = select(Match.bracket_id).where(
         Match.competitor_a_id.in_(competitor_ids) | Match.competitor_b_id.in_(competitor_ids)
     )
-    for bracket in db.session.scalars(select(Bracket).where(Bracket.id.in_(bracket_ids))):
-        bracket.revision += 1
-        publish_bracket_reset(bracket.event_id, bracket.id)
+    brackets = db.session.execute(
+        update(Bracket)
+        .where(Bracket.id.in_(bracket_ids))
+        .values(revision=Bracket.revision + 1)
+        .returning(Bracket.event_id, Bracket.id)
+    )
+    for event_id, bracket_id in brackets:
+        publish_bracket_reset(event_id, bracket_id)
 
 
 def list_competitors(entries: Sequence[Entry]) -> Sequence[Competitor]:
