@@ -79,5 +79,7 @@ def delete_account(user: User) -> None:
     lock_events(organized_event_ids | list_entered_event_ids(user.id))
     revoke_credentials(user)
     clear_profile(user)
+    # An application may have committed since the first lock. The user's row now refuses others.
+    lock_events(list_entered_event_ids(user.id))
     for erase_user_data in ERASURE_STEPS:
         erase_user_data(user.id)
