@@ -18,7 +18,7 @@ const ChipGroup = ({
   style,
 }) => {
   const selectedValues = isMultiple ? (value ?? []) : [value];
-  const { scrollProps, createLayoutHandler } = useCenteredSelection(isMultiple ? undefined : value);
+  const { scrollProps, selectedRef } = useCenteredSelection(isMultiple ? undefined : value);
 
   const toggleValue = (optionValue) =>
     selectedValues.includes(optionValue)
@@ -42,7 +42,7 @@ const ChipGroup = ({
           count={option.count}
           disabled={disabled || option.disabled}
           onPress={() => onChange(isMultiple ? toggleValue(option.value) : option.value)}
-          onLayout={isScrollable ? createLayoutHandler(option.value) : undefined}
+          ref={option.value === value ? selectedRef : undefined}
         />
       ))}
     </View>

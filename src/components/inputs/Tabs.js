@@ -7,7 +7,7 @@ import { useCenteredSelection } from './useCenteredSelection';
 /** The tabs share the width, and scroll when their labels need more. */
 const Tabs = ({ options, value, onChange, label, style }) => {
   const styles = useStyles(createStyles);
-  const { scrollProps, createLayoutHandler } = useCenteredSelection(value);
+  const { scrollProps, selectedRef } = useCenteredSelection(value);
 
   return (
     <ScrollView
@@ -24,7 +24,7 @@ const Tabs = ({ options, value, onChange, label, style }) => {
             label={option.label}
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={createLayoutHandler(option.value)}
+            ref={option.value === value ? selectedRef : undefined}
             style={styles.tab}
           >
             <Text

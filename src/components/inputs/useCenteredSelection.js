@@ -3,30 +3,27 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 /**
  * Keeps the option with `selectedValue` centered in a horizontal ScrollView. Returns that view's
- * `scrollProps`, and `createLayoutHandler(value)` for the `onLayout` of each option.
+ * `scrollProps`, and `selectedRef` for the selected option.
  */
 export const useCenteredSelection = (selectedValue) => {
   const scrollRef = useRef(null);
+  const selectedRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const [centers, setCenters] = useState({});
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  const selectedCenter = centers[selectedValue];
 
   useEffect(() => {
-    if (selectedCenter !== undefined && viewportWidth > 0) {
-      const offset = Math.min(selectedCenter - viewportWidth / 2, contentWidth - viewportWidth);
+    const centerOption = (left, top, width) => {
+      const offset = Math.min(left + (width - viewportWidth) / 2, contentWidth - viewportWidth);
       scrollRef.current?.scrollTo({ x: Math.max(offset, 0), animated: !isMotionReduced });
+    };
+    if (viewportWidth > 0 && contentWidth > viewportWidth) {
+      selectedRef.current?.measureLayout(scrollRef.current.getInnerViewRef(), centerOption);
     }
-  }, [selectedCenter, viewportWidth, contentWidth, isMotionReduced]);
-
-  const createLayoutHandler = (value) => (event) => {
-    const { x, width } = event.nativeEvent.layout;
-    setCenters((current) => ({ ...current, [value]: x + width / 2 }));
-  };
+  }, [selectedValue, viewportWidth, contentWidth, isMotionReduced]);
 
   return {
-    createLayoutHandler,
+    selectedRef,
     scrollProps: {
       ref: scrollRef,
       horizontal: true,
