@@ -29,7 +29,7 @@ def inline_enum(member: enum.StrEnum) -> sa.ColumnElement[str]:
     return sa.literal_column(f"'{member}'", sa.Text)
 
 
-def match_any(column: QueryableAttribute[Any], parameter_name: str) -> sa.ColumnElement[bool]:
+def is_in_array(column: QueryableAttribute[Any], parameter_name: str) -> sa.ColumnElement[bool]:
     """Return the condition that `column` is in the list `parameter_name`.
 
     With `in_`, SQLAlchemy would render the statement again for each execution.

@@ -9,7 +9,7 @@ from typing import Any, NamedTuple
 import marshmallow
 from marshmallow import fields, missing
 
-# What each of these field classes does with a value other than None. Enums are dumped by value.
+# What each of these field classes does with a value other than None, without format options.
 SCALAR_CONVERTERS: dict[type, Callable[[Any], Any]] = {
     fields.AwareDateTime: datetime.isoformat,
     fields.Boolean: bool,
@@ -31,8 +31,13 @@ class DumpStep(NamedTuple):
 
 def create_dump_step(name: str, field: fields.Field[Any]) -> DumpStep:
     attribute = field.attribute or name
-    is_plain_attribute = "." not in attribute and field.dump_default is missing
-    convert = SCALAR_CONVERTERS.get(type(field)) if is_plain_attribute else None
+    has_format_option = (
+        getattr(field, "by_value", True) is not True
+        or getattr(field, "as_string", False)
+        or getattr(field, "format", None) not in (None, "iso")
+    )
+    is_plain = "." not in attribute and field.dump_default is missing and not has_format_option
+    convert = SCALAR_CONVERTERS.get(type(field)) if is_plain else None
     return DumpStep(field.data_key or name, attribute, convert, field)
 
 

@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.core.errors import NotFoundError
 from roundcall.events.models import Event
 
 EVENT_LOCK_QUERY = (
     select(Event)
-    .where(match_any(Event.id, "event_ids"))
+    .where(is_in_array(Event.id, "event_ids"))
     .order_by(Event.id)
     # FOR NO KEY UPDATE lets other transactions insert rows that refer to the event.
     .with_for_update(key_share=True)

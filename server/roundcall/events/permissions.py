@@ -4,7 +4,7 @@ from enum import IntEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, SQLColumnExpression, bindparam, exists, select
+from sqlalchemy import Exists, Row, SQLColumnExpression, bindparam, exists, select
 
 from roundcall.accounts.models import UserSession
 from roundcall.accounts.permissions import (
@@ -30,19 +30,22 @@ class EventAccess(IntEnum):
     OWNER = 4
 
 
+def build_organizer_condition(
+    event_id: SQLColumnExpression[UUID], user_id: SQLColumnExpression[UUID]
+) -> Exists:
+    return exists().where(EventOrganizer.event_id == event_id, EventOrganizer.user_id == user_id)
+
+
 def list_access_columns(user_id: SQLColumnExpression[UUID]) -> list[SQLColumnExpression[Any]]:
     """Return the columns that `resolve_row_access` reads."""
     # With `in_(values)`, SQLAlchemy would render the statement again for every request.
     open_statuses = list(map(inline_enum, OPEN_ENTRY_STATUSES))
-    is_organizer = exists().where(
-        EventOrganizer.event_id == Event.id, EventOrganizer.user_id == user_id
-    )
     has_open_entry = exists().where(
         Entry.event_id == Event.id, Entry.user_id == user_id, Entry.status.in_(open_statuses)
     )
     return [
         *(Event.owner_id, Event.status, Event.visibility),
-        is_organizer.label("is_organizer"),
+        build_organizer_condition(Event.id, user_id).label("is_organizer"),
         has_open_entry.label("has_open_entry"),
     ]
 

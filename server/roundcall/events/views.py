@@ -5,25 +5,28 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, case, exists, func, select
+from sqlalchemy import Row, Select, bindparam, case, func, select
 from sqlalchemy.orm import Bundle, aliased, joinedload
 
 from roundcall.accounts.models import User
 from roundcall.accounts.summaries import UserSummary, UserSummaryBundle
-from roundcall.core.database import db, inline_enum, match_any
+from roundcall.core.database import db, inline_enum, is_in_array
+from roundcall.core.errors import NotFoundError
 from roundcall.core.schemas import convert_to_camel_case
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.events.catalog import Genre, get_game
 from roundcall.events.links import build_event_url
 from roundcall.events.models import Event, EventOrganizer, EventStatus, EventVisibility
-from roundcall.events.permissions import EventAccess, resolve_event_access
+from roundcall.events.permissions import (
+    EventAccess,
+    build_organizer_condition,
+    resolve_event_access,
+)
 from roundcall.events.settings import CONDITION_NAMES
 from roundcall.events.validation import get_lock_codes
 
 OWN_ENTRY = aliased(Entry)
-IS_ORGANIZER = exists().where(
-    EventOrganizer.event_id == Event.id, EventOrganizer.user_id == bindparam("user_id")
-)
+IS_ORGANIZER = build_organizer_condition(Event.id, bindparam("user_id"))
 PENDING_COUNT = (
     select(func.count())
     .where(Entry.event_id == Event.id, Entry.status == inline_enum(EntryStatus.PENDING))
@@ -48,7 +51,7 @@ RELATION_QUERY: Select[*tuple[Any, ...]] = (
         & (OWN_ENTRY.user_id == bindparam("user_id"))
         & (OWN_ENTRY.status != inline_enum(EntryStatus.WITHDRAWN)),
     )
-    .where(match_any(Event.id, "event_ids"))
+    .where(is_in_array(Event.id, "event_ids"))
 )
 DETAIL_QUERY = (
     select(Event)
@@ -144,12 +147,17 @@ def build_event_views(events: Sequence[Event], user_id: UUID) -> list[EventView]
     rows_by_event_id = {row[0]: row for row in db.session.execute(RELATION_QUERY, parameters).all()}
     views = []
     for event in events:
-        _, pending_count, owner, entry = rows_by_event_id[event.id]
-        my_entry = entry if entry.id else None
-        views.append(EventView(event, user_id, owner, my_entry, pending_count))
+        # A draft may have been deleted since `events` were read.
+        if row := rows_by_event_id.get(event.id):
+            _, pending_count, owner, entry = row
+            views.append(
+                EventView(event, user_id, owner, entry if entry.id else None, pending_count)
+            )
     return views
 
 
 def load_event_view(event_id: UUID, user_id: UUID) -> EventView:
-    event = db.session.scalars(DETAIL_QUERY, {"event_id": event_id}).unique().one()
-    return build_event_views([event], user_id)[0]
+    events = db.session.scalars(DETAIL_QUERY, {"event_id": event_id}).unique().all()
+    if views := build_event_views(events, user_id):
+        return views[0]
+    raise NotFoundError("Event")

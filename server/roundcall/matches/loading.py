@@ -16,6 +16,7 @@ from roundcall.matches.models import Bracket, Competitor, Match
 # About 1 kB each.
 MAX_CACHED_MATCH_COUNT = 16_000
 
+# `convert_row` depends on the order of these columns.
 STRUCTURE_QUERY = (
     select(
         cast_to_text(Match.id),
@@ -61,7 +62,7 @@ def get_state_version(bracket: Bracket) -> Hashable:
 def load_bracket(bracket: Bracket) -> LoadedBracket:
     """Call it under the event's lock or in a snapshot, so that `bracket.revision` is current."""
     cached = loaded_brackets.find_value(bracket.id, get_state_version(bracket))
-    return cached or fetch_bracket_state(bracket)
+    return cached or fetch_loaded_bracket(bracket)
 
 
 def cache_bracket(bracket: Bracket, version: Hashable, loaded: LoadedBracket) -> None:
@@ -81,7 +82,7 @@ def summarize_state(bracket: Bracket, state: BracketState) -> Summary:
     return summarize_bracket(state)
 
 
-def fetch_bracket_state(bracket: Bracket) -> LoadedBracket:
+def fetch_loaded_bracket(bracket: Bracket) -> LoadedBracket:
     connection = db.session.connection()
     competitors = connection.execute(
         EVENT_COMPETITOR_QUERY if bracket.kind == "playoff" else GROUP_COMPETITOR_QUERY,
@@ -109,7 +110,7 @@ def fetch_bracket_state(bracket: Bracket) -> LoadedBracket:
 
 
 def convert_row(*row: Any) -> types.Match:
-    """Convert a row of STRUCTURE_QUERY."""
+    """Convert a row of STRUCTURE_QUERY by position, which is several times as fast as by name."""
     score_a, _, forfeit_side, _, competitor_a_id, competitor_b_id, bye_side, status = row[13:]
     return types.Match._make(
         (

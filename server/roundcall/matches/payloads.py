@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Row, bindparam, select
 
-from roundcall.core.database import cast_to_text, db, list_records, match_any
+from roundcall.core.database import cast_to_text, db, is_in_array, list_records
 from roundcall.events.models import Event
 from roundcall.formats.advancement import Destination
 from roundcall.formats.bracket import Summary
@@ -31,7 +31,7 @@ MATCH_QUERY = select(
 BRACKET_MATCH_QUERY = MATCH_QUERY.where(Match.bracket_id == bindparam("bracket_id")).order_by(
     Match.number
 )
-SELECTED_MATCH_QUERY = BRACKET_MATCH_QUERY.where(match_any(Match.number, "numbers"))
+SELECTED_MATCH_QUERY = BRACKET_MATCH_QUERY.where(is_in_array(Match.number, "numbers"))
 MATCH_DETAIL_QUERY = (
     MATCH_QUERY.add_columns(Match.finished_at, Bracket.kind, Bracket.name, Event.title)
     .join(Bracket, Bracket.id == Match.bracket_id)

@@ -5,14 +5,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.core.realtime import publish_message
 from roundcall.formats.types import ELIMINATION_FORMATS
 from roundcall.matches.competitors import Payload
 from roundcall.matches.models import Bracket, CompetitorMember
 
 MEMBER_USER_QUERY = select(CompetitorMember.user_id).where(
-    match_any(CompetitorMember.competitor_id, "competitor_ids"),
+    is_in_array(CompetitorMember.competitor_id, "competitor_ids"),
     ~CompetitorMember.has_left,
 )
 

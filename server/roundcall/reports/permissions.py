@@ -28,15 +28,15 @@ def build_reviewer_condition(user_id: SQLColumnExpression[UUID]) -> ColumnElemen
     )
 
 
-def build_access_query(condition: ColumnElement[bool]) -> SessionQuery:
+def build_report_access_query(condition: ColumnElement[bool]) -> SessionQuery:
     """Add to SESSION_QUERY whether the report of the parameter `report_id` meets `condition`."""
     has_access = exists().where(Report.id == bindparam("report_id"), condition)
     return SESSION_QUERY.add_columns(has_access.label("has_access"))
 
 
 IS_CALLER_REVIEWER = build_reviewer_condition(UserSession.user_id)
-REVIEW_ACCESS_QUERY = build_access_query(IS_CALLER_REVIEWER)
-EVIDENCE_ACCESS_QUERY = build_access_query(
+REVIEW_ACCESS_QUERY = build_report_access_query(IS_CALLER_REVIEWER)
+EVIDENCE_ACCESS_QUERY = build_report_access_query(
     (Report.reporter_id == UserSession.user_id) | IS_CALLER_REVIEWER
 )
 REVIEWER_IDS_QUERY = select(EventOrganizer.user_id).where(

@@ -10,7 +10,7 @@ from roundcall.accounts.permissions import get_current_user_id
 from roundcall.core.database import db
 from roundcall.core.errors import ForbiddenError, NotFoundError
 from roundcall.entries.models import Entry, EntryStatus
-from roundcall.events.models import EventOrganizer
+from roundcall.events.permissions import build_organizer_condition
 
 
 def build_approved_condition(event_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
@@ -23,18 +23,11 @@ def build_approved_condition(event_id: SQLColumnExpression[UUID]) -> ColumnEleme
     )
 
 
-def build_organizer_condition(event_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """Return the condition that the parameter `viewer_id` organizes the event."""
-    return exists().where(
-        EventOrganizer.event_id == event_id, EventOrganizer.user_id == bindparam("viewer_id")
-    )
-
-
 IS_BOTH_APPROVED = (Entry.status == EntryStatus.APPROVED) & build_approved_condition(Entry.event_id)
 SHARED_ENTRY_QUERY = select(
     exists().where(
         Entry.user_id == bindparam("user_id"),
-        IS_BOTH_APPROVED | build_organizer_condition(Entry.event_id),
+        IS_BOTH_APPROVED | build_organizer_condition(Entry.event_id, bindparam("viewer_id")),
     )
 )
 

@@ -30,7 +30,7 @@ IS_FORFEIT = Match.forfeit_side.is_not(None)
 IS_PLAYED_WIN = IS_WIN & ~IS_FORFEIT
 
 
-def match_any_row(column: SQLColumnExpression[Any], rows: Select[Any]) -> ColumnElement[bool]:
+def is_in_subquery(column: SQLColumnExpression[Any], rows: Select[Any]) -> ColumnElement[bool]:
     """Return the condition that `column` is in `rows`, for one index scan on an array.
 
     With IN, PostgreSQL scans the whole table or starts an index scan for each of `rows`.

@@ -17,6 +17,9 @@ FIELDS = {
     "flag": fields.Boolean(),
     "language": fields.Enum(Language, by_value=True),
     "time": fields.AwareDateTime(),
+    "locale": fields.Enum(Language, attribute="language", dump_only=True),
+    "total": fields.Integer(attribute="count", as_string=True, dump_only=True),
+    "year": fields.AwareDateTime("%Y", attribute="time", dump_only=True),
     "tags": fields.List(fields.String()),
     "team": fields.String(attribute="team.name", dump_default=None),
 }

@@ -1,10 +1,12 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import delete
 
 from roundcall.core.clock import get_current_time
+from roundcall.core.database import db
 from roundcall.entries.models import EntryStatus
-from roundcall.events.models import EventStatus, EventVisibility
+from roundcall.events.models import Event, EventStatus, EventVisibility
 from roundcall.events.operations import listing
 from tests.support.events import list_titles
 from tests.support.factories import create_entry, create_event
@@ -163,3 +165,17 @@ def test_search_pages_do_not_depend_on_the_scanned_event_count(
 
     page_titles = [[event["title"] for event in page["items"]] for page in pages]
     assert page_titles == [["Cup 1", "Cup 2"], ["Cup 3", "Cup 4"], ["Cup 5"]]
+
+
+def test_draft_that_is_deleted_during_the_request_is_omitted(organizer, monkeypatch):
+    create_event(organizer, status=EventStatus.DRAFT)
+    build_event_views = listing.build_event_views
+
+    def delete_draft_and_build_views(events, user_id):
+        with db.engine.begin() as connection:
+            connection.execute(delete(Event))
+        return build_event_views(events, user_id)
+
+    monkeypatch.setattr(listing, "build_event_views", delete_draft_and_build_views)
+
+    assert organizer.get("/account/events?relation=drafts").json["items"] == []

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from roundcall.events.models import EventVisibility
+from roundcall.matches.operations.bracket_reads import fetch_revisions, get_serialized_bracket
 from roundcall.matches.schemas.responses import BracketUpdateSchema
 from tests.support.matches import Tournament
 
@@ -96,3 +97,12 @@ def test_result_reaches_a_spectators_socket(tournament, outsider, connect_socket
     update = tournament.save_score(1, 2, 0).json["update"]
 
     assert socket.wait_for_message("match:updated") == update
+
+
+def test_reader_of_an_older_revision_reuses_the_newer_serialization(tournament):
+    event_id = tournament.event.id
+    old_revisions = fetch_revisions(event_id)
+    tournament.play_match(tournament.get_bracket()["matches"][0])
+    newer = get_serialized_bracket(event_id, None, fetch_revisions(event_id))
+
+    assert get_serialized_bracket(event_id, None, old_revisions) is newer

@@ -7,7 +7,7 @@ import pytest
 from roundcall.events.models import EventStatus
 from roundcall.formats.advancement import derive_matches
 from roundcall.formats.bracket import summarize_bracket
-from roundcall.matches.loading import fetch_bracket_state, load_bracket
+from roundcall.matches.loading import fetch_loaded_bracket, load_bracket
 from roundcall.matches.storage import list_brackets
 from tests.support.entries import get_error
 from tests.support.matches import Tournament, get_expectation
@@ -104,7 +104,7 @@ def test_stored_bracket_equals_one_derived_from_its_results(organizer, configura
     for tournament, _, after in run_random_edits(organizer, configuration, seed):
         qualifiers = {}
         for bracket in list_brackets(tournament.event.id):
-            state = fetch_bracket_state(bracket).state
+            state = fetch_loaded_bracket(bracket).state
             assert state.matches == derive_from_results(state, qualifiers)
             qualifiers[bracket.index] = summarize_bracket(state).qualifiers
 
@@ -116,7 +116,7 @@ def test_stored_bracket_equals_one_derived_from_its_results(organizer, configura
 def test_cached_bracket_equals_its_rows(organizer, configuration):
     for tournament, _, _ in run_random_edits(organizer, configuration, seed=3):
         for bracket in list_brackets(tournament.event.id):
-            assert load_bracket(bracket) == fetch_bracket_state(bracket)
+            assert load_bracket(bracket) == fetch_loaded_bracket(bracket)
 
 
 @pytest.mark.parametrize("configuration", CONFIGURATIONS, ids=str)

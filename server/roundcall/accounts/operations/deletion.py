@@ -80,6 +80,7 @@ def delete_account(user: User) -> None:
     revoke_credentials(user)
     clear_profile(user)
     # An application may have committed since the first lock. The user's row now refuses others.
+    # This late lock can deadlock, which rolls one request back with a 503 that it can retry.
     lock_events(list_entered_event_ids(user.id))
     for erase_user_data in ERASURE_STEPS:
         erase_user_data(user.id)

@@ -4,16 +4,16 @@ from collections.abc import Iterable, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, distinct, func, select
+from sqlalchemy import ColumnElement, distinct, func, select
 
 from roundcall.core.database import db
 from roundcall.entries.models import REGISTRATION_ORDER, Entry, EntryStatus
 from roundcall.events.models import Event
 
 Unit = list[Entry]
-# A row with the attributes of an Entry, and its IDs as text.
-EntryRow = Row[*tuple[Any, ...]]
-AnyEntry = TypeVar("AnyEntry", bound=Entry | EntryRow)
+# A Row or a named tuple with the attributes of an Entry, and its IDs as text.
+EntryRow = Any
+AnyEntry = TypeVar("AnyEntry", Entry, EntryRow)
 
 
 def find_entries(event: Event, *conditions: ColumnElement[bool]) -> list[Entry]:

@@ -83,6 +83,9 @@ def serialize_bracket(event_id: UUID, bracket_id: UUID | None) -> SerializedBrac
         if not brackets and bracket_id is None:
             return encode_bracket(build_empty_bracket(str(event_id), get_revision_floor(event_id)))
         row = select_bracket(brackets, bracket_id)
+        # The revision may have risen while this request waited for the lock.
+        if cached := serialized_brackets.find_value(row.id, row.revision):
+            return cached
         loaded = load_bracket(row)
         cache_bracket(row, get_state_version(row), loaded)
         serialized = encode_bracket(fetch_bracket(row, loaded, brackets))

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.core.errors import ConflictError, ForbiddenError
 from roundcall.core.transactions import open_transaction
 from roundcall.formats.types import Result, Side
@@ -18,7 +18,7 @@ from roundcall.notifications.models import NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 
 PLAYER_COMPETITOR_QUERY = select(CompetitorMember.competitor_id).where(
-    match_any(CompetitorMember.competitor_id, "competitor_ids"),
+    is_in_array(CompetitorMember.competitor_id, "competitor_ids"),
     CompetitorMember.user_id == bindparam("user_id"),
     ~CompetitorMember.has_left,
 )

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Bundle, aliased
 
 from roundcall.accounts.models import User
 from roundcall.accounts.summaries import UserSummaryBundle
-from roundcall.core.database import cast_to_text, db, match_any
+from roundcall.core.database import cast_to_text, db, is_in_array
 from roundcall.entries.models import Team
 from roundcall.events.models import Event, EventFormat
 from roundcall.matches.models import Group
@@ -60,7 +60,7 @@ SUMMARY_QUERY: Select[*tuple[Any, ...]] = (
     .outerjoin(OtherUser, OtherUser.id == OTHER_USER_ID)
     .outerjoin(Message, (Message.thread_id == Thread.id) & (Message.sequence == NEWEST_SEQUENCE))
     .outerjoin(User, User.id == Message.sender_id)
-    .where(match_any(Thread.id, "thread_ids"))
+    .where(is_in_array(Thread.id, "thread_ids"))
 )
 
 

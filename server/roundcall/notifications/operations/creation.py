@@ -8,7 +8,7 @@ from sqlalchemy import Insert, Select, bindparam, delete, func, insert, select
 
 from roundcall.accounts.models import User
 from roundcall.core.clock import get_current_time
-from roundcall.core.database import cast_to_text, db, match_any
+from roundcall.core.database import cast_to_text, db, is_in_array
 from roundcall.core.realtime import publish_message
 from roundcall.core.transactions import open_transaction
 from roundcall.events.models import Event
@@ -30,7 +30,7 @@ SHARED_COLUMNS = (
 
 def select_recipient_ids(kind: NotificationKind) -> Select[UUID]:
     """Select those of the parameter `user_ids` who accept `kind`."""
-    return select(User.id).where(match_any(User.id, "user_ids"), build_recipient_condition(kind))
+    return select(User.id).where(is_in_array(User.id, "user_ids"), build_recipient_condition(kind))
 
 
 @cache

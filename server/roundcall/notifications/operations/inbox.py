@@ -6,7 +6,7 @@ from sqlalchemy import Update, bindparam, delete, func, select, update
 from sqlalchemy.orm import joinedload
 
 from roundcall.core.clock import get_current_time
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.core.realtime import publish_message
 from roundcall.core.transactions import open_transaction
@@ -23,7 +23,7 @@ READ_UPDATE = (
     .where(Notification.user_id == bindparam("reader_id"), Notification.read_at.is_(None))
     .values(read_at=bindparam("current_time"))
 )
-SELECTION_READ_UPDATE = READ_UPDATE.where(match_any(Notification.id, "notification_ids"))
+SELECTION_READ_UPDATE = READ_UPDATE.where(is_in_array(Notification.id, "notification_ids"))
 THREAD_READ_UPDATE = READ_UPDATE.where(IS_THREAD_NOTIFICATION)
 
 

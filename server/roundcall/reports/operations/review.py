@@ -15,14 +15,17 @@ from roundcall.core.pagination import Page, fetch_page
 from roundcall.core.realtime import publish_message
 from roundcall.core.transactions import open_transaction
 from roundcall.core.uploads import send_image
+from roundcall.events.models import Event
 from roundcall.notifications.models import NOTIFICATION_EVENT_COLUMNS, NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 from roundcall.reports.models import EVIDENCE_CATEGORY, Report
 from roundcall.reports.permissions import build_reviewer_condition, list_reviewer_ids
 
+# What ReportSchema and a report's notifications read of its event.
+EVENT_COLUMNS = (Event.title, *NOTIFICATION_EVENT_COLUMNS)
 USER_SUMMARY_COLUMNS = (User.display_name, User.avatar_filename, User.is_deleted)
 REPORTS = select(Report).options(
-    joinedload(Report.event, innerjoin=True).load_only(*NOTIFICATION_EVENT_COLUMNS),
+    joinedload(Report.event, innerjoin=True).load_only(*EVENT_COLUMNS),
     joinedload(Report.reporter, innerjoin=True).load_only(*USER_SUMMARY_COLUMNS),
     joinedload(Report.target_user).load_only(*USER_SUMMARY_COLUMNS),
 )

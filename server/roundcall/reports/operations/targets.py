@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, case, exists, select, union_all
 
 from roundcall.accounts.models import User
 from roundcall.accounts.summaries import UserSummary, UserSummaryBundle
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.core.errors import InvalidInputError
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import Event, EventOrganizer
@@ -30,9 +30,9 @@ ORGANIZER_IDS_QUERY = select(EventOrganizer.user_id).where(
     EventOrganizer.event_id == bindparam("event_id")
 )
 ENTRANT_IDS = select(Entry.user_id).where(
-    Entry.event_id == bindparam("event_id"), match_any(Entry.status, "statuses")
+    Entry.event_id == bindparam("event_id"), is_in_array(Entry.status, "statuses")
 )
-IS_ORGANIZER = match_any(User.id, "organizer_ids")
+IS_ORGANIZER = is_in_array(User.id, "organizer_ids")
 TARGETS_QUERY = (
     select(UserSummaryBundle("user"), case((IS_ORGANIZER, User.id)).label("organizer_id"))
     .where(

@@ -6,7 +6,7 @@ from sqlalchemy import Text, Uuid, bindparam, delete, func, select, tuple_, upda
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from roundcall.accounts.models import User
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.core.errors import InvalidInputError
 from roundcall.core.transactions import open_transaction
 from roundcall.entries.models import Entry
@@ -25,7 +25,7 @@ ENTRANT_IDS_QUERY = (
     .where(Entry.event_id == bindparam("event_id"), ~User.is_deleted)
 )
 ACHIEVEMENTS_QUERY = select(Achievement.user_id, Achievement.code, Achievement.earned_at).where(
-    match_any(Achievement.user_id, "user_ids")
+    is_in_array(Achievement.user_id, "user_ids")
 )
 NEW_KEYS = select(
     func.unnest(bindparam("user_ids", type_=ARRAY(Uuid))).label("user_id"),

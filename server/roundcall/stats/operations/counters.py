@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from roundcall.core.database import db, match_any
+from roundcall.core.database import db, is_in_array
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.events.models import Event, EventOrganizer, EventStatus
 from roundcall.matches.models import Competitor, CompetitorMember
@@ -19,14 +19,14 @@ IS_COMPLETED = Event.status == EventStatus.COMPLETED
 JOINED_QUERY = (
     select(Entry.user_id, func.count().label(Counter.JOINED))
     .join(Event, Event.id == Entry.event_id)
-    .where(match_any(Entry.user_id, "user_ids"), IS_APPROVED_USER, IS_COMPLETED)
+    .where(is_in_array(Entry.user_id, "user_ids"), IS_APPROVED_USER, IS_COMPLETED)
     .group_by(Entry.user_id)
 )
 
 # Unless it is materialized, PostgreSQL starts from the competitors of all completed events.
 MEMBERS = (
     select(CompetitorMember.user_id, CompetitorMember.competitor_id)
-    .where(match_any(CompetitorMember.user_id, "user_ids"))
+    .where(is_in_array(CompetitorMember.user_id, "user_ids"))
     .cte("members")
     .prefix_with("MATERIALIZED")
 )
@@ -54,7 +54,7 @@ HOSTED_QUERY = (
         func.sum(PARTICIPANT_COUNT).label(Counter.PARTICIPANTS_HOSTED),
     )
     .join(Event, Event.id == EventOrganizer.event_id)
-    .where(match_any(EventOrganizer.user_id, "user_ids"), IS_COMPLETED)
+    .where(is_in_array(EventOrganizer.user_id, "user_ids"), IS_COMPLETED)
     .group_by(EventOrganizer.user_id)
 )
 

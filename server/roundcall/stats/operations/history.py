@@ -1,14 +1,15 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import bindparam, case, select
 
 from roundcall.core.database import cast_to_text
 from roundcall.core.pagination import Page, fetch_page
 from roundcall.events.models import Event, EventStatus, EventVisibility
+from roundcall.events.permissions import build_organizer_condition
 from roundcall.matches.competitors import get_competitor_payloads
 from roundcall.matches.models import Competitor, Match
-from roundcall.stats.permissions import build_approved_condition, build_organizer_condition
+from roundcall.stats.permissions import build_approved_condition
 from roundcall.stats.queries import (
     IS_DRAW,
     IS_FINISHED,
@@ -19,7 +20,7 @@ from roundcall.stats.queries import (
     OPPONENT_SCORE,
     OWN_SCORE,
     USER_COMPETITOR_IDS,
-    match_any_row,
+    is_in_subquery,
 )
 
 OUTCOME = case((IS_WIN, "win"), (IS_DRAW, "draw"), else_="loss")
@@ -28,8 +29,8 @@ OUTCOME = case((IS_WIN, "win"), (IS_DRAW, "draw"), else_="loss")
 FINISH_TIMES = (
     select(Match.id, Match.finished_at)
     .where(
-        match_any_row(Match.competitor_a_id, USER_COMPETITOR_IDS)
-        | match_any_row(Match.competitor_b_id, USER_COMPETITOR_IDS),
+        is_in_subquery(Match.competitor_a_id, USER_COMPETITOR_IDS)
+        | is_in_subquery(Match.competitor_b_id, USER_COMPETITOR_IDS),
         IS_FINISHED,
     )
     .order_by(Match.finished_at.desc(), Match.id.desc())
@@ -60,7 +61,7 @@ OWN_HISTORY = (
 VISIBLE_HISTORY = OWN_HISTORY.where(
     (Event.visibility == EventVisibility.PUBLIC)
     | build_approved_condition(Event.id)
-    | build_organizer_condition(Event.id)
+    | build_organizer_condition(Event.id, bindparam("viewer_id"))
 )
 
 

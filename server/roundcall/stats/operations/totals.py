@@ -15,7 +15,7 @@ from roundcall.stats.queries import (
     IS_PLAYED_WIN,
     IS_WIN,
     USER_COMPETITOR_IDS,
-    match_any_row,
+    is_in_subquery,
 )
 
 BRACKET_ROUND_POINTS = 10
@@ -38,7 +38,9 @@ EVENT_COUNTS = (
     )
     .join_from(Competitor, Event, Event.id == Competitor.event_id)
     .outerjoin(Match, IS_OWN_MATCH & IS_FINISHED)
-    .where(match_any_row(Competitor.id, USER_COMPETITOR_IDS), Event.status != EventStatus.CANCELLED)
+    .where(
+        is_in_subquery(Competitor.id, USER_COMPETITOR_IDS), Event.status != EventStatus.CANCELLED
+    )
     .group_by(Competitor.id)
     .subquery()
 )
