@@ -18,7 +18,7 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/teardown.js', '<rootDir>/test/jest/setup.js'],
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   // The first render in a file transpiles the modules that React Native requires lazily.

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,5 +11,7 @@ jest.mock(
 );
 
 setUpTests();
+// React Native's preset reports a font scale of 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 // The first query in a file also waits while the lazily required screens are transpiled.
 configure({ asyncUtilTimeout: 30_000 });
