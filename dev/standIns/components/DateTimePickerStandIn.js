@@ -26,7 +26,6 @@ const DateTimePickerStandIn = ({
   mode,
   value,
   minimumDate,
-  maximumDate,
   timeZone = moment.tz.guess(),
   colorScheme = 'light',
   title,
@@ -57,23 +56,20 @@ const DateTimePickerStandIn = ({
       <View style={styles.backdrop}>
         <View testID="date-time-picker" style={styles.sheet}>
           <Text style={styles.title}>{title}</Text>
-          {mode !== 'time' && (
-            <Calendar
-              key={colorScheme}
-              hideExtraDays
-              firstDay={moment.localeData().firstDayOfWeek()}
-              customHeader={CalendarHeader}
-              initialDate={date}
-              minDate={formatInZone(minimumDate, DATE_FORMAT)}
-              maxDate={formatInZone(maximumDate, DATE_FORMAT)}
-              markedDates={{ [date]: { selected: true } }}
-              onDayPress={(day) => setDate(day.dateString)}
-              theme={createCalendarTheme(palette)}
-            />
-          )}
+          <Calendar
+            key={colorScheme}
+            hideExtraDays
+            firstDay={moment.localeData().firstDayOfWeek()}
+            customHeader={CalendarHeader}
+            initialDate={date}
+            minDate={formatInZone(minimumDate, DATE_FORMAT)}
+            markedDates={{ [date]: { selected: true } }}
+            onDayPress={(day) => setDate(day.dateString)}
+            theme={createCalendarTheme(palette)}
+          />
           <View style={styles.row}>
-            {mode !== 'time' && renderInput('Date', 'date', date, setDate)}
-            {mode !== 'date' && renderInput('Time', 'time', time, setTime)}
+            {renderInput('Date', 'date', date, setDate)}
+            {mode === 'datetime' && renderInput('Time', 'time', time, setTime)}
           </View>
           <View style={styles.row}>
             <Pressable role="button" onPress={onCancel} style={styles.button}>

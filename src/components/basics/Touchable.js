@@ -1,12 +1,15 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const getPlatformRole = (role) => (Platform.OS === 'ios' && role === 'tab' ? 'button' : role);
 
 const Touchable = ({ role = 'button', label, disabled, style, ...pressableProps }) => {
   const isMotionReduced = useReducedMotion();
 
   return (
     <Pressable
-      role={role}
+      role={getPlatformRole(role)}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useStyles } from '../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useStyles } from '../../theme';
 import Button from '../basics/Button';
 import IconTile from '../basics/IconTile';
 import { Stack } from '../basics/layout';
@@ -26,6 +27,7 @@ const ConfirmDialog = ({
 }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
 
   return (
     <BaseModal
@@ -35,7 +37,7 @@ const ConfirmDialog = ({
       onClose={onClose}
       onHidden={onHidden}
     >
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, { marginBottom: insets.bottom + spacing.xxxl }]}>
         <ModalScrollView contentContainerStyle={styles.content}>
           <Stack gap="sm" align="center">
             {Boolean(icon) && (
@@ -76,13 +78,13 @@ const ConfirmDialog = ({
   );
 };
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, radii, sizes }) =>
   StyleSheet.create({
     dialog: {
       flexShrink: 1,
       width: '90%',
       maxWidth: sizes.dialog,
-      marginVertical: spacing.xxxl,
+      marginTop: spacing.xxxl,
       borderWidth: sizes.border,
       borderColor: colors.border,
       borderRadius: radii.lg,

@@ -21,6 +21,9 @@ const TabBarItem = ({ label, icon, isActive, onPress }) => {
       role="tab"
       label={label}
       aria-selected={isActive}
+      // The label barely scales, so iOS offers it enlarged on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.item}
     >

@@ -1,30 +1,26 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useRef } from 'react';
 
-/** Resolves to the selected date, or to null when the dialog is dismissed. */
+/** Resolves to the selected date, or to null when the dialog is dismissed or fails to open. */
 const openDialog = (mode, value, props) =>
-  new Promise((resolve, reject) => {
+  new Promise((resolve) => {
     DateTimePickerAndroid.open({
       mode,
       value,
       minimumDate: props.minimumDate,
-      maximumDate: props.maximumDate,
       timeZoneName: props.timeZone,
       positiveButton: { label: props.confirmLabel },
       negativeButton: { label: props.cancelLabel },
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
-      onError: reject,
+      onError: () => resolve(null),
     });
   });
 
 // Android has no combined dialog: 'datetime' is a date dialog, then a time dialog.
 const selectValue = async (props) => {
-  if (props.mode !== 'datetime') {
-    return openDialog(props.mode, props.value, props);
-  }
   const date = await openDialog('date', props.value, props);
-  return date && openDialog('time', date, props);
+  return date && props.mode === 'datetime' ? openDialog('time', date, props) : date;
 };
 
 const DateTimePicker = (props) => {

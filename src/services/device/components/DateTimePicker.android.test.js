@@ -55,3 +55,11 @@ test('cancels when the time dialog is dismissed', async () => {
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
+
+test('cancels when a dialog fails to open, so that the field can open it again', async () => {
+  const { onCancel } = renderPicker();
+
+  await act(async () => getOpenDialog().onError(new Error('No activity.')));
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+});

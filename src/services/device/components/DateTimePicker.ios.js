@@ -8,7 +8,6 @@ const DateTimePicker = ({
   mode,
   value,
   minimumDate,
-  maximumDate,
   timeZone,
   language,
   colorScheme,
@@ -28,10 +27,9 @@ const DateTimePicker = ({
     >
       <NativeDateTimePicker
         mode={mode}
-        display={mode === 'time' ? 'spinner' : 'inline'}
+        display="inline"
         value={selectedDate}
         minimumDate={minimumDate}
-        maximumDate={maximumDate}
         timeZoneName={timeZone}
         locale={language}
         themeVariant={colorScheme}
