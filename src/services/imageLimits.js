@@ -1,6 +1,6 @@
 // The server enforces the same limits on every uploaded image.
 export const MAX_IMAGE_DIMENSION = 1600;
-export const MAX_IMAGE_BYTES = 1_000_000;
+const MAX_IMAGE_BYTES = 1_000_000;
 
 const JPEG_QUALITY_PERCENTAGES = [85, 70, 50, 30, 10];
 

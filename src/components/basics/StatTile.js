@@ -6,7 +6,7 @@ import Card from './Card';
 import Text from './Text';
 
 /** With large text a tile is as wide as its text, so the tiles' Row needs `wrap`. */
-const StatTile = ({ label, value, caption, onPress, style, ...cardProps }) => {
+const StatTile = ({ label, value, onPress, style, ...cardProps }) => {
   const valueVariant = useIsNarrowScreen() ? 'heading' : 'display';
   const isLargeText = useIsLargeText();
 
@@ -23,11 +23,6 @@ const StatTile = ({ label, value, caption, onPress, style, ...cardProps }) => {
       <Text variant={valueVariant} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      {Boolean(caption) && (
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-      )}
     </Card>
   );
 };

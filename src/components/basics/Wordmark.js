@@ -3,10 +3,10 @@ import Text from './Text';
 const NAME_PREFIX = 'Round';
 const NAME_SUFFIX = 'call';
 
-const Wordmark = ({ variant = 'display', ...textProps }) => (
-  <Text role="heading" variant={variant} {...textProps}>
+const Wordmark = (textProps) => (
+  <Text role="heading" variant="display" {...textProps}>
     {NAME_PREFIX}
-    <Text variant={variant} color="brandText">
+    <Text variant="display" color="brandText">
       {NAME_SUFFIX}
     </Text>
   </Text>

@@ -4,12 +4,13 @@ import { MAX_BAR_FONT_SCALE, useTheme } from '../../theme';
 import Text from '../basics/Text';
 import ChartFrame from './ChartFrame';
 
+const HEIGHT = 150;
 /** The height in dp of the margin above the plot and the labels below it. */
 const VERTICAL_MARGIN = 36;
 const LABEL_WIDTH = 48;
 const BAR_WIDTH_RATIO = 0.68;
 
-const BarChart = ({ bars, label, height = 150, style }) => {
+const BarChart = ({ bars, label, style }) => {
   const { colors } = useTheme();
   const maxValue = Math.max(...bars.map((bar) => bar.value), 1);
 
@@ -38,7 +39,7 @@ const BarChart = ({ bars, label, height = 150, style }) => {
           frontColor: bar.value === maxValue ? colors.brand : colors.chartBar,
         }))}
         width={width}
-        height={height - VERTICAL_MARGIN}
+        height={HEIGHT - VERTICAL_MARGIN}
         maxValue={maxValue}
         barWidth={slotWidth - gapWidth}
         spacing={gapWidth}
@@ -57,7 +58,7 @@ const BarChart = ({ bars, label, height = 150, style }) => {
     );
   };
 
-  return <ChartFrame label={label} height={height} renderChart={renderChart} style={style} />;
+  return <ChartFrame label={label} height={HEIGHT} renderChart={renderChart} style={style} />;
 };
 
 const styles = StyleSheet.create({

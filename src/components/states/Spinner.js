@@ -2,14 +2,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { spacing, useTheme } from '../../theme';
 
-const Spinner = ({ size, style }) => {
+const Spinner = ({ style }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
-      size={size}
       color={colors.brandText}
       style={[styles.spinner, style]}
     />

@@ -3,6 +3,7 @@ import { selectIsOnline } from '../../../store/connectionSlice';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { getBackoffDelay } from '../../../utils/backoff';
 import { refreshStaleBrackets, scoringApi } from '../api';
+import { getMatchPrecondition } from '../results';
 import { listSendableScores } from './dependencies';
 import { acknowledgeScore, markScoreAsFailing, recordRefusal } from './queueActions';
 import { selectQueuedScores } from './scoreQueueSlice';
@@ -19,13 +20,11 @@ const isRefusal = (error) =>
   !TRANSIENT_STATUSES.includes(error.status) &&
   !isProxyError(error);
 
-const buildRequestBody = ({ result, version, sideA, sideB, clearMatchIds }) => ({
+const buildRequestBody = ({ result, clearMatchIds, ...score }) => ({
   ...(result.forfeitSide
     ? { forfeitSide: result.forfeitSide }
     : { scoreA: result.scoreA, scoreB: result.scoreB }),
-  version,
-  expectedSideA: sideA,
-  expectedSideB: sideB,
+  ...getMatchPrecondition(score),
   clearMatchIds,
 });
 
