@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -8,22 +9,22 @@ import { useRuntime } from '../../../store/RuntimeContext';
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import useIsOnline from '../../../store/useIsOnline';
 import { createScoreSender } from './createScoreSender';
+import { listSendableScores } from './dependencies';
 import { loadQueue } from './queueActions';
 import { selectQueuedScores } from './scoreQueueSlice';
 
 // Marking a score as failing does not change this list, and so does not skip the backoff delay.
-const selectUnrefusedScoreIds = (state) =>
-  selectQueuedScores(state)
-    .filter(({ refusal }) => !refusal)
-    .map(({ id }) => id);
+const selectSendableScoreIds = createSelector(selectQueuedScores, (scores) =>
+  listSendableScores(scores).map(({ id }) => id),
+);
 
-/** Loads the current user's queue, and sends it whenever it changes or the phone reconnects. */
+/** Loads the current user's queue, and sends it when a score becomes sendable or on a reconnect. */
 const useScoreSender = () => {
   const { store, persistor } = useRuntime();
   const { reportError } = useServices().crashReports;
   const { showToast } = useToast();
   const userId = useSelector(selectCurrentUserId);
-  const scoreIds = useSelector(selectUnrefusedScoreIds, shallowEqual);
+  const scoreIds = useSelector(selectSendableScoreIds, shallowEqual);
   const isOnline = useIsOnline();
   const [sender, setSender] = useState(null);
 

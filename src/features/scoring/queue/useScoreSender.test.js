@@ -1,7 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import App from '../../../../App';
 import { buildEliminationBracket } from '../../../../test/support/brackets';
+import { pressButton } from '../../../../test/support/controls';
 import { createFailingHandler } from '../../../../test/support/handlers';
 import { createTestRuntime } from '../../../../test/support/runtime';
 import { queueScore } from '../../../../test/support/scoreQueue';
@@ -34,4 +35,19 @@ test('marking a score as failing does not skip the backoff delay', async () => {
   const { fakeApi } = await renderFailingScore();
 
   expect(fakeApi.listRequests('saveMatchResult')).toHaveLength(3);
+});
+
+test('discarding a refused score sends the score that it held', async () => {
+  const runtime = await createTestRuntime({
+    path: '/unsent-scores',
+    handlers: { saveMatchResult: createFailingHandler(409, 'conflict') },
+  });
+  await queueScore(runtime, bracket, bracket.matches[0]);
+  await queueScore(runtime, bracket, bracket.matches[0]);
+  render(<App services={runtime.services} />);
+  await screen.findByText('On hold');
+
+  await pressButton('Discard my result');
+
+  await waitFor(() => expect(runtime.fakeApi.listRequests('saveMatchResult')).toHaveLength(2));
 });
