@@ -1,5 +1,3 @@
-import fs from 'node:fs/promises';
-import { dirname } from 'node:path';
 import { createStorageState, listReportedErrors } from '../../e2e/support/appPage';
 import { interceptApi, isAffectedByState } from './interception';
 import { watchActivity } from './settling';
@@ -52,11 +50,7 @@ export async function createPhone({ browser, origin, language, scale }) {
       await page.setViewportSize(PHONES[size].viewport);
     },
 
-    async saveScreenshot(filePath) {
-      const { data } = await session.send('Page.captureScreenshot', { optimizeForSpeed: true });
-      await fs.mkdir(dirname(filePath), { recursive: true });
-      await fs.writeFile(filePath, data, 'base64');
-    },
+    saveScreenshot: (path) => page.screenshot({ path, caret: 'initial' }),
 
     async startApp({ user, path, deviceState, state, interceptsSession }) {
       const [{ localStorage }] = createStorageState({ origin, user, deviceState }).origins;
