@@ -3,6 +3,13 @@ import moment from 'moment-timezone';
 import i18n from '../i18n';
 import { capitalizeText } from './text';
 
+const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
+
+/** A line can break after a dash even when a no-break space follows it. */
+const preventRangeBreaks = (text) =>
+  text.replaceAll(' ', NO_BREAK_SPACE).replace(/[–〜]/, `$&${WORD_JOINER}`);
+
 // Each function takes a Date or an ISO 8601 string. Without `timeZone` it uses the device's.
 
 const parseInZone = (value, timeZone) => (timeZone ? moment.tz(value, timeZone) : moment(value));
@@ -32,15 +39,26 @@ export const formatTime = (value, timeZone) => parseInZone(value, timeZone).form
 export const formatDateTime = (value, timeZone) =>
   `${formatDate(value, timeZone)} · ${formatTime(value, timeZone)}`;
 
-/** "Friday 15 January, 19:00 – 23:00", or both dates when the range spans days. */
+/** "19:00 – 23:00", which never breaks across lines. */
+export const formatTimeRange = (start, end, timeZone) =>
+  preventRangeBreaks(
+    i18n.t('common.timeRange', {
+      start: formatTime(start, timeZone),
+      end: formatTime(end, timeZone),
+    }),
+  );
+
+/** "Friday 15 January, 19:00 – 23:00", or one line for each date when the range spans days. */
 export const formatDateRange = (start, end, timeZone) =>
   parseInZone(start, timeZone).isSame(parseInZone(end, timeZone), 'day')
     ? i18n.t('common.sameDayRange', {
         date: formatLongDate(start, timeZone),
-        start: formatTime(start, timeZone),
-        end: formatTime(end, timeZone),
+        times: formatTimeRange(start, end, timeZone),
       })
-    : `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`;
+    : i18n.t('common.multiDayRange', {
+        start: formatDateTime(start, timeZone),
+        end: formatDateTime(end, timeZone),
+      });
 
 /** "2 minutes ago" */
 export const formatRelativeTime = (value) => moment(value).fromNow();

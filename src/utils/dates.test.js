@@ -10,10 +10,10 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['en', 'Friday 15 January, 19:00 – 23:00'],
-  ['ja', '1月15日 金曜日 19:00〜23:00'],
-  ['es', 'Viernes 15 de enero, 19:00 – 23:00'],
-])('a range within one day in %s', async (language, expectedText) => {
+  ['en', 'Friday 15 January, 19:00\u00A0–\u2060\u00A023:00'],
+  ['ja', '1月15日 金曜日 19:00〜\u206023:00'],
+  ['es', 'Viernes 15 de enero, 19:00\u00A0–\u2060\u00A023:00'],
+])('a range within one day keeps its times on one line in %s', async (language, expectedText) => {
   await i18n.changeLanguage(language);
 
   expect(formatDateRange(START, '2027-01-15T14:00:00Z', 'Asia/Tokyo')).toBe(expectedText);
@@ -21,7 +21,7 @@ test.each([
 
 test('a range past midnight in the time zone names both days', () => {
   expect(formatDateRange(START, '2027-01-15T16:00:00Z', 'Asia/Tokyo')).toBe(
-    'Fri 15 Jan · 19:00 – Sat 16 Jan · 01:00',
+    'Fri 15 Jan · 19:00 –\nSat 16 Jan · 01:00',
   );
 });
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Fill, Icon, Row, Stack, Text } from '../../../components';
 import { useStyles } from '../../../theme';
-import { formatDate, formatDateTime, formatTime } from '../../../utils/dates';
+import { formatDate, formatDateRange, formatTimeRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import EventCover from '../../events/components/EventCover';
 import EventStatusBadge from '../../events/components/EventStatusBadge';
@@ -13,13 +13,10 @@ import { describeOverlaps } from '../describeOverlaps';
 const COVER_SIZE = 64;
 
 /** Omits the date of a time on `day`. */
-const formatTimeRange = ({ start, end }, day) => {
-  if (!start.isSame(end, 'day')) {
-    return `${formatDateTime(start)} – ${formatDateTime(end)}`;
-  }
-  const times = `${formatTime(start)} – ${formatTime(end)}`;
-  return start.isSame(day, 'day') ? times : `${formatDate(start)} · ${times}`;
-};
+const describeSchedule = ({ start, end }, day) =>
+  start.isSame(end, 'day')
+    ? joinDetails([!start.isSame(day, 'day') && formatDate(start), formatTimeRange(start, end)])
+    : formatDateRange(start, end);
 
 const AgendaCard = ({ event, day, overlappingEvents }) => {
   const { t } = useTranslation();
@@ -44,7 +41,7 @@ const AgendaCard = ({ event, day, overlappingEvents }) => {
                 color={hasOverlap ? 'error' : 'brandText'}
                 style={styles.shrinking}
               >
-                {formatTimeRange(event.range, day)}
+                {describeSchedule(event.range, day)}
               </Text>
               {/* Without pendingCount, an organizer's badge also shows their own entry. */}
               <EventStatusBadge event={{ ...event, pendingCount: null }} />
