@@ -39,7 +39,7 @@ test('every step of the wizard reaches the published event', async ({ factories,
   await pressButton(page, 'Done');
   await page.getByRole('button', { name: 'Time zone,' }).click();
   await page.getByRole('searchbox').fill('tokyo');
-  await page.getByRole('radio', { name: 'Tokyo (Asia)' }).click();
+  await page.getByRole('radio', { name: 'Tokyo (UTC+09:00)' }).click();
   await page.getByRole('radio', { name: 'In person' }).click();
   await page.getByLabel('Venue').fill('Pixel Hall');
   await page.getByRole('radio', { name: 'Monthly' }).click();

@@ -1,4 +1,5 @@
 import i18n from '../../i18n';
+import timeZoneCities from '../../i18n/timeZoneCities';
 import { describeStatus } from '../entries/labels';
 import { isEventActive, isEventFull } from './eventRules';
 
@@ -41,8 +42,9 @@ export const getEventBadge = (event) => {
   return isEventFull(event) ? { label: i18n.t('events.card.full'), tone: 'warning' } : null;
 };
 
-/** "America/New_York" becomes "New York". */
-export const formatTimeZone = (timeZone) => timeZone.split('/').pop().replaceAll('_', ' ');
+/** "America/New_York" becomes "New York", in the app's language. */
+export const formatTimeZone = (timeZone) =>
+  timeZoneCities[i18n.language]?.[timeZone] ?? timeZone.split('/').pop().replaceAll('_', ' ');
 
 const PLACING_PRIZE_COUNT = 3;
 

@@ -15,7 +15,10 @@ const ScheduleStep = ({ lockedFields, isPublished }) => {
   const [startAt, checkInOpensAt, timeZone, isOnsite, recurrence] = useWatch({
     name: ['startAt', 'checkInOpensAt', 'timeZone', 'isOnsite', 'recurrence'],
   });
-  const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
+  const timeZoneOptions = useMemo(
+    () => listTimeZoneOptions(timeZone, startAt),
+    [timeZone, startAt],
+  );
   const isRecurrenceLocked = lockedFields.includes('recurrence');
   const recurrenceHint = recurrence === 'none' ? undefined : t('editor.hints.recurrence');
 
