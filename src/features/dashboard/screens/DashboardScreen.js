@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { IconButton, QueryState, Screen, ScrollBody } from '../../../components';
 import { spacing } from '../../../theme';
@@ -17,11 +18,22 @@ import ManagementLinks from '../components/ManagementLinks';
 import NextStepCard from '../components/NextStepCard';
 import PendingQueue from '../components/PendingQueue';
 import ShortcutRow from '../components/ShortcutRow';
+import selectUnsentResultCount from '../selectUnsentResultCount';
+
+const addFinishedMatches = ({ progress, ...dashboard }, count) => ({
+  ...dashboard,
+  progress: {
+    ...progress,
+    // The server may already have counted a score whose acknowledgement was lost.
+    finishedMatchCount: Math.min(progress.finishedMatchCount + count, progress.matchCount),
+  },
+});
 
 const Dashboard = ({ event }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useGetDashboardQuery({ eventId: event.id });
+  const unsentResultCount = useSelector((state) => selectUnsentResultCount(state, event.id));
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const renderDashboard = (dashboard) => (
@@ -49,7 +61,7 @@ const Dashboard = ({ event }) => {
       }
     >
       <QueryState query={query} skeleton={<DashboardSkeleton />}>
-        {renderDashboard}
+        {(dashboard) => renderDashboard(addFinishedMatches(dashboard, unsentResultCount))}
       </QueryState>
       <EventActionsModal
         event={event}
