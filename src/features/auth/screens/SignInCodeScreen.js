@@ -58,13 +58,19 @@ const SignInCodeScreen = ({ route }) => {
         />
       }
     >
-      <IconTile icon="email-fast-outline" size={56} />
-      <Stack gap="xs">
-        <Text role="heading" variant="display">
-          {t('auth.code.title')}
-        </Text>
-        <Text color="textSecondary">{t('auth.code.message')}</Text>
-        <Text variant="bodyStrong">{email}</Text>
+      <Stack gap="lg" align="center">
+        <IconTile icon="email-fast-outline" size={64} />
+        <Stack gap="xs">
+          <Text role="heading" variant="display" align="center">
+            {t('auth.code.title')}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t('auth.code.message')}
+          </Text>
+          <Text variant="bodyStrong" align="center">
+            {email}
+          </Text>
+        </Stack>
       </Stack>
       <CodeField value={field.value} error={fieldState.error?.message} onChange={handleChange} />
       {remainingSeconds > 0 ? (

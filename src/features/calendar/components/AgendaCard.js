@@ -31,7 +31,7 @@ const AgendaCard = ({ event, day, overlappingEvents }) => {
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       style={hasOverlap && styles.overlappingCard}
     >
-      <Row gap="md" style={styles.body}>
+      <Row gap="md" align="stretch" style={styles.body}>
         <EventCover event={event} size={COVER_SIZE} />
         <Fill>
           <Stack gap="xxs">

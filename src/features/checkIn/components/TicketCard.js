@@ -12,6 +12,7 @@ import TicketDetails from './TicketDetails';
 const CODE_SIZE = 184;
 const CODE_PADDING = 24;
 const COVER_HEIGHT = 132;
+const COVER_ICON_SIZE = 128;
 // In a shorter window the details follow the code, so that it can be scanned without scrolling.
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
@@ -54,11 +55,13 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
           backgroundColor={colors.white}
         />
       </View>
-      <Row justify="center">
-        <Avatar name={entry.displayName} avatarUrl={entry.avatarUrl} size={32} />
-        <Text variant="subheading" numberOfLines={2} style={styles.name}>
-          {entry.displayName}
-        </Text>
+      <Row justify="center" wrap>
+        <Row style={styles.shrinking}>
+          <Avatar name={entry.displayName} avatarUrl={entry.avatarUrl} size={32} />
+          <Text variant="subheading" style={styles.shrinking}>
+            {entry.displayName}
+          </Text>
+        </Row>
         <EntryStatusBadge entry={entry} />
       </Row>
       {Boolean(entry.teamName) && (
@@ -71,7 +74,11 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <EventCover event={event} style={[styles.cover, isWindowTall && styles.tallCover]}>
+      <EventCover
+        event={event}
+        iconSize={COVER_ICON_SIZE}
+        style={[styles.cover, isWindowTall && styles.tallCover]}
+      >
         <Text variant="label" color="onCover">
           {event.gameTitle}
         </Text>
@@ -111,7 +118,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       backgroundColor: colors.white,
     },
     centered: { alignSelf: 'center' },
-    name: { flexShrink: 1, minWidth: 0 },
+    shrinking: { flexShrink: 1, minWidth: 0 },
   });
 
 export default TicketCard;

@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionLabel, Stack } from '../../../components';
+import { spacing } from '../../../theme';
 import { isTeamEvent } from '../../events/eventRules';
 import useUnreadMessageCount from '../../messages/useUnreadMessageCount';
 import ProgressCard from './ProgressCard';
@@ -13,7 +15,8 @@ const ManagementLinks = ({ event, dashboard: { counters, progress, nextStep } })
   const eventParams = { eventId: event.id };
   const grouping = { value: progress.groupedEntryCount, max: counters.approved };
   const hasGroups = progress.groupCount > 0;
-  const hasGroupingCard = nextStep !== 'finish_groups' && (hasGroups || !event.isGenerated);
+  const hasGroupingCard = hasGroups && nextStep !== 'finish_groups';
+  const groupingName = event.format === 'meetup' ? 'tables' : 'groups';
 
   const links = [
     isTeamEvent(event) && {
@@ -21,6 +24,13 @@ const ManagementLinks = ({ event, dashboard: { counters, progress, nextStep } })
       icon: 'account-multiple-outline',
       route: ['Teams', eventParams],
     },
+    !hasGroups &&
+      !event.isGenerated && {
+        name: groupingName,
+        icon: 'view-grid-outline',
+        route: ['Groups', eventParams],
+        value: t('dashboard.noGroups'),
+      },
     event.isGenerated && {
       name: 'matches',
       icon: 'sword-cross',
@@ -49,16 +59,12 @@ const ManagementLinks = ({ event, dashboard: { counters, progress, nextStep } })
   );
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.section}>
       <SectionLabel>{t('dashboard.manage')}</SectionLabel>
       {hasGroupingCard && (
         <ProgressCard
-          title={t(event.format === 'meetup' ? 'dashboard.shortcuts.tables' : 'dashboard.groups')}
-          caption={
-            hasGroups
-              ? t('dashboard.steps.finish_groups.caption', grouping)
-              : t('dashboard.noGroups')
-          }
+          title={t(`dashboard.links.${groupingName}`)}
+          caption={t('dashboard.steps.finish_groups.caption', grouping)}
           progress={grouping}
           onPress={() => navigation.navigate('Groups', eventParams)}
         />
@@ -67,5 +73,7 @@ const ManagementLinks = ({ event, dashboard: { counters, progress, nextStep } })
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ section: { marginTop: spacing.sm } });
 
 export default ManagementLinks;

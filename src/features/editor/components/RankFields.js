@@ -53,7 +53,8 @@ const RankFields = () => {
         />
       ) : (
         <Button
-          variant="text"
+          variant="secondary"
+          size="small"
           icon={rankNames.length ? 'pencil-outline' : 'plus'}
           label={rankNames.length ? t('editor.editRanks') : t('editor.addRanks')}
           onPress={() => setIsEditing(true)}

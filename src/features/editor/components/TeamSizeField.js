@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoice, ListGroup, ListRow, Stepper } from '../../../components';
 import { findGame } from '../../events/catalog';
+import { isTeamEvent } from '../../events/eventRules';
 import useCatalog from '../../events/useCatalog';
 import { EVENT_CONSTRAINTS } from '../fieldRules';
 import useSetValues from '../useSetValues';
@@ -17,7 +18,7 @@ const TeamSizeField = ({ isLocked }) => {
   const [teamSize, maxParticipants, gameTitle] = useWatch({
     name: ['teamSize', 'maxParticipants', 'gameTitle'],
   });
-  const isTeamEvent = teamSize > 1;
+  const hasTeams = isTeamEvent({ teamSize });
   const usualTeamSize = Math.max(findGame(games, gameTitle)?.teamSize ?? 0, MIN_TEAM_SIZE);
 
   /** Keeps the number of competitors, so that the maximum stays a multiple of the team size. */
@@ -40,11 +41,11 @@ const TeamSizeField = ({ isLocked }) => {
         disabled={isLocked}
         options={[
           { value: 1, label: t('events.solo') },
-          { value: isTeamEvent ? teamSize : usualTeamSize, label: t('events.teams') },
+          { value: hasTeams ? teamSize : usualTeamSize, label: t('events.teams') },
         ]}
         onChange={changeTeamSize}
       />
-      {isTeamEvent && !isLocked && (
+      {hasTeams && !isLocked && (
         <ListGroup>
           <ListRow
             title={t('editor.fields.teamSize')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
-import { Avatar, ConfirmDialog, ListGroup, ListRow, OptionSheet } from '../../../components';
+import { Avatar, ConfirmDialog, ListSection, ListRow, OptionSheet } from '../../../components';
 import { useAllEntries } from '../../entries/api';
 import { useAddOrganizerMutation, useCreateOrganizerInvitationMutation } from '../api';
 import InviteOrganizerModal from './InviteOrganizerModal';
@@ -41,7 +41,7 @@ const AddOrganizerActions = ({ event }) => {
 
   return (
     <>
-      <ListGroup>
+      <ListSection title={t('events.organizers.add')}>
         <ListRow
           icon="key-outline"
           title={t('events.organizers.invite')}
@@ -57,7 +57,7 @@ const AddOrganizerActions = ({ event }) => {
             onPress={() => setOpenModal('candidates')}
           />
         )}
-      </ListGroup>
+      </ListSection>
       {invitationState.data && (
         <InviteOrganizerModal
           event={event}

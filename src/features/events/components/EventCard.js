@@ -1,9 +1,17 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Fill, ProgressBar, Row, Text, Touchable } from '../../../components';
+import {
+  Card,
+  Fill,
+  ProgressBar,
+  Row,
+  Text,
+  Touchable,
+  useIsNarrowScreen,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -12,15 +20,13 @@ import EventCover from './EventCover';
 import EventStatusBadge from './EventStatusBadge';
 
 const COVER_SIZE = 84;
-const COMPACT_COVER_SIZE = 60;
-const COMPACT_WINDOW_WIDTH = 360;
+const COMPACT_COVER_SIZE = 64;
 
 /** `trailing` is outside the pressable area, so it can be a button. */
 const EventCard = ({ event, onPress, trailing }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
-  const isCompact = width < COMPACT_WINDOW_WIDTH || Boolean(trailing);
+  const isCompact = useIsNarrowScreen() || Boolean(trailing);
   const title = getEventTitle(event);
   const date = event.startAt ? formatDateTime(event.startAt) : t('events.card.noDate');
   const details = joinDetails([event.gameTitle, t(`events.formats.${event.format}`)]);
@@ -33,8 +39,7 @@ const EventCard = ({ event, onPress, trailing }) => {
   return (
     <Card isPadded={false} style={styles.card}>
       <Touchable
-        role="button"
-        aria-label={joinDetails([title, details, date, capacity, getEventBadge(event)?.label])}
+        label={joinDetails([title, details, date, capacity, getEventBadge(event)?.label])}
         onPress={onPress ?? openDetail}
         style={[styles.content, Boolean(trailing) && styles.contentBeforeTrailing]}
       >
@@ -79,12 +84,11 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
   contentBeforeTrailing: { paddingRight: 0 },
-  texts: { gap: spacing.xxs },
+  texts: { justifyContent: 'center', gap: spacing.xxs },
   capacity: { marginTop: spacing.xs },
 });
 

@@ -11,17 +11,29 @@ const STRIPE_OFFSETS = ['-4%', '13%', '30%', '47%', '64%', '81%', '98%'];
 const BANNER_ICON_SIZE = 190;
 const TILE_ICON_RATIO = 0.9;
 
-/** With `size`, a square tile. Without, a banner that darkens under its white `children`. */
-const EventCover = ({ event, size, style, children }) => {
+/**
+ * With `size`, a tile of that width, which is square unless its row stretches it. Without, a banner
+ * that darkens under its white `children`.
+ */
+const EventCover = ({
+  event,
+  size,
+  iconSize = size ? size * TILE_ICON_RATIO : BANNER_ICON_SIZE,
+  style,
+  children,
+}) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { LinearGradient } = useServices().components;
   const { icon, gradient } = getGenreStyle(event.genre);
-  const iconSize = size ? size * TILE_ICON_RATIO : BANNER_ICON_SIZE;
 
   return (
     <View
-      style={[styles.cover, Boolean(size) && [styles.tile, { width: size, height: size }], style]}
+      style={[
+        styles.cover,
+        Boolean(size) && [styles.tile, { width: size, minHeight: size }],
+        style,
+      ]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <LinearGradient

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,6 +10,7 @@ import {
   SectionLabel,
   SegmentedControl,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import ScoreQueueBanner from '../../scoring/components/ScoreQueueBanner';
 import { myEventList } from '../api';
 import AcceptInvitationModal from '../components/AcceptInvitationModal';
@@ -44,7 +46,9 @@ const MyEventsScreen = ({ navigation, route }) => {
 
   const renderItem = ({ item }) =>
     getItemType(item) === 'heading' ? (
-      <SectionLabel>{t(`events.mine.sections.${item.name}`)}</SectionLabel>
+      <SectionLabel style={styles.sectionLabel}>
+        {t(`events.mine.sections.${item.name}`)}
+      </SectionLabel>
     ) : (
       <EventCard
         event={item}
@@ -127,5 +131,7 @@ const MyEventsScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ sectionLabel: { paddingTop: spacing.xs } });
 
 export default MyEventsScreen;

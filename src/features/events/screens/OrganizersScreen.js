@@ -7,7 +7,6 @@ import {
   IconButton,
   ListGroup,
   Screen,
-  SectionLabel,
   Text,
   useSelection,
 } from '../../../components';
@@ -56,11 +55,10 @@ const Organizers = ({ event, title }) => {
             key={user.id}
             event={event}
             user={user}
-            trailing={user.id !== event.ownerId && renderRemoveButton(user)}
+            trailing={user.id !== event.owner.id && renderRemoveButton(user)}
           />
         ))}
       </ListGroup>
-      <SectionLabel>{t('events.organizers.add')}</SectionLabel>
       <AddOrganizerActions event={event} />
       <ConfirmDialog
         isVisible={isConfirming}

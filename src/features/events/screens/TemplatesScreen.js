@@ -17,7 +17,7 @@ import { joinDetails } from '../../../utils/text';
 import { useDeleteTemplateMutation, useListTemplatesQuery } from '../api';
 import EventCover from '../components/EventCover';
 
-const COVER_SIZE = 52;
+const COVER_SIZE = 60;
 
 const TemplatesScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -39,12 +39,13 @@ const TemplatesScreen = ({ navigation }) => {
     }
   };
 
-  const describeSnapshot = ({ gameTitle, format, maxParticipants }) =>
-    joinDetails([
-      gameTitle,
+  const describeSnapshot = ({ gameTitle, format, maxParticipants }) => {
+    const setup = joinDetails([
       format && t(`events.formats.${format}`),
       maxParticipants && t('events.templates.capacity', { max: maxParticipants }),
     ]);
+    return [gameTitle, setup].filter(Boolean).join('\n');
+  };
 
   const renderTemplate = ({ item: template }) => (
     <Card isPadded={false} style={styles.card}>

@@ -20,10 +20,10 @@ const NotificationCard = ({ notification, onPress }) => {
     <Card
       label={joinLabelParts([isUnread && t('notifications.unread'), title, body, age])}
       onPress={() => onPress(notification)}
-      style={styles.card}
+      style={[styles.card, isUnread && styles.unreadCard]}
     >
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} tone={tone} />
+        <IconTile icon={icon} tone={tone} style={isUnread && styles.unreadTile} />
         <Fill>
           <Stack gap="xxs">
             <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
@@ -49,6 +49,8 @@ const NotificationCard = ({ notification, onPress }) => {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     card: { padding: spacing.md },
+    unreadCard: { backgroundColor: colors.brandTint },
+    unreadTile: { backgroundColor: colors.card },
     unreadDot: {
       width: spacing.md,
       height: spacing.md,

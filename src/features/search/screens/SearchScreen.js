@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Fill, IconButton, Row, Screen, SearchField } from '../../../components';
+import { sizes } from '../../../theme';
 import { eventList } from '../../events/api';
 import { findGame } from '../../events/catalog';
 import EventList from '../../events/components/EventList';
@@ -55,6 +57,7 @@ const SearchScreen = ({ navigation }) => {
               label={t('search.filters.title')}
               badgeCount={countFilters(filters)}
               onPress={() => setIsFiltering(true)}
+              style={styles.filterButton}
             />
           </Row>
           <FilterChips filters={filters} onChange={changeFilters} />
@@ -95,5 +98,7 @@ const SearchScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ filterButton: { width: sizes.input, height: sizes.input } });
 
 export default SearchScreen;

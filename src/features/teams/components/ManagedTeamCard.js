@@ -24,17 +24,15 @@ const ManagedTeamCard = ({ event, team, onPressOptions, onPressMember }) => {
       team={team}
       teamSize={event.teamSize}
       onPressMember={isOrganizer ? onPressMember : undefined}
+      badge={<EntryStatusBadge entry={team} />}
       trailing={
-        <>
-          <EntryStatusBadge entry={team} />
-          {isEditable && (
-            <IconButton
-              icon="dots-horizontal"
-              label={t('teams.options', { teamName: team.name })}
-              onPress={() => onPressOptions(team)}
-            />
-          )}
-        </>
+        isEditable && (
+          <IconButton
+            icon="dots-horizontal"
+            label={t('teams.options', { teamName: team.name })}
+            onPress={() => onPressOptions(team)}
+          />
+        )
       }
     >
       {(canInvite || canApprove) && (

@@ -2,13 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, Row, SectionHeader, Stack, Text } from '../../../../components';
-import { spacing } from '../../../../theme';
+import { getMedalColor, spacing, useTheme } from '../../../../theme';
 import { isPlacingPrize } from '../../labels';
-
-const MEDAL_COLORS = ['gold', 'silver', 'bronze'];
 
 const PrizeList = ({ event }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   const renderPrize = (reward, index) => {
     const isForPlacing = isPlacingPrize(event.format, index);
@@ -17,7 +16,7 @@ const PrizeList = ({ event }) => {
         <Icon
           name={isForPlacing ? 'trophy' : 'gift-outline'}
           size={24}
-          color={isForPlacing ? MEDAL_COLORS[index] : 'brandText'}
+          color={isForPlacing ? getMedalColor(colors, index + 1) : 'brandText'}
           style={styles.icon}
         />
         {isForPlacing && (
