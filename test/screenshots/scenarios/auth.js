@@ -1,26 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
-import { defineScenarios } from '../support';
+import { defineScenarios, fillField, pressButtons, runSteps, selectTab } from '../support';
 
-async function requestCode({ page, t }) {
-  await page
-    .getByLabel(t('auth.signIn.email'))
-    .fill(`mika-${randomUUID().slice(0, 4)}@example.com`);
-  await page.getByRole('button', { name: t('auth.signIn.sendCode') }).click();
-}
+const submitEmail = (email) =>
+  runSteps(fillField('auth.signIn.email', email), pressButtons('auth.signIn.sendCode'));
 
-const enterCode = (code) => async (context) => {
-  await requestCode(context);
-  await context.page.getByLabel(context.t('auth.code.label')).fill(code);
-};
+// The server limits the codes per address, so each variant uses another one.
+const requestCode = (context) =>
+  submitEmail(`mika-${randomUUID().slice(0, 4)}@example.com`)(context);
+
+const enterCode = (code) => runSteps(requestCode, fillField('auth.code.label', code));
 
 // React throws when it renders an object as the title.
-async function causeRenderError({ page, t }) {
+async function causeRenderError(context) {
+  const { page, t } = context;
   await page.route(
     ({ pathname }) => pathname === '/events',
     (route) => route.fulfill({ json: { items: [{ id: 'malformed', title: {} }] } }),
   );
-  await page.getByRole('tab', { name: t('events.home.tabs.ongoing') }).click();
+  await selectTab('events.home.tabs.ongoing')(context);
   await page.getByText(t('common.crash.title')).waitFor();
 }
 
@@ -31,16 +29,17 @@ defineScenarios('auth', {
   }),
   scenarios: [
     { name: 'sign-in', path: '/', states: ['content', 'offline'] },
+    { name: 'sign-in-invalid', path: '/', prepare: submitEmail('mika@example') },
     { name: 'code', path: '/', prepare: enterCode('481') },
     { name: 'code-wrong', path: '/', prepare: enterCode('000000') },
     {
       name: 'profile-setup',
       user: (data) => data.newUser,
       path: '/',
-      prepare: async ({ page, t }) => {
-        await page.getByLabel(t('auth.profile.displayName')).fill('Mika');
-        await page.getByRole('button', { name: 'Street Fighter 6' }).click();
-      },
+      prepare: runSteps(
+        fillField('auth.profile.displayName', 'Mika'),
+        pressButtons('Street Fighter 6'),
+      ),
     },
     {
       name: 'account',

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { defineScenarios } from '../support';
+import { ALL_STATES, defineScenarios, pressButtons, scrollToText } from '../support';
 
 const getTimeRange = (dayOffset, startHour, durationHours) => {
   const start = moment.utc().add(dayOffset, 'days').startOf('day').hour(startHour);
@@ -39,24 +39,21 @@ defineScenarios('calendar', {
     }
     const pendingEvent = await factories.createEvent(organizer, PENDING_EVENT);
     await factories.applyToEvent(player, pendingEvent);
-    return { player, pendingEvent };
+    const mutedUser = await factories.createUser({ mutedNotificationCategories: ['reminders'] });
+    return { player, mutedUser, pendingEvent };
   },
   scenarios: [
-    {
-      name: 'month',
-      user: getPlayer,
-      path: '/calendar',
-      states: ['content', 'loading', 'empty', 'error', 'offline'],
-    },
+    { name: 'month', user: getPlayer, path: '/calendar', states: ALL_STATES },
+    { name: 'agenda', user: getPlayer, path: '/calendar', prepare: scrollToText('Weekend LAN') },
     {
       name: 'overlap',
       user: getPlayer,
       path: '/calendar',
-      prepare: async ({ page, t }) => {
+      prepare: async (context) => {
         if (!moment.utc(PENDING_EVENT.startAt).isSame(moment.utc(), 'month')) {
-          await page.getByRole('button', { name: t('calendar.nextMonth') }).click();
+          await pressButtons('calendar.nextMonth')(context);
         }
-        await page.getByRole('button', { name: t('calendar.overlapping') }).click();
+        await pressButtons('calendar.overlapping')(context);
       },
     },
     {
@@ -71,6 +68,12 @@ defineScenarios('calendar', {
       user: getPlayer,
       path: '/calendar',
       deviceState: { areExactAlarmsAllowed: false },
+      states: ['content'],
+    },
+    {
+      name: 'reminders-muted',
+      user: (data) => data.mutedUser,
+      path: '/calendar',
       states: ['content'],
     },
     {

@@ -1,4 +1,12 @@
-import { defineScenarios, loadStressData } from '../support';
+import { goOffline } from '../../e2e/support';
+import {
+  ALL_STATES,
+  defineScenarios,
+  fillField,
+  loadStressData,
+  pressButtons,
+  runSteps,
+} from '../support';
 import { createBusyEvent, createEntrants } from '../support/entrants';
 
 const createScannerScenario = (name, options) => ({
@@ -13,8 +21,10 @@ const scanValue =
   async ({ page, data }) => {
     await page.getByTestId('code-scanner').waitFor();
     await page.evaluate((value) => window.standIns.camera.scanValue(value), await getValue(data));
-    await page.getByRole('alert').waitFor();
+    await page.getByRole('alert').first().waitFor();
   };
+
+const openNameSearch = pressButtons('entries.searchByName');
 
 /** Each variant needs a ticket that the previous variant has not used up. */
 async function resetTicket({ users, entries }) {
@@ -37,7 +47,13 @@ defineScenarios('checkIn', {
       name: 'ticket',
       user: (data) => data.users.renji,
       path: (data) => `/e/${data.event.id}/ticket`,
-      states: ['content', 'empty', 'loading', 'error', 'offline'],
+      states: ALL_STATES,
+    },
+    {
+      name: 'ticket-checked-in',
+      user: (data) => data.users.ada,
+      path: (data) => `/e/${data.event.id}/ticket`,
+      states: ['content'],
     },
     {
       name: 'ticket-online',
@@ -57,6 +73,16 @@ defineScenarios('checkIn', {
       prepare: scanValue((data) => data.entries[1].checkInToken),
     }),
     createScannerScenario('scanner-unknown', { prepare: scanValue(() => 'https://example.com') }),
+    createScannerScenario('scanner-failed', {
+      prepare: runSteps(
+        ({ page }) => goOffline(page),
+        scanValue((data) => data.entries[0].checkInToken),
+      ),
+    }),
+    createScannerScenario('names', { prepare: openNameSearch }),
+    createScannerScenario('names-no-match', {
+      prepare: runSteps(openNameSearch, fillField('entries.searchByName', 'Zoe')),
+    }),
     createScannerScenario('camera-denied', {
       deviceState: { cameraPermission: 'denied' },
       states: ['content', 'empty'],

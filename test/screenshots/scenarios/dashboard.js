@@ -1,4 +1,5 @@
-import { defineScenarios, loadStressData } from '../support';
+import { goOffline } from '../../e2e/support';
+import { defineScenarios, loadStressData, pressButtons, runSteps, scrollToText } from '../support';
 import { createBusyEvent, createEntrants } from '../support/entrants';
 
 async function seedDashboards(factories) {
@@ -13,7 +14,12 @@ async function seedDashboards(factories) {
   await factories.addGuests(mika, running, 8);
   await factories.generateBracket(mika, running);
   await factories.playMatches(mika, running, { count: 3 });
-  return { mika, events: { busy, fresh, running }, stress: await loadStressData(factories) };
+  const completed = await factories.createEvent(mika, { title: 'Autumn Cup' });
+  await factories.addGuests(mika, completed, 2);
+  await factories.generateBracket(mika, completed);
+  await factories.playMatches(mika, completed);
+  const events = { busy, fresh, running, completed };
+  return { mika, events, stress: await loadStressData(factories) };
 }
 
 const createScenario = (name, options) => ({
@@ -23,14 +29,25 @@ const createScenario = (name, options) => ({
   ...options,
 });
 
+/** From the Matches screen, scores a match offline and returns to the previous screen. */
+const queueScore = runSteps(
+  async ({ page, waitUntilSettled }) => {
+    await waitUntilSettled();
+    await goOffline(page);
+  },
+  pressButtons(/^Guest/),
+  ({ page }) => page.getByRole('dialog').getByRole('textbox').first().fill('2'),
+  (context) => pressButtons(`${context.t('common.actions.save')} ·`)(context),
+  pressButtons('common.actions.back'),
+);
+
 defineScenarios('dashboard', {
   seed: seedDashboards,
   scenarios: [
     createScenario('busy'),
     createScenario('busy', {
       name: 'busy-bottom',
-      prepare: ({ page, t }) =>
-        page.getByText(t('dashboard.links.eventPage')).scrollIntoViewIfNeeded(),
+      prepare: scrollToText('dashboard.links.eventPage'),
     }),
     {
       name: 'full-size',
@@ -40,5 +57,19 @@ defineScenarios('dashboard', {
     },
     createScenario('fresh', { states: ['content'] }),
     createScenario('running', { states: ['content'] }),
+    createScenario('completed', { states: ['content'] }),
+    createScenario('running', {
+      name: 'unsent-scores',
+      prepare: runSteps(pressButtons('dashboard.steps.enter_scores.title'), queueScore),
+    }),
+    createScenario('running', {
+      name: 'unsent-scores-home',
+      path: '/',
+      prepare: runSteps(pressButtons('Blitz Open'), queueScore),
+    }),
+    createScenario('busy', {
+      name: 'pending-warning',
+      prepare: pressButtons('dashboard.shortcuts.bracket', 'groups.generate.actions.single_elim'),
+    }),
   ],
 });

@@ -1,4 +1,11 @@
-import { defineScenarios } from '../support';
+import {
+  defineScenarios,
+  fillField,
+  pressButtons,
+  pressControl,
+  runSteps,
+  scrollToText,
+} from '../support';
 
 async function seedDrafts(factories) {
   const organizer = await factories.createUser({ displayName: 'Mika', games: ['Tekken 8'] });
@@ -16,80 +23,82 @@ async function seedDrafts(factories) {
     streamUrls: ['https://stream.example.com/cup'],
   });
   await organizer.api.post('/templates', { ...draft, name: 'Team cup' });
-  return { organizer, draft };
+  const publishedEvent = await factories.createEvent(organizer);
+  await factories.addGuests(organizer, publishedEvent, 4);
+  await factories.generateBracket(organizer, publishedEvent);
+  return { organizer, draft, publishedEvent };
 }
 
 const getOrganizer = (data) => data.organizer;
 const getDraftPath = (data) => `/editor?eventId=${data.draft.id}`;
+const getPublishedPath = (data) => `/editor?eventId=${data.publishedEvent.id}`;
 
-const pressButton = ({ page, t }, key) =>
-  page.getByRole('button', { name: t(key), exact: true }).click();
-
-async function openStep(context, stepNumber) {
-  for (let step = 2; step <= stepNumber; step += 1) {
-    await pressButton(context, 'common.actions.next');
-    await context.page.getByText(context.t('editor.stepCounter', { step, total: 5 })).waitFor();
-  }
-}
-
-const createStepScenario = (name, path, stepNumber, continueScenario) => ({
+const createStepScenario = (name, path, stepNumber, ...steps) => ({
   name,
   user: getOrganizer,
   path,
-  prepare: async (context) => {
-    await openStep(context, stepNumber);
-    await continueScenario?.(context);
-  },
+  prepare: runSteps(pressButtons(...Array(stepNumber - 1).fill('common.actions.next')), ...steps),
 });
+
+const changeTitle = fillField('editor.fields.title', 'Blitz Open');
+
+const rejectWritesAsConflicts = ({ page }) =>
+  page.route('**/events/*', (route) =>
+    route.request().method() === 'GET'
+      ? route.fallback()
+      : route.fulfill({ status: 409, json: { code: 'version_conflict' } }),
+  );
 
 defineScenarios('editor', {
   seed: seedDrafts,
   scenarios: [
     createStepScenario('basics', '/editor', 1),
     { name: 'draft', user: getOrganizer, path: getDraftPath },
-    createStepScenario('games', '/editor', 1, ({ page, t }) =>
-      page.getByText(t('editor.placeholders.game')).click(),
+    createStepScenario('games', '/editor', 1, pressButtons('editor.placeholders.game')),
+    createStepScenario(
+      'custom-game',
+      '/editor',
+      1,
+      pressControl('switch', 'editor.fields.customGame'),
     ),
-    createStepScenario('templates', '/editor', 1, ({ page, t }) =>
-      page.getByText(t('editor.useTemplate')).click(),
-    ),
+    createStepScenario('templates', '/editor', 1, pressButtons('editor.useTemplate')),
     createStepScenario('description', '/editor', 2),
     createStepScenario('schedule', getDraftPath, 3),
-    createStepScenario('schedule-picker', getDraftPath, 3, ({ page, t }) =>
-      page
-        .getByRole('button', { name: t('editor.fields.startAt') })
-        .first()
-        .click(),
-    ),
-    createStepScenario('schedule-time-zones', getDraftPath, 3, ({ page, t }) =>
-      page.getByRole('button', { name: t('editor.fields.timeZone') }).click(),
+    createStepScenario('schedule-published', getPublishedPath, 3),
+    createStepScenario('schedule-picker', getDraftPath, 3, pressButtons('editor.fields.startAt')),
+    createStepScenario(
+      'schedule-time-zones',
+      getDraftPath,
+      3,
+      pressButtons('editor.fields.timeZone'),
     ),
     createStepScenario('entry', '/editor', 4),
-    createStepScenario('entry-conditions', getDraftPath, 4, ({ page, t }) =>
-      page.getByText(t('editor.fields.bestOf'), { exact: true }).scrollIntoViewIfNeeded(),
+    createStepScenario('entry-locked', getPublishedPath, 4),
+    createStepScenario('entry-teams', getDraftPath, 4, scrollToText('editor.fields.teamSize')),
+    createStepScenario(
+      'entry-ranks',
+      getDraftPath,
+      4,
+      pressButtons('editor.editRanks'),
+      scrollToText('editor.hints.ranks'),
     ),
-    createStepScenario('entry-prizes', getDraftPath, 4, ({ page, t }) =>
-      page.getByText(t('editor.addPrize')).scrollIntoViewIfNeeded(),
-    ),
+    createStepScenario('entry-prizes', getDraftPath, 4, scrollToText('editor.addPrize')),
     createStepScenario('visibility', getDraftPath, 5),
-    createStepScenario('errors', '/editor', 5, async (context) => {
-      await pressButton(context, 'events.actions.publish');
-      await context.page.getByLabel(context.t('editor.fields.title')).waitFor();
-    }),
-    createStepScenario('unsaved', '/editor', 1, async (context) => {
-      await context.page.getByLabel(context.t('editor.fields.title')).fill('Blitz Open');
-      await pressButton(context, 'common.actions.close');
-    }),
-    createStepScenario('conflict', getDraftPath, 1, async (context) => {
-      const { page, t } = context;
-      await page.route('**/events/*', (route) =>
-        route.request().method() === 'GET'
-          ? route.fallback()
-          : route.fulfill({ status: 409, json: { code: 'version_conflict' } }),
-      );
-      await page.getByLabel(t('editor.fields.title')).fill('Blitz Open');
-      await pressButton(context, 'editor.saveDraft');
-      await page.getByText(t('editor.conflict.title')).waitFor();
-    }),
+    createStepScenario(
+      'visibility-links',
+      getDraftPath,
+      5,
+      scrollToText('events.actions.saveTemplate'),
+    ),
+    createStepScenario('errors', '/editor', 5, pressButtons('events.actions.publish')),
+    createStepScenario('unsaved', '/editor', 1, changeTitle, pressButtons('common.actions.close')),
+    createStepScenario(
+      'conflict',
+      getDraftPath,
+      1,
+      rejectWritesAsConflicts,
+      changeTitle,
+      pressButtons('editor.saveDraft'),
+    ),
   ],
 });

@@ -1,12 +1,24 @@
-import { defineScenarios, loadStressData } from '../support';
-import { createBusyEvent, createEntrants, pressButtons } from '../support/entrants';
+import {
+  ALL_STATES,
+  defineScenarios,
+  fillField,
+  loadStressData,
+  pressButtons,
+  runSteps,
+  selectRadio,
+  selectTab,
+} from '../support';
+import { createBusyEvent, createEntrants } from '../support/entrants';
 
 const pressApply = pressButtons('entries.apply.action');
+const openPlayersTab = selectTab('events.detail.tabs.players');
 
 async function seedEntries(factories) {
   const users = await createEntrants(factories);
-  const { mika, renji, jun, otto } = users;
+  const { mika, renji, jun, otto, maximiliana } = users;
   const { event } = await createBusyEvent(factories, users);
+  const rejectedEntry = await factories.applyToEvent(maximiliana, event);
+  await mika.api.patch(`/entries/${rejectedEntry.id}`, { status: 'rejected' });
   const full = await factories.createEvent(mika, { maxParticipants: 2, autoApprove: true });
   await factories.addGuests(mika, full, 2);
   await factories.applyToEvent(jun, full);
@@ -45,6 +57,9 @@ defineScenarios('entries', {
     createDetailScenario('apply-pending', 'jun', 'busy'),
     createDetailScenario('apply-waitlisted', 'jun', 'full'),
     createDetailScenario('apply-approved-online', 'renji', 'online'),
+    createDetailScenario('apply-checked-in', 'ada', 'busy'),
+    createDetailScenario('apply-rejected', 'maximiliana', 'busy'),
+    createDetailScenario('apply-closed', 'ada', 'stress'),
     createDetailScenario('apply-options', 'renji', 'busy', pressButtons('entries.own.options')),
     createDetailScenario(
       'apply-withdraw',
@@ -55,33 +70,39 @@ defineScenarios('entries', {
     createDetailScenario('apply-password', 'ada', 'invite', pressApply),
     createDetailScenario('apply-profile-values', 'ada', 'ranked', pressApply),
     createDetailScenario('apply-not-eligible', 'otto', 'full', pressApply),
-    createDetailScenario('entrants', 'renji', 'busy', ({ page, t }) =>
-      page.getByRole('tab', { name: t('events.detail.tabs.players') }).click(),
-    ),
-    createParticipantsScenario('participants', {
-      states: ['content', 'empty', 'loading', 'error', 'offline'],
-    }),
+    createDetailScenario('entrants', 'renji', 'busy', openPlayersTab),
+    createDetailScenario('entrants-none', 'renji', 'ranked', openPlayersTab),
+    createParticipantsScenario('participants', { states: ALL_STATES }),
     createScenario('participants-full-size', 'stressOrganizer', 'stress', '/participants'),
     createScenario('participants-forbidden', 'renji', 'busy', '/participants'),
     createParticipantsScenario('participants-menu', {
       prepare: pressButtons('common.actions.more'),
     }),
     createParticipantsScenario('participants-actions', { prepare: pressButtons('Renji') }),
+    createParticipantsScenario('participants-closed', {
+      prepare: selectRadio('entries.filters.closed'),
+    }),
+    createParticipantsScenario('participants-no-match', {
+      prepare: fillField('entries.searchByName', 'Zoe'),
+    }),
+    createParticipantsScenario('participants-remove', {
+      prepare: pressButtons('Renji', 'entries.actions.remove'),
+    }),
     createParticipantsScenario('participants-block', {
       prepare: pressButtons('Renji', 'entries.actions.block'),
     }),
     createParticipantsScenario('participants-guests', {
-      prepare: async ({ page, t }) => {
-        await pressButtons('entries.guests.title')({ page, t });
-        await page.getByLabel(t('entries.guests.label')).fill('Hana\nLeo\n\nhana');
-        await page.getByRole('button', { name: t('entries.guests.action', { count: 3 }) }).click();
-      },
+      prepare: runSteps(
+        pressButtons('entries.guests.title'),
+        fillField('entries.guests.label', 'Hana\nLeo\n\nhana'),
+        pressButtons(['entries.guests.action', { count: 3 }]),
+      ),
     }),
     {
       name: 'blocked-users',
       user: (data) => data.users.mika,
       path: '/blocked-users',
-      states: ['content', 'empty', 'loading', 'error', 'offline'],
+      states: ALL_STATES,
     },
   ],
 });

@@ -1,6 +1,14 @@
-import { defineScenarios } from '../support';
+import {
+  ALL_STATES,
+  defineScenarios,
+  fillField,
+  pressButtons,
+  runSteps,
+  scrollToText,
+  selectRadio,
+  selectTab,
+} from '../support';
 
-const ALL_STATES = ['content', 'loading', 'empty', 'error', 'offline'];
 const PLAYER_NAMES = ['Renji', 'Ada', 'Tomo', 'Lu'];
 const LISTED_EVENTS = [
   {
@@ -68,6 +76,14 @@ async function seedEvents(factories) {
     visibility: 'invite',
     password: 'sesame',
   });
+  const cancelledEvent = await factories.createEvent(organizer, { title: 'Midweek Ladder' });
+  await organizer.api.post(`/events/${cancelledEvent.id}/cancel`);
+  const weekendEvent = await factories.createEvent(organizer, {
+    title: 'Weekend LAN',
+    gameTitle: 'Counter-Strike 2',
+    startAt: getEvening(12),
+    endAt: getEvening(14),
+  });
   const draft = await factories.createDraft(organizer, {
     title: 'Spring Kart Cup',
     gameTitle: 'Mario Kart 8 Deluxe',
@@ -76,7 +92,18 @@ async function seedEvents(factories) {
   await organizer.api.post('/templates', { ...event, name: 'Friday weekly' });
   await organizer.api.post('/templates', { ...meetup, name: 'Sunday meetup' });
   await organizer.api.post(`/events/${event.id}/organizers`, { userId: players[1].id });
-  return { organizer, visitor, player: players[0], event, fullEvent, inviteOnlyEvent, draft };
+  return {
+    organizer,
+    visitor,
+    player: players[0],
+    event,
+    fullEvent,
+    inviteOnlyEvent,
+    pastEvent,
+    cancelledEvent,
+    weekendEvent,
+    draft,
+  };
 }
 
 const getOrganizer = (data) => data.organizer;
@@ -85,29 +112,61 @@ const getVisitor = (data) => data.visitor;
 const getEventPath = (data) => `/e/${data.event.id}`;
 const getOrganizersPath = (data) => `${getEventPath(data)}/organizers`;
 
-/** Returns a `prepare` step that presses the buttons with the translation `keys` in turn. */
-const pressButtons =
-  (...keys) =>
-  async ({ page, t }) => {
-    for (const key of keys) {
-      await page.getByRole('button', { name: t(key) }).click();
-    }
-  };
-
-const selectTab =
-  (key) =>
-  ({ page, t }) =>
-    page.getByRole('tab', { name: t(key) }).click();
-
 const createDetailScenario = (name, user, prepare) => ({ name, user, path: getEventPath, prepare });
+
+const createEventScenario = (name, user, eventName) => ({
+  name,
+  user,
+  path: (data) => `/e/${data[eventName].id}`,
+  states: ['content'],
+});
+
+const createActionScenario = (name, ...steps) =>
+  createDetailScenario(name, getOrganizer, runSteps(pressButtons('common.actions.more'), ...steps));
+
+const createOrganizersScenario = (name, prepare) => ({
+  name,
+  user: getOrganizer,
+  path: getOrganizersPath,
+  prepare,
+});
+
+const createSearchScenario = (name, prepare) => ({
+  name,
+  user: getVisitor,
+  path: '/search',
+  prepare,
+});
+
+const selectFilters = runSteps(
+  pressButtons('search.datePresets.week', 'search.filters.title'),
+  selectRadio('events.solo'),
+  selectRadio('PlayStation'),
+);
 
 defineScenarios('events', {
   seed: seedEvents,
   scenarios: [
     { name: 'home', user: getPlayer, path: '/', states: ALL_STATES },
+    {
+      name: 'home-nothing-ongoing',
+      user: getPlayer,
+      path: '/',
+      prepare: selectTab('events.home.tabs.ongoing'),
+    },
     { name: 'hosting', user: getOrganizer, path: '/my-events', states: ALL_STATES },
-    { name: 'joined', user: getPlayer, path: '/my-events?relation=joined', states: ALL_STATES },
-    { name: 'drafts', user: getOrganizer, path: '/my-events?relation=drafts', states: ALL_STATES },
+    {
+      name: 'joined',
+      user: getPlayer,
+      path: '/my-events?relation=joined',
+      states: ['content', 'empty'],
+    },
+    {
+      name: 'drafts',
+      user: getOrganizer,
+      path: '/my-events?relation=drafts',
+      states: ['content', 'empty'],
+    },
     {
       name: 'accept-invitation',
       user: getVisitor,
@@ -115,84 +174,68 @@ defineScenarios('events', {
       prepare: pressButtons('events.invitation.title'),
     },
     createDetailScenario('detail', getVisitor),
-    createDetailScenario('detail-entrant', getPlayer, ({ page, t }) =>
-      page.getByText(t('events.organizers.coOrganizer')).scrollIntoViewIfNeeded(),
+    createDetailScenario(
+      'detail-entrant',
+      getPlayer,
+      scrollToText('events.organizers.coOrganizer'),
     ),
     createDetailScenario('detail-rules', getVisitor, selectTab('events.detail.tabs.rules')),
     createDetailScenario('detail-share', getVisitor, pressButtons('common.actions.share')),
     createDetailScenario('detail-streams', getVisitor, pressButtons('events.detail.watchLive')),
-    createDetailScenario('stream', getVisitor, async (context) => {
-      await pressButtons('events.detail.watchLive')(context);
-      await context.page.getByRole('dialog').getByText('stream.example.com').first().click();
-      await context.page.getByTestId('web-view').waitFor();
-    }),
-    createDetailScenario('actions', getOrganizer, pressButtons('common.actions.more')),
     createDetailScenario(
-      'cancel',
-      getOrganizer,
-      pressButtons('common.actions.more', 'events.confirmations.cancel.action'),
+      'stream',
+      getVisitor,
+      pressButtons('events.detail.watchLive', /stream\.example\.com/),
     ),
-    createDetailScenario(
-      'save-template',
-      getOrganizer,
-      pressButtons('common.actions.more', 'events.actions.saveTemplate'),
+    createEventScenario('detail-full', getOrganizer, 'fullEvent'),
+    createEventScenario('detail-invite-only', getVisitor, 'inviteOnlyEvent'),
+    createEventScenario('detail-several-days', getVisitor, 'weekendEvent'),
+    createEventScenario('detail-draft', getOrganizer, 'draft'),
+    createEventScenario('detail-completed', getVisitor, 'pastEvent'),
+    createEventScenario('detail-cancelled', getVisitor, 'cancelledEvent'),
+    createEventScenario('detail-not-found', getVisitor, 'draft'),
+    createActionScenario('actions'),
+    createActionScenario('cancel', pressButtons('events.confirmations.cancel.action')),
+    createActionScenario('complete', pressButtons('events.confirmations.complete.action')),
+    createActionScenario('delete', pressButtons('events.confirmations.delete.action')),
+    createActionScenario('stop-series', pressButtons('events.confirmations.stopSeries.action')),
+    createActionScenario('save-template', pressButtons('events.actions.saveTemplate')),
+    createActionScenario(
+      'save-template-name-taken',
+      pressButtons('events.actions.saveTemplate'),
+      fillField('events.templates.name', 'Friday weekly'),
+      pressButtons('common.actions.save'),
     ),
-    {
-      name: 'detail-full',
-      user: getOrganizer,
-      path: (data) => `/e/${data.fullEvent.id}`,
-      states: ['content'],
-    },
-    {
-      name: 'detail-invite-only',
-      user: getVisitor,
-      path: (data) => `/e/${data.inviteOnlyEvent.id}`,
-      states: ['content'],
-    },
-    {
-      name: 'detail-not-found',
-      user: getVisitor,
-      path: (data) => `/e/${data.draft.id}`,
-      states: ['content'],
-    },
     { name: 'templates', user: getOrganizer, path: '/templates', states: ALL_STATES },
     {
       name: 'templates-delete',
       user: getOrganizer,
       path: '/templates',
-      prepare: ({ page, t }) =>
-        page
-          .getByRole('button', { name: t('events.templates.delete', { name: 'Friday weekly' }) })
-          .click(),
+      prepare: pressButtons(['events.templates.delete', { name: 'Friday weekly' }]),
     },
-    {
-      name: 'organizers-pick',
-      user: getOrganizer,
-      path: getOrganizersPath,
-      prepare: pressButtons('events.organizers.pick'),
-    },
-    { name: 'organizers', user: getOrganizer, path: getOrganizersPath },
-    {
-      name: 'organizers-code',
-      user: getOrganizer,
-      path: getOrganizersPath,
-      prepare: pressButtons('events.organizers.invite'),
-    },
-    { name: 'search', user: getVisitor, path: '/search', states: ALL_STATES },
-    {
-      name: 'search-filters',
-      user: getVisitor,
-      path: '/search',
-      prepare: pressButtons('search.datePresets.week', 'search.filters.title'),
-    },
-    {
-      name: 'search-no-results',
-      user: getVisitor,
-      path: '/search',
-      prepare: async ({ page, t }) => {
-        await page.getByRole('searchbox').fill('Quidditch');
-        await page.getByText(t('search.noResults.title')).waitFor();
-      },
-    },
+    createOrganizersScenario('organizers'),
+    createOrganizersScenario('organizers-code', pressButtons('events.organizers.invite')),
+    createOrganizersScenario('organizers-pick', pressButtons('events.organizers.pick')),
+    createOrganizersScenario(
+      'organizers-add',
+      runSteps(pressButtons('events.organizers.pick'), selectRadio('Renji')),
+    ),
+    createOrganizersScenario(
+      'organizers-remove',
+      pressButtons(['events.organizers.remove', { name: 'Ada' }]),
+    ),
+    { ...createSearchScenario('search'), states: ALL_STATES },
+    createSearchScenario(
+      'search-filters',
+      pressButtons('search.datePresets.week', 'search.filters.title'),
+    ),
+    createSearchScenario(
+      'search-filtered',
+      runSteps(selectFilters, pressButtons('search.filters.show')),
+    ),
+    createSearchScenario('search-no-results', async ({ page, t }) => {
+      await page.getByRole('searchbox').fill('Quidditch');
+      await page.getByText(t('search.noResults.title')).waitFor();
+    }),
   ],
 });

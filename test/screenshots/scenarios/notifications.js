@@ -1,5 +1,5 @@
 import { goOffline } from '../../e2e/support';
-import { defineScenarios } from '../support';
+import { ALL_STATES, defineScenarios, pressButtons, runSteps } from '../support';
 
 defineScenarios('notifications', {
   seed: async (factories) => {
@@ -27,16 +27,13 @@ defineScenarios('notifications', {
       name: 'inbox',
       user: (data) => data.player,
       path: '/notifications',
-      states: ['content', 'loading', 'empty', 'error', 'offline'],
+      states: ALL_STATES,
     },
     {
       name: 'inbox-not-cached',
       user: (data) => data.player,
       path: '/',
-      prepare: async ({ page, t }) => {
-        await goOffline(page);
-        await page.getByRole('button', { name: t('notifications.title') }).click();
-      },
+      prepare: runSteps(({ page }) => goOffline(page), pressButtons('notifications.title')),
     },
   ],
 });

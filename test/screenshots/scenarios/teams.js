@@ -1,5 +1,5 @@
-import { defineScenarios } from '../support';
-import { createEntrants, pressButtons } from '../support/entrants';
+import { ALL_STATES, defineScenarios, pressButtons, runSteps, selectTab } from '../support';
+import { createEntrants } from '../support/entrants';
 
 async function seedTeams(factories) {
   const users = await createEntrants(factories);
@@ -27,31 +27,32 @@ const createScenario = (name, userName, options) => ({
   ...options,
 });
 
-const pressTeamOptions =
-  (...keys) =>
-  async ({ page, t }) => {
-    await page
-      .getByRole('button', { name: t('teams.options', { teamName: 'Night Owls' }) })
-      .click();
-    await pressButtons(...keys)({ page, t });
-  };
+const getEventPath = (data) => `/e/${data.event.id}`;
+
+const pressTeamOptions = (...names) =>
+  pressButtons(['teams.options', { teamName: 'Night Owls' }], ...names);
 
 defineScenarios('teams', {
   seed: seedTeams,
   scenarios: [
-    createScenario('organizer', 'mika', {
-      states: ['content', 'empty', 'loading', 'error', 'offline'],
-    }),
+    createScenario('organizer', 'mika', { states: ALL_STATES }),
     createScenario('captain', 'renji', { states: ['content'] }),
     createScenario('options', 'renji', { prepare: pressTeamOptions() }),
     createScenario('rename', 'renji', { prepare: pressTeamOptions('teams.rename') }),
     createScenario('leave', 'renji', { prepare: pressTeamOptions('teams.leave.action') }),
     createScenario('create', 'mika', { prepare: pressButtons('teams.create.title') }),
     createScenario('choice', 'jun', { prepare: pressButtons('teams.choice.open') }),
-    createScenario('assign', 'mika', {
-      prepare: ({ page, t }) =>
-        page.getByRole('button', { name: t('teams.assign.actionName', { name: 'Jun' }) }).click(),
+    createScenario('choice-join', 'jun', {
+      prepare: runSteps(pressButtons('teams.choice.open'), selectTab('teams.choice.joinCode.tab')),
     }),
-    createScenario('apply', 'jun', { path: (data) => `/e/${data.event.id}`, states: ['content'] }),
+    createScenario('assign', 'mika', {
+      prepare: pressButtons(['teams.assign.actionName', { name: 'Jun' }]),
+    }),
+    createScenario('apply', 'jun', { path: getEventPath, states: ['content'] }),
+    createScenario('apply-incomplete', 'renji', { path: getEventPath, states: ['content'] }),
+    createScenario('entrants', 'tomo', {
+      path: getEventPath,
+      prepare: selectTab('events.detail.tabs.players'),
+    }),
   ],
 });

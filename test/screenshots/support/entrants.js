@@ -30,13 +30,3 @@ export async function createBusyEvent(factories, users) {
   await mika.api.post(`/events/${event.id}/check-ins`, { entryId: entries[1].id });
   return { event, entries };
 }
-
-/** Returns a `prepare` function that presses the buttons with the translations of `keys`. */
-export const pressButtons =
-  (...keys) =>
-  async ({ page, t }) => {
-    for (const key of keys) {
-      const name = t(key, { defaultValue: key });
-      await page.getByRole('button', { name, exact: true }).last().click();
-    }
-  };
