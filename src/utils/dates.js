@@ -25,6 +25,10 @@ const formatDay = (value, timeZone, patternKey) => {
 /** "15 Jan" */
 export const formatShortDate = (value, timeZone) => formatDay(value, timeZone, 'short');
 
+/** "15 Jan" in any year, where the context implies it. */
+export const formatDayAndMonth = (value) =>
+  moment(value).format(i18n.t('common.datePatterns.short.thisYear'));
+
 /** "Fri 15 Jan" */
 export const formatDate = (value, timeZone) => formatDay(value, timeZone, 'medium');
 
@@ -56,8 +60,8 @@ export const formatDateRange = (start, end, timeZone) =>
         times: formatTimeRange(start, end, timeZone),
       })
     : i18n.t('common.multiDayRange', {
-        start: formatDateTime(start, timeZone),
-        end: formatDateTime(end, timeZone),
+        start: capitalizeText(formatDateTime(start, timeZone)),
+        end: capitalizeText(formatDateTime(end, timeZone)),
       });
 
 /** "2 minutes ago" */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Button, FieldFrame, Screen, SegmentedControl } from '../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { LANGUAGES } from '../../../i18n';
 import { languageSelected } from '../../../store/preferencesSlice';
 import ProfileForm from '../components/ProfileForm';
@@ -21,7 +22,14 @@ const ProfileSetupScreen = () => {
       title={t('auth.profile.title')}
       subtitle={user.email}
       leading="none"
-      actions={<Button variant="text" label={t('auth.profile.signOut')} onPress={signOut} />}
+      actions={
+        <Button
+          variant="text"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          label={t('auth.profile.signOut')}
+          onPress={signOut}
+        />
+      }
       isScrollable
       footer={
         <Button label={t('auth.profile.continue')} isLoading={isSaving} onPress={saveProfile} />

@@ -13,6 +13,7 @@ import {
   Screen,
   Stack,
   Text,
+  useIsNarrowScreen,
   Wordmark,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -25,6 +26,7 @@ const normalizeEmail = (text) => text.normalize('NFKC').trim();
 
 const SignInScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const form = useForm({ defaultValues: { email: '' } });
   const providerName = useGetSignInOptionsQuery().data?.providerName;
   const provider = useProviderSignIn();
@@ -44,7 +46,7 @@ const SignInScreen = ({ navigation }) => {
   return (
     <Screen header={null} isScrollable contentStyle={styles.content}>
       <Stack align="center">
-        <Logo size={80} />
+        <Logo size={isNarrow ? 56 : 80} />
         <Stack gap="xs" align="center">
           <Wordmark />
           <Text color="textSecondary" align="center">

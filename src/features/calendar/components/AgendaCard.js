@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Fill, Icon, Row, Stack, Text } from '../../../components';
+import { Card, Fill, Icon, Row, Stack, Text, useIsLargeText } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatDate, formatDateRange, formatTimeRange } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -22,6 +22,7 @@ const AgendaCard = ({ event, day, overlappingEvents }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const hasOverlap = overlappingEvents.length > 0;
   const location = event.isOnsite ? event.venue : t('calendar.online');
 
@@ -32,7 +33,7 @@ const AgendaCard = ({ event, day, overlappingEvents }) => {
       style={hasOverlap && styles.overlappingCard}
     >
       <Row gap="md" align="stretch" style={styles.body}>
-        <EventCover event={event} size={COVER_SIZE} />
+        {!isLargeText && <EventCover event={event} size={COVER_SIZE} />}
         <Fill>
           <Stack gap="xxs">
             <Row justify="space-between" wrap gap="xs">
@@ -46,10 +47,14 @@ const AgendaCard = ({ event, day, overlappingEvents }) => {
               {/* Without pendingCount, an organizer's badge also shows their own entry. */}
               <EventStatusBadge event={{ ...event, pendingCount: null }} />
             </Row>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
               {event.title}
             </Text>
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="bodySmall"
+              color="textSecondary"
+              numberOfLines={isLargeText ? undefined : 1}
+            >
               {joinDetails([event.gameTitle, location])}
             </Text>
           </Stack>

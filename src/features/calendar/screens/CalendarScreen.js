@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryState, Screen, SkeletonList } from '../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import ReminderBanner from '../../notifications/components/ReminderBanner';
 import Agenda from '../components/Agenda';
 import MonthView from '../components/MonthView';
@@ -20,7 +21,12 @@ const CalendarScreen = () => {
   const hasFailed = query.isError && query.currentData === undefined;
 
   const todayButton = selectedDay !== today && (
-    <Button variant="text" label={t('calendar.today')} onPress={() => setChosenDay(null)} />
+    <Button
+      variant="text"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      label={t('calendar.today')}
+      onPress={() => setChosenDay(null)}
+    />
   );
 
   return (

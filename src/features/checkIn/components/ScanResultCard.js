@@ -1,10 +1,25 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Fill, Icon, IconTile, Row, Text } from '../../../components';
-import { radii, sizes, spacing, useTheme } from '../../../theme';
+import {
+  Button,
+  Card,
+  Fill,
+  Icon,
+  IconTile,
+  Row,
+  Text,
+  useIsLargeText,
+  useIsNarrowScreen,
+} from '../../../components';
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { getEntrantName } from '../../entries/labels';
+
+// The card does not scroll, so larger text would cover the camera's view.
+const OutcomeText = (textProps) => (
+  <Text color="black" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} {...textProps} />
+);
 
 const ScanPrompt = ({ isSending }) => {
   const { t } = useTranslation();
@@ -31,30 +46,32 @@ const ScanResultCard = ({ scan, onUndo, onRetry }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
+  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   if (!scan?.outcome) {
     return <ScanPrompt isSending={Boolean(scan)} />;
   }
   const { tone, icon, title, detail, entry, canUndo, canRetry } = scan.outcome;
+  const hasAction = canUndo || canRetry;
+  const hasRoomForIcon = !hasAction || !(isNarrow || isLargeText);
 
   return (
     <Row gap="md" style={[styles.card, { backgroundColor: colors[tone] }]}>
-      <View style={[styles.icon, { backgroundColor: colors.black }]}>
-        <Icon name={icon} size={28} color={tone} />
-      </View>
+      {hasRoomForIcon && (
+        <View style={[styles.icon, { backgroundColor: colors.black }]}>
+          <Icon name={icon} size={28} color={tone} />
+        </View>
+      )}
       <Fill role="alert">
-        <Text variant="heading" color="black">
-          {title}
-        </Text>
+        <OutcomeText variant="heading">{title}</OutcomeText>
         {entry && (
-          <Text variant="bodyStrong" color="black" numberOfLines={2}>
+          <OutcomeText variant="bodyStrong" numberOfLines={2}>
             {joinDetails([getEntrantName(entry), entry.teamName])}
-          </Text>
+          </OutcomeText>
         )}
-        <Text variant="bodySmall" color="black">
-          {detail}
-        </Text>
+        <OutcomeText variant="bodySmall">{detail}</OutcomeText>
       </Fill>
-      {(canUndo || canRetry) && (
+      {hasAction && (
         <Button
           variant="secondary"
           size="small"

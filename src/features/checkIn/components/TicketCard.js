@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
-import { Avatar, Card, Row, SkeletonBlock, Stack, Text } from '../../../components';
-import { useStyles, useTheme } from '../../../theme';
+import { Avatar, Card, Row, SkeletonBlock, Stack, Text, useIsLargeText } from '../../../components';
+import { MAX_BAR_FONT_SCALE, useStyles, useTheme } from '../../../theme';
 import EntryStatusBadge from '../../entries/components/EntryStatusBadge';
 import EventCover from '../../events/components/EventCover';
 import TicketDetails from './TicketDetails';
@@ -13,7 +13,7 @@ const CODE_SIZE = 184;
 const CODE_PADDING = 24;
 const COVER_HEIGHT = 132;
 const COVER_ICON_SIZE = 128;
-// In a shorter window the details follow the code, so that it can be scanned without scrolling.
+// In a shorter window, or with large text, the code comes first, so that it needs no scrolling.
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 export const TicketCardSkeleton = () => {
@@ -36,7 +36,8 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isCodeFirst = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || isLargeText;
   const details = <TicketDetails event={event} checkInOpensAt={checkInOpensAt} />;
 
   const code = (
@@ -77,17 +78,22 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
       <EventCover
         event={event}
         iconSize={COVER_ICON_SIZE}
-        style={[styles.cover, isWindowTall && styles.tallCover]}
+        style={[styles.cover, !isCodeFirst && styles.tallCover]}
       >
-        <Text variant="label" color="onCover">
+        <Text variant="label" color="onCover" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {event.gameTitle}
         </Text>
-        <Text role="heading" variant="heading" color="onCover">
+        <Text
+          role="heading"
+          variant="heading"
+          color="onCover"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {event.title}
         </Text>
       </EventCover>
       <Stack gap="lg" style={styles.body}>
-        {isWindowTall ? details : code}
+        {isCodeFirst ? code : details}
         <Svg aria-hidden width="100%" height={2}>
           <Line
             x2="100%"
@@ -98,7 +104,7 @@ const TicketCard = ({ ticket: { entry, event, checkInOpensAt } }) => {
             strokeDasharray="6"
           />
         </Svg>
-        {isWindowTall ? code : details}
+        {isCodeFirst ? details : code}
       </Stack>
     </Card>
   );

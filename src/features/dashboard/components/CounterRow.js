@@ -10,7 +10,7 @@ const CounterRow = ({ eventId, counters }) => {
   const navigation = useNavigation();
 
   return (
-    <Row>
+    <Row wrap>
       {Object.entries(FILTERS_BY_COUNTER).map(([counterName, filter]) => (
         <StatTile
           key={counterName}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Fill, Row, Stack, StatusBadge, Text, TrendChart } from '../../../components';
-import { formatShortDate } from '../../../utils/dates';
+import { formatDayAndMonth } from '../../../utils/dates';
 
 /** `trend` has the running total of at least two days. */
 const EntryTrendCard = ({ trend, today }) => {
@@ -10,7 +10,7 @@ const EntryTrendCard = ({ trend, today }) => {
   const todayCount = lastPoint.date === today ? lastPoint.count - trend[trend.length - 2].count : 0;
   const labelledPoints = [trend[0], trend[Math.floor((trend.length - 1) / 2)], lastPoint];
   const labels = labelledPoints.map(({ date }) =>
-    date === today ? t('dashboard.trend.today') : formatShortDate(date),
+    date === today ? t('dashboard.trend.today') : formatDayAndMonth(date),
   );
 
   return (

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconTile, Row, StatusBadge, Text } from '../../../components';
+import { Card, IconTile, Row, StatusBadge, Text, useIsLargeText } from '../../../components';
 import { spacing } from '../../../theme';
 import { isTableFormat } from '../../bracket/rounds';
 
@@ -18,6 +18,7 @@ const getFormatShortcut = (format) => {
 const ShortcutRow = ({ event, dashboard }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const shortcuts = [
     { name: 'checkIn', icon: 'qrcode-scan', routeName: 'CheckIn' },
     { name: 'players', icon: 'account-group', routeName: 'Participants' },
@@ -38,7 +39,7 @@ const ShortcutRow = ({ event, dashboard }) => {
         label={badgeCount ? t('dashboard.openReports', { total: badgeCount }) : title}
         isPadded={false}
         onPress={() => navigation.navigate(routeName, { eventId: event.id })}
-        style={styles.shortcut}
+        style={[styles.shortcut, isLargeText && styles.halfWidth]}
       >
         <IconTile icon={icon} />
         <Text variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
@@ -49,17 +50,23 @@ const ShortcutRow = ({ event, dashboard }) => {
     );
   };
 
-  return <Row align="stretch">{shortcuts.map(renderShortcut)}</Row>;
+  return (
+    <Row align="stretch" wrap={isLargeText}>
+      {shortcuts.map(renderShortcut)}
+    </Row>
+  );
 };
 
 const styles = StyleSheet.create({
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.md,
   },
+  halfWidth: { flexBasis: '40%' },
   badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });
 

@@ -13,7 +13,7 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import { spacing } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../theme';
 import { LAST_STEP_INDEX, STEPS } from '../steps';
 import useWizard from '../useWizard';
 import BasicsStep from './steps/BasicsStep';
@@ -81,6 +81,7 @@ const Wizard = ({ inheritsPassword = false, ...wizardOptions }) => {
         actions={
           <Button
             variant="text"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             label={saveLabel}
             isLoading={runningSubmission?.shouldPublish === false}
             disabled={Boolean(runningSubmission)}

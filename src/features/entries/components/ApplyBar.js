@@ -1,7 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Fill, Row } from '../../../components';
+import { Button, Row } from '../../../components';
 import { acceptsApplications, isEventOrganizer } from '../../events/eventRules';
 import useApplication from '../useApplication';
 import ApplicationPrompts from './apply/ApplicationPrompts';
@@ -20,27 +21,30 @@ const ApplyBar = ({ event }) => {
       {event.myEntry && <OwnEntryPanel event={event} />}
       {!event.myEntry && !isOrganizer && <ApplyButton event={event} application={application} />}
       {isOrganizer && (
-        <Row>
+        <Row wrap>
           {!event.myEntry && acceptsApplications(event) && (
             <Button
               variant="secondary"
               label={t('entries.apply.asOrganizer')}
               isLoading={application.isLoading}
               onPress={application.startApplication}
+              style={styles.secondaryButton}
             />
           )}
-          <Fill>
-            <Button
-              icon="view-dashboard-outline"
-              label={t('dashboard.title')}
-              onPress={() => navigation.navigate('Dashboard', { eventId: event.id }, { pop: true })}
-            />
-          </Fill>
+
+          <Button
+            icon="view-dashboard-outline"
+            label={t('dashboard.title')}
+            onPress={() => navigation.navigate('Dashboard', { eventId: event.id }, { pop: true })}
+            style={styles.mainButton}
+          />
         </Row>
       )}
       <ApplicationPrompts application={application} />
     </>
   );
 };
+
+const styles = StyleSheet.create({ secondaryButton: { flexGrow: 1 }, mainButton: { flexGrow: 2 } });
 
 export default ApplyBar;

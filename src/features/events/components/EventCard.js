@@ -10,6 +10,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsLargeText,
   useIsNarrowScreen,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -26,6 +27,7 @@ const COMPACT_COVER_SIZE = 64;
 const EventCard = ({ event, onPress, trailing }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsNarrowScreen() || Boolean(trailing);
   const title = getEventTitle(event);
   const date = event.startAt ? formatDateTime(event.startAt) : t('events.card.noDate');
@@ -43,7 +45,9 @@ const EventCard = ({ event, onPress, trailing }) => {
         onPress={onPress ?? openDetail}
         style={[styles.content, Boolean(trailing) && styles.contentBeforeTrailing]}
       >
-        <EventCover event={event} size={isCompact ? COMPACT_COVER_SIZE : COVER_SIZE} />
+        {!isLargeText && (
+          <EventCover event={event} size={isCompact ? COMPACT_COVER_SIZE : COVER_SIZE} />
+        )}
         <Fill style={styles.texts}>
           <Row gap="xs" justify="space-between" wrap>
             <Text variant="captionStrong" color="brandText">
@@ -51,10 +55,10 @@ const EventCard = ({ event, onPress, trailing }) => {
             </Text>
             <EventStatusBadge event={event} />
           </Row>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? undefined : 1}>
             {details}
           </Text>
           {hasCapacity && (

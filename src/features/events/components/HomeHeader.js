@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Fill, Row, Text, Touchable } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../../theme';
 import useCurrentUser from '../../auth/useCurrentUser';
 import MessagesButton from '../../messages/components/MessagesButton';
 import useUnreadMessageCount from '../../messages/useUnreadMessageCount';
@@ -25,10 +25,15 @@ const HomeHeader = () => {
   return (
     <Row style={styles.header}>
       <Fill>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t(`events.home.greetings.${getDayPeriod(new Date().getHours())}`)}
         </Text>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {user.displayName}
         </Text>
       </Fill>
@@ -46,7 +51,11 @@ const HomeHeader = () => {
 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  header: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
 });
 
 export default HomeHeader;

@@ -40,7 +40,14 @@ const InviteOrganizerModal = ({ event, invitation, isVisible, onClose }) => {
       }
     >
       <Card isHighlighted>
-        <Text selectable variant="display" align="center" style={styles.code}>
+        <Text
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          variant="display"
+          align="center"
+          style={styles.code}
+        >
           {code}
         </Text>
       </Card>

@@ -23,15 +23,13 @@ const Organizers = ({ event, title }) => {
   const { item: selectedUser, isOpen: isConfirming, selectItem, closeSelection } = useSelection();
   const [removeOrganizer, { isLoading }] = useAction(useRemoveOrganizerMutation);
 
-  const describeRemoval = (user) =>
-    user?.id === currentUser.id
-      ? t('events.organizers.leave')
-      : t('events.organizers.remove', { name: user?.displayName });
+  const getRemovalKind = (user) => (user?.id === currentUser.id ? 'leave' : 'remove');
+  const removalKind = getRemovalKind(selectedUser);
 
   const confirmRemoval = async () => {
     const { error } = await removeOrganizer({ eventId: event.id, userId: selectedUser.id });
     closeSelection();
-    if (!error && selectedUser.id === currentUser.id) {
+    if (!error && removalKind === 'leave') {
       navigation.popToTop();
     }
   };
@@ -39,7 +37,7 @@ const Organizers = ({ event, title }) => {
   const renderRemoveButton = (user) => (
     <IconButton
       icon="account-remove-outline"
-      label={describeRemoval(user)}
+      label={t(`events.organizers.${getRemovalKind(user)}`, { name: user.displayName })}
       onPress={() => selectItem(user)}
     />
   );
@@ -64,9 +62,11 @@ const Organizers = ({ event, title }) => {
         isVisible={isConfirming}
         isDestructive
         icon="account-remove-outline"
-        title={describeRemoval(selectedUser)}
+        title={t(`events.organizers.${removalKind}Title`, { name: selectedUser?.displayName })}
         message={t('events.organizers.removeMessage')}
-        confirmLabel={t('common.actions.remove')}
+        confirmLabel={t(
+          removalKind === 'leave' ? 'events.organizers.leave' : 'common.actions.remove',
+        )}
         isLoading={isLoading}
         onConfirm={confirmRemoval}
         onClose={closeSelection}

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,7 +7,6 @@ import {
   ChipGroup,
   DateTimeField,
   FieldFrame,
-  Fill,
   Row,
 } from '../../../components';
 import useCatalog from '../../events/useCatalog';
@@ -46,17 +46,17 @@ const FilterModal = ({ filters, game, onChange, isVisible, onClose }) => {
       onClose={onClose}
       title={t('search.filters.title')}
       footer={
-        <Row gap="md">
+        <Row wrap>
           {countFilters(filters) > 0 && (
             <Button
-              variant="text"
+              variant="secondary"
+              style={styles.clearButton}
               label={t('search.filters.clear')}
               onPress={() => onChange(EMPTY_FILTERS)}
             />
           )}
-          <Fill>
-            <Button label={t('search.filters.show')} onPress={onClose} />
-          </Fill>
+
+          <Button label={t('search.filters.show')} onPress={onClose} style={styles.mainButton} />
         </Row>
       }
     >
@@ -86,5 +86,7 @@ const FilterModal = ({ filters, game, onChange, isVisible, onClose }) => {
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({ clearButton: { flexGrow: 1 }, mainButton: { flexGrow: 2 } });
 
 export default FilterModal;

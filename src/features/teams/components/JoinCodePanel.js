@@ -28,7 +28,13 @@ const JoinCodePanel = ({ event, team }) => {
         <Text variant="caption" color="textSecondary">
           {t('teams.joinCode')}
         </Text>
-        <Text variant="heading" selectable style={styles.code}>
+        <Text
+          variant="heading"
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.code}
+        >
           {joinCode}
         </Text>
       </Fill>

@@ -29,7 +29,7 @@ const TeamCard = ({ team, teamSize, badge, trailing, onPressMember, children }) 
           <Text role="heading" variant="subheading" numberOfLines={2}>
             {team.name}
           </Text>
-          <Row wrap gap={null} style={styles.details}>
+          <Row wrap gap="xs" style={styles.details}>
             <Text variant="caption" color={team.isComplete ? 'textSecondary' : 'warning'}>
               {t('teams.memberCount', { memberCount: team.members.length, teamSize })}
             </Text>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Text } from '../../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import {
   acceptsApplications,
   isEventActive,
@@ -28,7 +29,12 @@ const ApplyButton = ({ event, application }) => {
   return (
     <>
       {Boolean(hintName) && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {t(`entries.apply.hints.${hintName}`, { teamSize: event.teamSize })}
         </Text>
       )}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Fill, IconButton, IconTile, Row, Text } from '../../../../components';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import SelfCheckInButton from '../../../checkIn/components/SelfCheckInButton';
 import useTicket from '../../../checkIn/useTicket';
 import { acceptsApplications, isEventActive, isTeamEvent } from '../../../events/eventRules';
@@ -62,8 +63,10 @@ const OwnEntryPanel = ({ event }) => {
       <Row gap="md">
         <IconTile icon={icon} tone={tone} />
         <Fill role="status">
-          <Text variant="bodyStrong">{label}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {label}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {detail}
           </Text>
         </Fill>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Row, StatusBadge, Text } from '../../../../components';
+import { Row, StatusBadge, Text, useIsNarrowScreen } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { getEventTitle } from '../../labels';
 import EventCover from '../EventCover';
@@ -15,6 +15,7 @@ const DetailCover = ({ event }) => {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const title = getEventTitle(event);
+  const isTitleCompact = useIsNarrowScreen() || title.length > MAX_DISPLAY_TITLE_LENGTH;
   const isPreview = event.role === 'preview';
   const labels = [
     event.gameTitle,
@@ -36,11 +37,7 @@ const DetailCover = ({ event }) => {
           <StatusBadge key={label} tone="cover" label={label} />
         ))}
       </Row>
-      <Text
-        role="heading"
-        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-        color="onCover"
-      >
+      <Text role="heading" variant={isTitleCompact ? 'title' : 'display'} color="onCover">
         {title}
       </Text>
     </EventCover>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionSheet, BackButton, Fill, IconButton, Row, Text } from '../../../../components';
-import { useStyles } from '../../../../theme';
+import { MAX_BAR_FONT_SCALE, useStyles } from '../../../../theme';
 import { isEventOrganizer } from '../../eventRules';
 import { getEventTitle } from '../../labels';
 import useShareEvent from '../../useShareEvent';
@@ -38,7 +38,7 @@ const DetailTopBar = ({ event, isCollapsed }) => {
       <BackButton variant={variant} />
       <Fill style={styles.title}>
         {isCollapsed && (
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {getEventTitle(event)}
           </Text>
         )}

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import useDownload from '../../../../api/useDownload';
-import { ActionSheet, Button, Row } from '../../../../components';
+import { ActionSheet, Button, Row, useFontScale } from '../../../../components';
 import useOpenUrl from '../../../../services/useOpenUrl';
 import { useCreateCalendarLinkMutation } from '../../../calendar/api';
 import useRoomAction from '../../../messages/useRoomAction';
 import { isEventActive } from '../../eventRules';
-import { getHttpsHost } from '../../urls';
+
+const MIN_BUTTON_WIDTH = 140;
 
 const LinkButtons = ({ event }) => {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ const LinkButtons = ({ event }) => {
   const [isChoosingStream, setIsChoosingStream] = useState(false);
   const { streamUrls, chatServerUrl } = event;
   const roomAction = useRoomAction(event);
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
 
   const openStream = (url) => navigation.navigate('Stream', { url });
 
@@ -51,7 +52,7 @@ const LinkButtons = ({ event }) => {
             key={button.icon}
             variant="secondary"
             size="small"
-            style={styles.button}
+            style={buttonStyle}
             {...button}
           />
         ))}
@@ -60,7 +61,7 @@ const LinkButtons = ({ event }) => {
           onClose={() => setIsChoosingStream(false)}
           title={t('events.detail.watchLive')}
           actions={streamUrls.map((url, index) => ({
-            label: t('events.detail.stream', { number: index + 1, host: getHttpsHost(url) }),
+            label: t('events.detail.stream', { number: index + 1 }),
             description: url,
             icon: 'play-circle-outline',
             onPress: () => openStream(url),
@@ -70,9 +71,5 @@ const LinkButtons = ({ event }) => {
     )
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 140 },
-});
 
 export default LinkButtons;

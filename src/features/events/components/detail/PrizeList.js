@@ -1,18 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, Row, SectionHeader, Stack, Text } from '../../../../components';
+import { Card, Icon, Row, SectionHeader, Stack, Text, useFontScale } from '../../../../components';
 import { getMedalColor, spacing, useTheme } from '../../../../theme';
 import { isPlacingPrize } from '../../labels';
+
+const MIN_PRIZE_WIDTH = 88;
 
 const PrizeList = ({ event }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const prizeStyle = [styles.prize, { flexBasis: MIN_PRIZE_WIDTH * useFontScale() }];
 
   const renderPrize = (reward, index) => {
     const isForPlacing = isPlacingPrize(event.format, index);
     return (
-      <Card key={index} accessible style={styles.prize}>
+      <Card key={index} accessible style={prizeStyle}>
         <Icon
           name={isForPlacing ? 'trophy' : 'gift-outline'}
           size={24}
@@ -40,7 +43,7 @@ const PrizeList = ({ event }) => {
 };
 
 const styles = StyleSheet.create({
-  prize: { flexGrow: 1, flexBasis: 88, padding: spacing.md },
+  prize: { flexGrow: 1, padding: spacing.md },
   icon: { marginBottom: spacing.xs },
 });
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionHeader, Stack, Text } from '../../../../components';
-import { joinDetails } from '../../../../utils/text';
 import { FORMAT_ICONS } from '../../formats';
 import { formatPlatform, formatRegion } from '../../labels';
 
@@ -11,12 +10,13 @@ const listFormatRows = (event, t) => [
     title: t(`events.formats.${event.format}`),
     subtitle: t(`events.formatHints.${event.format}`),
   },
-  (event.bestOf || event.finalBestOf) && {
+  event.bestOf && {
     icon: 'scoreboard-outline',
-    title: joinDetails([
-      event.bestOf && t('events.bestOf', { games: event.bestOf }),
-      event.finalBestOf && t('events.rules.finalBestOf', { games: event.finalBestOf }),
-    ]),
+    title: t('events.bestOf', { games: event.bestOf }),
+  },
+  event.finalBestOf && {
+    icon: 'trophy-outline',
+    title: t('events.rules.finalBestOf', { games: event.finalBestOf }),
   },
   event.allowsPlayerReports && {
     icon: 'account-edit-outline',

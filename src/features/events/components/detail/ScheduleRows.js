@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { formatDateRange, formatDateTime, formatTime } from '../../../../utils/dates';
-import { joinDetails } from '../../../../utils/text';
 import { formatTimeZone } from '../../labels';
+
+const MAX_VENUE_TITLE_LENGTH = 28;
 
 const describeCheckIn = ({ effectiveCheckInOpensAt: opensAt, startAt }, t) =>
   t('events.detail.checkInOpens', {
@@ -21,9 +22,12 @@ const describeZone = ({ startAt, timeZone }, t) =>
     zone: formatTimeZone(timeZone),
   });
 
-const splitVenue = (venue) => {
-  const [, name, address] = /^([^,、]+)[,、]\s*(.+)$/.exec(venue) ?? [];
-  return name ? { title: name, subtitle: address } : { title: venue };
+/** A row's title has two lines at most, so a long name moves to the subtitle. */
+const describeVenue = (venue, t) => {
+  const [, name = venue, address] = /^([^,、]+)[,、]\s*(.+)$/.exec(venue) ?? [];
+  return name.length > MAX_VENUE_TITLE_LENGTH
+    ? { title: t('editor.fields.venue'), subtitle: venue }
+    : { title: name, subtitle: address };
 };
 
 const ScheduleRows = ({ event }) => {
@@ -32,10 +36,8 @@ const ScheduleRows = ({ event }) => {
   const hasDates = Boolean(event.startAt && event.endAt);
   const isRecurring = Boolean(event.recurrence) && event.recurrence !== 'none';
   const notes = [
-    joinDetails([
-      event.effectiveCheckInOpensAt && describeCheckIn(event, t),
-      isRecurring && t(`events.detail.recurrences.${event.recurrence}`),
-    ]),
+    event.effectiveCheckInOpensAt && describeCheckIn(event, t),
+    isRecurring && t(`events.detail.recurrences.${event.recurrence}`),
     hasDates && describeZone(event, t),
   ];
 
@@ -47,7 +49,7 @@ const ScheduleRows = ({ event }) => {
         subtitle={notes.filter(Boolean).join('\n')}
       />
       {Boolean(event.isOnsite && event.venue) && (
-        <ListRow icon="map-marker-outline" {...splitVenue(event.venue)} />
+        <ListRow icon="map-marker-outline" {...describeVenue(event.venue, t)} />
       )}
       {event.nextOccurrence && (
         <ListRow
