@@ -25,6 +25,7 @@ const PlayerList = ({ eventId, empty }) => {
           <ProfileEntryRow
             key={entry.id}
             entry={entry}
+            isInListGroup
             trailing={entry.checkedIn && <EntryStatusBadge entry={entry} />}
           />
         ))}
