@@ -64,6 +64,7 @@ defineScenarios('editor', {
     createStepScenario('templates', '/editor', 1, pressButtons('editor.useTemplate')),
     createStepScenario('description', '/editor', 2),
     createStepScenario('schedule', getDraftPath, 3),
+    createStepScenario('schedule-venue', getDraftPath, 3, scrollToText('editor.fields.recurrence')),
     createStepScenario('schedule-published', getPublishedPath, 3),
     createStepScenario('schedule-picker', getDraftPath, 3, pressButtons('editor.fields.startAt')),
     createStepScenario(

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Fill, Icon, Row, Stack, Text, useIsLargeText } from '../../../components';
 import { useStyles } from '../../../theme';
 import { formatDate, formatDateRange, formatTimeRange } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { capitalizeText, joinDetails } from '../../../utils/text';
 import EventCover from '../../events/components/EventCover';
 import EventStatusBadge from '../../events/components/EventStatusBadge';
 import { describeOverlaps } from '../describeOverlaps';
@@ -15,7 +15,10 @@ const COVER_SIZE = 64;
 /** Omits the date of a time on `day`. */
 const describeSchedule = ({ start, end }, day) =>
   start.isSame(end, 'day')
-    ? joinDetails([!start.isSame(day, 'day') && formatDate(start), formatTimeRange(start, end)])
+    ? joinDetails([
+        !start.isSame(day, 'day') && capitalizeText(formatDate(start)),
+        formatTimeRange(start, end),
+      ])
     : formatDateRange(start, end);
 
 const AgendaCard = ({ event, day, overlappingEvents }) => {

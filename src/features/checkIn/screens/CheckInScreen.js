@@ -1,12 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SkeletonList, Stack } from '../../../components';
 import { useAllEntries } from '../../entries/api';
 import { ENTRY_FILTERS } from '../../entries/entryRules';
 import OrganizerOnlyScreen from '../../events/components/OrganizerOnlyScreen';
 import NameSearchView from '../components/NameSearchView';
 import ScannerView from '../components/ScannerView';
 import useCameraPermission from '../useCameraPermission';
+
+const ScannerSkeleton = () => (
+  <Stack gap="sm">
+    <SkeletonList variant="block" count={1} height={320} isPadded />
+    <SkeletonList variant="block" count={1} height={72} isPadded />
+  </Stack>
+);
 
 const CheckIn = ({ event }) => {
   const { t } = useTranslation();
@@ -51,7 +59,11 @@ const CheckInScreen = ({ route }) => {
   const { t } = useTranslation();
 
   return (
-    <OrganizerOnlyScreen eventId={route.params.eventId} title={t('checkIn.title')}>
+    <OrganizerOnlyScreen
+      eventId={route.params.eventId}
+      title={t('checkIn.title')}
+      skeleton={<ScannerSkeleton />}
+    >
       {(event) => <CheckIn event={event} />}
     </OrganizerOnlyScreen>
   );

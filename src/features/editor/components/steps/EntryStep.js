@@ -23,6 +23,7 @@ const EntryStep = ({ lockedFields }) => {
     name: ['format', 'teamSize', 'maxParticipants'],
   });
   const isFormatLocked = lockedFields.includes('format');
+  const formats = isFormatLocked ? [format] : Object.keys(FORMAT_ICONS);
   const teamCount = maxParticipants / teamSize;
   const hasWholeTeams = teamSize > 1 && teamCount > 0 && Number.isInteger(teamCount);
 
@@ -40,9 +41,9 @@ const EntryStep = ({ lockedFields }) => {
         label={t('events.rules.format')}
         hint={isFormatLocked ? t('editor.fieldErrors.locked_by_matches') : undefined}
         disabled={isFormatLocked}
-        options={Object.entries(FORMAT_ICONS).map(([value, icon]) => ({
+        options={formats.map((value) => ({
           value,
-          icon,
+          icon: FORMAT_ICONS[value],
           label: t(`events.formats.${value}`),
           description: t(`events.formatHints.${value}`),
         }))}
