@@ -36,6 +36,7 @@ defineScenarios('teams', {
   seed: seedTeams,
   scenarios: [
     createScenario('organizer', 'mika', { states: ALL_STATES }),
+    createScenario('player', 'jun', { states: ['empty'] }),
     createScenario('captain', 'renji', { states: ['content'] }),
     createScenario('options', 'renji', { prepare: pressTeamOptions() }),
     createScenario('rename', 'renji', { prepare: pressTeamOptions('teams.rename') }),

@@ -48,7 +48,7 @@ test('public results are announced before applying', async () => {
 test('the preview of an invite-only event has no tabs', async () => {
   await renderDetail({ role: 'preview', visibility: 'invite' }, 'EventPreview');
 
-  expect(screen.queryByRole('tab', { name: 'Rules' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Rules' })).toBeNull();
 });
 
 test('a deleted event replaces its cached content with an error', async () => {

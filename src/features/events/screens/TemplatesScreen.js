@@ -10,6 +10,7 @@ import {
   ListRow,
   PagedList,
   Screen,
+  SkeletonList,
   useSelection,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -68,10 +69,14 @@ const TemplatesScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen title={t('events.templates.title')} subtitle={t('events.templates.subtitle')}>
+    <Screen
+      title={t('events.templates.title')}
+      subtitle={templates.data?.items.length > 0 && t('events.templates.subtitle')}
+    >
       <PagedList
         query={templates}
         renderItem={renderTemplate}
+        skeleton={<SkeletonList variant="block" height={88} />}
         empty={
           <EmptyState
             icon="content-copy"

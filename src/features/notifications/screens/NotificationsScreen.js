@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
-import { EmptyState, IconButton, PagedList, Screen } from '../../../components';
+import { EmptyState, IconButton, PagedList, Screen, SkeletonList } from '../../../components';
 import {
   notificationList,
   useGetUnreadNotificationCountQuery,
@@ -37,6 +37,7 @@ const NotificationsScreen = () => {
       <PagedList
         query={query}
         gap="sm"
+        skeleton={<SkeletonList variant="block" count={5} height={88} />}
         renderItem={({ item }) => (
           <NotificationCard notification={item} onPress={openNotification} />
         )}

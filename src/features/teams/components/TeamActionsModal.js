@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import useAction from '../../../api/useAction';
 import { ActionSheet, ConfirmDialog } from '../../../components';
 import { acceptsApplications, isEventOrganizer } from '../../events/eventRules';
+import useRoomAction from '../../messages/useRoomAction';
 import { useClearEntryTeamMutation } from '../api';
 import RenameTeamModal from './RenameTeamModal';
 
 /** The actions of a member or an organizer on `team`. Keep it mounted while hidden. */
 const TeamActionsModal = ({ event, team, isVisible, onClose }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const roomAction = useRoomAction(event);
   const [openModal, setOpenModal] = useState(null);
   const [clearEntryTeam, { isLoading }] = useAction(useClearEntryTeamMutation, {
     successMessage: t('teams.leave.done'),
@@ -26,11 +26,7 @@ const TeamActionsModal = ({ event, team, isVisible, onClose }) => {
   };
 
   const actions = [
-    ownEntry && {
-      label: t('teams.chat'),
-      icon: 'forum-outline',
-      onPress: () => navigation.navigate('Room', { eventId: event.id }),
-    },
+    ownEntry && roomAction,
     (ownEntry?.isCaptain || isEventOrganizer(event)) && {
       label: t('teams.rename'),
       icon: 'pencil-outline',

@@ -8,6 +8,7 @@ import useOpenUrl from '../../../../services/useOpenUrl';
 import { useCreateCalendarLinkMutation } from '../../../calendar/api';
 import useRoomAction from '../../../messages/useRoomAction';
 import { isEventActive } from '../../eventRules';
+import { getHttpsHost } from '../../urls';
 
 const MIN_BUTTON_WIDTH = 140;
 
@@ -19,7 +20,7 @@ const LinkButtons = ({ event }) => {
   const [isChoosingStream, setIsChoosingStream] = useState(false);
   const { streamUrls, chatServerUrl } = event;
   const roomAction = useRoomAction(event);
-  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
+  const buttonStyle = { flexGrow: 1, minWidth: MIN_BUTTON_WIDTH * useFontScale() };
 
   const openStream = (url) => navigation.navigate('Stream', { url });
 
@@ -61,7 +62,7 @@ const LinkButtons = ({ event }) => {
           onClose={() => setIsChoosingStream(false)}
           title={t('events.detail.watchLive')}
           actions={streamUrls.map((url, index) => ({
-            label: t('events.detail.stream', { number: index + 1 }),
+            label: t('events.detail.stream', { number: index + 1, host: getHttpsHost(url) }),
             description: url,
             icon: 'play-circle-outline',
             onPress: () => openStream(url),
