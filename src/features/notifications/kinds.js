@@ -33,7 +33,10 @@ const KINDS = {
     getRoute: ({ event }) => ['Reports', { eventId: event.id }],
   },
   report_updated: { icon: 'flag-checkered', tone: 'neutral', getRoute: () => ['MyReports'] },
-  achievement_earned: { icon: 'medal', getRoute: ({ parameters }) => ['Achievements', { badgeCode: parameters.code }] },
+  achievement_earned: {
+    icon: 'medal',
+    getRoute: ({ parameters }) => ['Achievements', { badgeCode: parameters.code }],
+  },
 };
 
 const DEFAULTS = { icon: 'bell', tone: 'brand', showsStart: false, getRoute: getEventRoute };
