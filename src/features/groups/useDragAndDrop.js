@@ -16,6 +16,9 @@ const getScrollStep = (pointerY, viewportHeight) => {
   return Math.min(Math.max(ratio, -1), 1) * MAX_SCROLL_STEP;
 };
 
+/** Returns the index of the row at `contentY` dp from the top of the list's content. */
+const getRowIndex = (contentY, rowHeight) => Math.max(Math.floor(contentY / rowHeight), 0);
+
 /**
  * Long-press drag for a list whose rows all have `rowHeight`. One gesture covers the whole list,
  * so a drag continues while its row is recycled. Calls `onDrop(draggedItem, targetItem)`.
@@ -28,18 +31,17 @@ const useDragAndDrop = ({ listRef, items, rowHeight, isEnabled, canDrag, onDrop 
   const [targetIndex, setTargetIndex] = useState(null);
   const itemCount = items.length;
 
-  const getRowIndex = (viewportY) =>
-    Math.max(Math.floor((scrollOffsetRef.current + viewportY) / rowHeight), 0);
+  const getIndexAt = (viewportY) => getRowIndex(scrollOffsetRef.current + viewportY, rowHeight);
 
   const startDrag = (viewportY) => {
-    const item = items[getRowIndex(viewportY)];
+    const item = items[getIndexAt(viewportY)];
     draggedItemRef.current = item && canDrag(item) ? item : null;
     setDraggedItem(draggedItemRef.current);
   };
 
   const endDrag = (viewportY, isCanceled) => {
     const item = draggedItemRef.current;
-    const targetItem = items[Math.min(getRowIndex(viewportY), itemCount - 1)];
+    const targetItem = items[Math.min(getIndexAt(viewportY), itemCount - 1)];
     draggedItemRef.current = null;
     setDraggedItem(null);
     setTargetIndex(null);
@@ -61,9 +63,7 @@ const useDragAndDrop = ({ listRef, items, rowHeight, isEnabled, canDrag, onDrop 
       if (step !== 0 && Math.abs(viewportY - startY) > rowHeight / 4) {
         listRef.current.scrollToOffset({ offset: Math.max(offset + step, 0), animated: false });
       }
-      setTargetIndex(
-        Math.min(Math.max(Math.floor((offset + viewportY) / rowHeight), 0), itemCount - 1),
-      );
+      setTargetIndex(Math.min(getRowIndex(offset + viewportY, rowHeight), itemCount - 1));
     };
     const timer = setInterval(trackPointer, TRACKING_INTERVAL_MS);
     return () => clearInterval(timer);

@@ -6,7 +6,7 @@ import { getDisplayName } from '../../utils/displayName';
 export const ROOM_ICONS = {
   team: 'shield-account',
   group: 'account-group',
-  table: 'table-furniture',
+  table: 'table-chair',
 };
 
 export const getThreadTitle = ({ kind, name, otherUser }, t) =>

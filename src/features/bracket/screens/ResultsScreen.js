@@ -34,8 +34,12 @@ const ResultsScreen = ({ route }) => {
 
   const header = placings.length > 0 && (
     <Stack gap="xl">
-      <ChampionBanner placings={placings} />
-      {findChampion(placings) && <Podium placings={placings} />}
+      {findChampion(placings) && (
+        <>
+          <ChampionBanner placings={placings} />
+          <Podium placings={placings} />
+        </>
+      )}
       <SectionLabel>{t('bracket.results.placings')}</SectionLabel>
     </Stack>
   );

@@ -137,11 +137,7 @@ const GroupsScreen = ({ navigation, route }) => {
       toolbar={canManage && hasGroups && <GroupsStatus groups={groups} />}
       footer={renderFooter()}
     >
-      <EventQueryState
-        eventQuery={eventQuery}
-        query={query}
-        skeleton={<SkeletonList variant="block" count={3} height={200} isPadded />}
-      >
+      <EventQueryState eventQuery={eventQuery} query={query} skeleton={<SkeletonList isPadded />}>
         {renderGroups}
       </EventQueryState>
     </Screen>

@@ -40,7 +40,13 @@ const BadgeGrid = ({ badges, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  tile: {
+    width: '33.3%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   wideTile: { width: '50%' },
 });
 

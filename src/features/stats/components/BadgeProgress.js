@@ -23,6 +23,8 @@ const BadgeProgress = ({ badge }) => {
   );
 };
 
-const styles = StyleSheet.create({ container: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+});
 
 export default BadgeProgress;

@@ -17,7 +17,7 @@ const PodiumStep = ({ placings }) => {
   const [{ placing }] = placings;
   const medalColor = getMedalColor(colors, placing);
   const names = placings.map(({ competitor }) => getDisplayName(competitor, t));
-  const avatarSize = placing === 1 ? 68 : 52 - 12 * (placings.length - 1);
+  const avatarSize = placing === 1 ? 68 : 52 - 16 * (placings.length - 1);
 
   return (
     <Stack accessible gap="xs" align="center" style={styles.column}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Fill, StatusBadge, Text, Touchable } from '../../../../components';
+import { Button, Fill, StatusBadge, Text, Touchable, useIsLargeText } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { getDisplayName } from '../../../../utils/displayName';
 import { joinLabelParts } from '../../../../utils/text';
@@ -23,6 +23,7 @@ const MatchLine = ({ match, entryId }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { competitorsById, onSelectMatch } = useBracket();
+  const isLargeText = useIsLargeText();
   const side = match.sideA === entryId ? 'A' : 'B';
   const getCompetitor = (matchSide) => competitorsById.get(match[`side${matchSide}`]);
   const opponent = getCompetitor(getOppositeSide(side));
@@ -42,12 +43,12 @@ const MatchLine = ({ match, entryId }) => {
       role="button"
       label={joinLabelParts([roundName, opponentName, scoreText, badge?.label])}
       onPress={() => onSelectMatch(match.id)}
-      style={styles.line}
+      style={[styles.line, isLargeText && styles.wrappedLine]}
     >
       <Text variant="caption" color="textSecondary">
         {roundName}
       </Text>
-      <Fill>
+      <Fill style={isLargeText && styles.wideName}>
         <Text variant="bodySmall" numberOfLines={1}>
           {opponentName}
         </Text>
@@ -103,6 +104,8 @@ const createStyles = ({ colors, sizes, spacing }) =>
       borderTopWidth: sizes.border,
       borderTopColor: colors.border,
     },
+    wrappedLine: { flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.sm },
+    wideName: { minWidth: '60%' },
     drop: { marginTop: spacing.xs, marginBottom: spacing.md },
   });
 
