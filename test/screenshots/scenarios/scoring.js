@@ -113,7 +113,7 @@ async function createConflict(context) {
   );
   const savedMatch = await factories.saveScore(data.coOrganizer, firstMatch, 0, 2);
   await goOnline(page);
-  await page.getByRole('button', { name: t('scoring.queue.review') }).waitFor();
+  await page.getByRole('button', { name: t('scoring.queue.review'), exact: true }).waitFor();
   await data.organizer.api.post(
     `/matches/${savedMatch.id}/clear`,
     getMatchPrecondition(savedMatch),

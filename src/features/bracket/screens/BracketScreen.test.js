@@ -34,7 +34,6 @@ const setFontScale = (fontScale) =>
 
 beforeEach(() => {
   MatchSide.mockClear();
-  // React Native's Jest preset reports a font scale of 2.
   setFontScale(1);
 });
 
