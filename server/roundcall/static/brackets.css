@@ -221,6 +221,10 @@ th.name {
   .round {
     flex-basis: min(12rem, 50vw - 1.75rem);
   }
+  .round h3 {
+    letter-spacing: 0;
+    text-transform: none;
+  }
 }
 @media (min-width: 900px) {
   .round {

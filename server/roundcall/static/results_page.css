@@ -153,6 +153,10 @@ nav a[aria-current] {
   line-height: 1.15;
   overflow-wrap: anywhere;
 }
+.champion + .button {
+  background: var(--inset);
+  color: var(--text);
+}
 .champion small {
   display: block;
   font-size: 0.75rem;

@@ -186,7 +186,7 @@ defineScenarios('scoring', {
       state: 'done',
       prepare: runSteps(
         openFirstMatchOptions,
-        pressButtons('scoring.clear.title', 'common.actions.clear'),
+        pressButtons('scoring.clear.title', 'scoring.clear.confirm'),
       ),
     }),
     createScenario('correction', 'finished', { state: 'done', prepare: saveFirstMatch(0, 2) }),

@@ -20,7 +20,10 @@ import { getRequiredWins, getWinner, isPossibleScore, SIDES } from '../results';
 
 const MAX_SCORE = constraints.MatchResult.scoreA.maximum;
 
-/** The two steppers and the submit button. `children` go between them. */
+/**
+ * The two steppers and the submit button. `children` go between them, or last with large text,
+ * where they would push the button off screen.
+ */
 const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, children }) => {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -66,7 +69,7 @@ const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, 
           {bestOf ? t('scoring.score.bestOf', { bestOf, requiredWins }) : t('scoring.score.noDraw')}
         </Text>
       )}
-      {children}
+      {!isLargeText && children}
       <Button
         label={joinDetails([
           submitLabel,
@@ -76,6 +79,7 @@ const ScoreForm = ({ match, competitorsBySide, submitLabel, isSaving, onSubmit, 
         isLoading={isSaving}
         onPress={() => onSubmit(scores)}
       />
+      {isLargeText && children}
     </>
   );
 };

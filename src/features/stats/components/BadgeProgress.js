@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressBar, Stack, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 
 /** The date of an earned badge, or the progress towards a locked one. */

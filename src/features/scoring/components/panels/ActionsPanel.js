@@ -76,7 +76,7 @@ const ActionsPanel = ({ match, group, competitorsBySide, onSelectPanel, onClose 
           icon="eraser"
           title={t('scoring.clear.title')}
           message={t('scoring.clear.message')}
-          confirmLabel={t('common.actions.clear')}
+          confirmLabel={t('scoring.clear.confirm')}
           isDestructive
           useMutation={useClearMatchResultMutation}
           args={{ matchId, body: getMatchPrecondition(match) }}
