@@ -2,15 +2,20 @@ import { useState } from 'react';
 import OptionSheet from '../overlays/OptionSheet';
 import PickerField from './PickerField';
 
-const SelectField = ({ label, options, value, onChange, isSearchable, ...fieldProps }) => {
+const SelectField = ({ label, options, value, onChange, onOpen, isSearchable, ...fieldProps }) => {
   const [isOpen, setIsOpen] = useState(false);
+
+  const openSheet = () => {
+    onOpen?.();
+    setIsOpen(true);
+  };
 
   return (
     <>
       <PickerField
         label={label}
         valueText={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
         {...fieldProps}
       />
       <OptionSheet

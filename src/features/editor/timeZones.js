@@ -11,18 +11,26 @@ export const resolveTimeZone = (name) => (moment.tz.zone(name) ? name : FALLBACK
 const listCountryZones = () =>
   moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
 
-/** Lists `selectedTimeZone`, UTC and then the rest from west to east, with offsets at `date`. */
+const getTimestamp = (date) => (date ? Date.parse(date) : Date.now());
+
+/** The label has the zone's offset at `date`. */
+export const createTimeZoneOption = (value, date) => ({
+  value,
+  label: value.includes('/')
+    ? `${formatTimeZone(value)} (UTC${moment.tz(getTimestamp(date), value).format('Z')})`
+    : value,
+});
+
+/** Lists `selectedTimeZone`, UTC and then the rest from west to east. It unpacks every zone. */
 export const listTimeZoneOptions = (selectedTimeZone, date) => {
-  const timestamp = date ? Date.parse(date) : Date.now();
-  const getMinutesBehindUtc = (timeZone) => moment.tz.zone(timeZone).utcOffset(timestamp);
+  const timestamp = getTimestamp(date);
   const countryZones = listCountryZones()
     .sort()
-    .sort((first, second) => getMinutesBehindUtc(second) - getMinutesBehindUtc(first));
+    .map((name) => ({ name, minutesBehindUtc: moment.tz.zone(name).utcOffset(timestamp) }))
+    .sort((first, second) => second.minutesBehindUtc - first.minutesBehindUtc)
+    .map(({ name }) => name);
 
-  return [...new Set([selectedTimeZone, FALLBACK_TIME_ZONE, ...countryZones])].map((value) => ({
-    value,
-    label: value.includes('/')
-      ? `${formatTimeZone(value)} (UTC${moment.tz(timestamp, value).format('Z')})`
-      : value,
-  }));
+  return [...new Set([selectedTimeZone, FALLBACK_TIME_ZONE, ...countryZones])].map((name) =>
+    createTimeZoneOption(name, date),
+  );
 };

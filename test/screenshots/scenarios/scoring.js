@@ -93,7 +93,7 @@ const openUnsentScores = runSteps(scoreOffline, pressButtons('scoring.queue.view
 const failScoreWrites = ({ page }) =>
   page.route('**/matches/*', (route) =>
     route.request().method() === 'PUT'
-      ? route.fulfill({ status: 500, json: {} })
+      ? route.fulfill({ status: 500, json: { code: 'internal_server_error', message: 'Failed.' } })
       : route.fallback(),
   );
 

@@ -9,7 +9,7 @@ import { acknowledgeScore, markScoreAsFailing, recordRefusal } from './queueActi
 import { selectQueuedScores } from './scoreQueueSlice';
 
 const MAX_RETRY_DELAY_MS = 15000;
-// The number of 5xx responses after which the user is told about a score.
+// The number of 500 responses after which the user is told about a score.
 const FAILING_THRESHOLD = 3;
 // 401 signs the user out; the score is sent after the same user signs in again.
 const TRANSIENT_STATUSES = [401, 408, 429];
@@ -19,6 +19,9 @@ const isRefusal = (error) =>
   error.status < 500 &&
   !TRANSIENT_STATUSES.includes(error.status) &&
   !isProxyError(error);
+
+// A 503 or a proxy's error means that the whole server is down, whichever score is sent.
+const isScoreFailure = (error) => error?.status === 500 && !isProxyError(error);
 
 const buildRequestBody = ({ result, clearMatchIds, ...score }) => ({
   ...(result.forfeitSide
@@ -43,12 +46,13 @@ export const createScoreSender = ({ store, persistor, userId, onRefused, reportE
   const serverErrorCounts = new Map();
 
   const deferScore = (score) => deferralTimes.set(score.id, Date.now());
+  const isDeferred = (score) => deferralTimes.has(score.id);
   const getDeferralTime = (score) => deferralTimes.get(score.id) ?? 0;
 
   const getNextScore = () => {
     const state = getState();
     const canSend = !isStopped && selectIsOnline(state) && selectCurrentUserId(state) === userId;
-    const scores = canSend ? listSendableScores(selectQueuedScores(state)) : [];
+    const scores = canSend ? listSendableScores(selectQueuedScores(state), isDeferred) : [];
     const earliestTime = Math.min(...scores.map(getDeferralTime));
     return scores.find((score) => getDeferralTime(score) === earliestTime);
   };
@@ -70,7 +74,7 @@ export const createScoreSender = ({ store, persistor, userId, onRefused, reportE
         { track: false },
       ),
     );
-    if (error?.status >= 500) {
+    if (isScoreFailure(error)) {
       await recordServerError(score);
     }
     if (error && !isRefusal(error)) {

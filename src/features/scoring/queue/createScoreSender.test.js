@@ -10,6 +10,7 @@ import { selectQueuedScores } from './scoreQueueSlice';
 
 const bracket = buildEliminationBracket(4);
 const [firstSemiFinal, secondSemiFinal, final] = bracket.matches;
+const playedSemiFinal = { ...firstSemiFinal, status: 'done', scoreA: 2, scoreB: 0 };
 
 const otherEventMatch = buildEliminationBracket(2).matches[0];
 
@@ -28,12 +29,12 @@ const MINUTE_MS = 60_000;
 
 const listScores = ({ store }) => selectQueuedScores(store.getState());
 
-/** Queues a 2–0 for each of `matches`, and creates a sender that has not run yet. */
+/** Queues a different result for each of `matches`, and creates a sender that has not run yet. */
 const createQueue = async (matches) => {
   const saveMatchResult = jest.fn(acceptScore);
   const runtime = await createTestRuntime({ handlers: { saveMatchResult } });
-  for (const match of matches) {
-    const result = { scoreA: 2, scoreB: 0 };
+  for (const [index, match] of matches.entries()) {
+    const result = { scoreA: 99, scoreB: index };
     await runtime.dispatch(enqueueScore(createQueuedScore({ event: {}, match, result })));
   }
   const sender = createScoreSender({
@@ -74,7 +75,7 @@ test('a score that cannot be stored is not queued', async () => {
   expect(listScores(queue)).toEqual([]);
 });
 
-test.each([null, 429])('status %s is retried before any later score', async (status) => {
+test.each([null, 429, 503])('status %s is retried before any later score', async (status) => {
   const queue = await createQueue([firstSemiFinal, secondSemiFinal]);
   queue.saveMatchResult.mockImplementationOnce(createFailingHandler(status, 'failed'));
   await queue.sendPendingScores();
@@ -112,11 +113,23 @@ describe('when the server always fails on one match', () => {
   test('a later score of the same match waits', async () => {
     const queue = await runFailingQueue([firstSemiFinal, firstSemiFinal]);
 
+    expect(queue.listRequests().map(({ body }) => body.scoreB)).not.toContain(1);
+  });
+
+  test('a score that waits for the failing one is shown as held', async () => {
+    const queue = await runFailingQueue([final, playedSemiFinal]);
+
     expect([...getSyncStatuses(listScores(queue)).values()]).toEqual(['failing', 'held']);
   });
 
+  test('no score of the event passes a failing correction', async () => {
+    const queue = await runFailingQueue([playedSemiFinal, secondSemiFinal]);
+
+    expect(queue.listSentMatchIds()).not.toContain(secondSemiFinal.id);
+  });
+
   test('a later correction of an upstream match waits', async () => {
-    const queue = await runFailingQueue([final, firstSemiFinal]);
+    const queue = await runFailingQueue([final, playedSemiFinal]);
 
     expect(queue.listSentMatchIds()).not.toContain(firstSemiFinal.id);
   });

@@ -1,23 +1,38 @@
-/** Returns the ID of the score's match, and those of the matches whose sides it decides. */
-const listAffectedMatchIds = (score) =>
-  [score, score.winnerTo, score.loserTo].filter(Boolean).map(({ matchId }) => matchId);
+/** True when `earlier` is of the same match as `score`, or decides one of its sides. */
+const decidesMatchOf = (earlier, { matchId }) =>
+  earlier.matchId === matchId ||
+  earlier.winnerTo?.matchId === matchId ||
+  earlier.loserTo?.matchId === matchId;
 
-/**
- * Returns the scores that follow a blocking score on the same match, or whose sides come from one,
- * transitively.
- */
-const findDependentScores = (scores, isBlocking) => {
-  const blockedMatchIds = new Set();
+/** The server judges a correction by the event's other results, so their order matters too. */
+const mustPrecede = (earlier, score) =>
+  decidesMatchOf(earlier, score) ||
+  (earlier.eventId === score.eventId && (earlier.isCorrection || score.isCorrection));
+
+/** Returns the scores that have `relation` to an earlier blocking score, transitively. */
+const findDependentScores = (scores, isBlocking, relation) => {
+  const blockers = [];
   const dependentScores = new Set();
   for (const score of scores) {
-    if (blockedMatchIds.has(score.matchId)) {
+    if (blockers.some((blocker) => relation(blocker, score))) {
       dependentScores.add(score);
     }
     if (dependentScores.has(score) || isBlocking(score)) {
-      listAffectedMatchIds(score).forEach((matchId) => blockedMatchIds.add(matchId));
+      blockers.push(score);
     }
   }
   return dependentScores;
+};
+
+/**
+ * Returns the scores, in order, that wait neither for the organizer's decision on a refusal nor
+ * for an earlier score that `isDeferred`.
+ */
+export const listSendableScores = (scores, isDeferred = () => false) => {
+  const heldScores = findDependentScores(scores, (score) => score.refusal, decidesMatchOf);
+  const activeScores = scores.filter((score) => !score.refusal && !heldScores.has(score));
+  const waitingScores = findDependentScores(activeScores, isDeferred, mustPrecede);
+  return activeScores.filter((score) => !waitingScores.has(score));
 };
 
 /**
@@ -28,38 +43,15 @@ const findDependentScores = (scores, isBlocking) => {
  * - 'queued': it is sent in its turn.
  */
 export const getSyncStatuses = (scores) => {
-  const heldScores = findDependentScores(scores, (score) => score.refusal || score.isFailing);
+  const sendableScores = new Set(listSendableScores(scores, (score) => score.isFailing));
   const getStatus = (score) => {
     if (score.refusal) {
       return 'conflict';
     }
-    if (heldScores.has(score)) {
+    if (!sendableScores.has(score)) {
       return 'held';
     }
     return score.isFailing ? 'failing' : 'queued';
   };
   return new Map(scores.map((score) => [score.id, getStatus(score)]));
-};
-
-/**
- * Returns the scores that may be sent now, in any order. A score waits for each earlier one that
- * decides its sides, that is of the same match, or whose sides it would change.
- */
-export const listSendableScores = (scores) => {
-  const heldScores = findDependentScores(scores, (score) => score.refusal);
-  const earlierMatchIds = new Set();
-  const earlierAffectedMatchIds = new Set();
-  const sendableScores = [];
-
-  for (const score of scores.filter((other) => !other.refusal && !heldScores.has(other))) {
-    const affectedMatchIds = listAffectedMatchIds(score);
-    const dependsOnEarlierScore = earlierAffectedMatchIds.has(score.matchId);
-    const affectsEarlierScore = affectedMatchIds.some((matchId) => earlierMatchIds.has(matchId));
-    if (!dependsOnEarlierScore && !affectsEarlierScore) {
-      sendableScores.push(score);
-    }
-    earlierMatchIds.add(score.matchId);
-    affectedMatchIds.forEach((matchId) => earlierAffectedMatchIds.add(matchId));
-  }
-  return sendableScores;
 };

@@ -1,6 +1,6 @@
 import { selectCurrentUserId } from '../../../store/sessionSlice';
 import { createUuid } from '../../../utils/uuid';
-import { hasSameSides, pickResult } from '../results';
+import { hasResult, hasSameSides, pickResult } from '../results';
 import { queueStored } from './scoreQueueSlice';
 
 // The queue bypasses redux-persist, whose writes are deferred and cannot be awaited one by one.
@@ -58,6 +58,7 @@ export const createQueuedScore = ({ event, match, competitorsBySide, result }) =
   version: match.version,
   competitorsBySide,
   result: pickResult(result),
+  isCorrection: hasResult(match),
   enteredAt: new Date().toISOString(),
   refusal: null,
   isFailing: false,

@@ -1,11 +1,11 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, FormChoice, FormDateTimeField, FormTextField } from '../../../../components';
 import { EVENT_CONSTRAINTS, FIELD_RULES } from '../../fieldRules';
 import { changeTimeZone, getDefaultCheckIn, moveSchedule } from '../../schedule';
-import { listTimeZoneOptions } from '../../timeZones';
+import { createTimeZoneOption, listTimeZoneOptions } from '../../timeZones';
 import useSetValues from '../../useSetValues';
 
 const ScheduleStep = ({ lockedFields, isPublished }) => {
@@ -15,9 +15,14 @@ const ScheduleStep = ({ lockedFields, isPublished }) => {
   const [startAt, checkInOpensAt, timeZone, isOnsite, recurrence] = useWatch({
     name: ['startAt', 'checkInOpensAt', 'timeZone', 'isOnsite', 'recurrence'],
   });
+  // The full list is slow to build, and most organizers keep their own zone.
+  const [hasOpenedTimeZones, setHasOpenedTimeZones] = useState(false);
   const timeZoneOptions = useMemo(
-    () => listTimeZoneOptions(timeZone, startAt),
-    [timeZone, startAt],
+    () =>
+      hasOpenedTimeZones
+        ? listTimeZoneOptions(timeZone, startAt)
+        : [createTimeZoneOption(timeZone, startAt)],
+    [hasOpenedTimeZones, timeZone, startAt],
   );
   const isRecurrenceLocked = lockedFields.includes('recurrence');
   const recurrenceHint = recurrence === 'none' ? undefined : t('editor.hints.recurrence');
@@ -58,6 +63,7 @@ const ScheduleStep = ({ lockedFields, isPublished }) => {
         icon="earth"
         label={t('editor.fields.timeZone')}
         options={timeZoneOptions}
+        onOpen={() => setHasOpenedTimeZones(true)}
         onChange={(value) => setValues(changeTimeZone(getValues(), value))}
       />
       <FormChoice
