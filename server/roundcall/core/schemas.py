@@ -29,15 +29,21 @@ class DumpStep(NamedTuple):
     field: fields.Field[Any]
 
 
-def create_dump_step(name: str, field: fields.Field[Any]) -> DumpStep:
-    attribute = field.attribute or name
+def find_converter(field: fields.Field[Any]) -> Callable[[Any], Any] | None:
+    if type(field) is fields.List and type(field.inner) is fields.Nested:
+        return partial(field.inner.schema.dump, many=True)
     has_format_option = (
         getattr(field, "by_value", True) is not True
         or getattr(field, "as_string", False)
         or getattr(field, "format", None) not in (None, "iso")
     )
-    is_plain = "." not in attribute and field.dump_default is missing and not has_format_option
-    convert = SCALAR_CONVERTERS.get(type(field)) if is_plain else None
+    return None if has_format_option else SCALAR_CONVERTERS.get(type(field))
+
+
+def create_dump_step(name: str, field: fields.Field[Any]) -> DumpStep:
+    attribute = field.attribute or name
+    is_plain_attribute = "." not in attribute and field.dump_default is missing
+    convert = find_converter(field) if is_plain_attribute else None
     return DumpStep(field.data_key or name, attribute, convert, field)
 
 

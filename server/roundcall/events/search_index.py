@@ -21,13 +21,18 @@ def list_bigrams(word: str) -> list[str]:
 
 
 def list_query_ngrams(words: list[str]) -> list[str]:
-    """Return n-grams that the `search_ngrams` of every event that matches `words` contains."""
-    return sorted({ngram for word in words for ngram in list_bigrams(word) or [word]})
+    """Return n-grams that the `search_ngrams` of every event that matches `words` contains.
+
+    Every second bigram is omitted: it costs an index lookup and excludes few more events.
+    """
+    return sorted({ngram for word in words for ngram in [*list_bigrams(word)[::2], word[-2:]]})
 
 
 def build_search_columns(title: str, game_title: str) -> dict[str, Any]:
     words = split_search_words(f"{title} {game_title}")
     return {
         "search_text": " ".join(words),
-        "search_ngrams": sorted({*"".join(words), *list_query_ngrams(words)}),
+        "search_ngrams": sorted(
+            {ngram for word in words for ngram in [*word, *list_bigrams(word)]}
+        ),
     }

@@ -2,6 +2,7 @@
 
 import random
 from collections.abc import Sequence
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -50,7 +51,7 @@ class Unit:
     """A player or a team, named by its captain's entry."""
 
     def __init__(self, entries: list[ApprovedEntry]) -> None:
-        captain = next((entry for entry in entries if entry.is_captain), entries[0])
+        captain = max(entries, key=attrgetter("is_captain"))
         self.entries = entries
         self.entry_id = captain.entry_id
         self.team_id = captain.team_id

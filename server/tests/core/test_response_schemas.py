@@ -21,6 +21,7 @@ FIELDS = {
     "total": fields.Integer(attribute="count", as_string=True, dump_only=True),
     "year": fields.AwareDateTime("%Y", attribute="time", dump_only=True),
     "tags": fields.List(fields.String()),
+    "members": fields.List(fields.Nested({"name": fields.String()})),
     "team": fields.String(attribute="team.name", dump_default=None),
 }
 VALUES = {
@@ -31,6 +32,7 @@ VALUES = {
     "language": Language.JAPANESE,
     "time": datetime(2027, 1, 10, 6, 0, 0, 120, UTC),
     "tags": ["a", "b"],
+    "members": [{"name": "Mika", "email": "mika@example.com"}],
     "team": {"name": "Redline"},
 }
 

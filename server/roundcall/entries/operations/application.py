@@ -1,32 +1,27 @@
 from typing import Any
 from uuid import UUID
 
-from roundcall.accounts.models import User
 from roundcall.core.database import db
-from roundcall.core.errors import ConflictError, UnauthorizedError
+from roundcall.core.errors import ConflictError
 from roundcall.core.transactions import open_transaction
 from roundcall.entries.models import Entry, EntryStatus
 from roundcall.entries.operations import teams
 from roundcall.entries.operations.approval import approve_entries
-from roundcall.entries.operations.eligibility import require_eligibility, verify_event_password
+from roundcall.entries.operations.eligibility import lock_eligible_user, verify_event_password
 from roundcall.entries.operations.guards import require_open_applications
 from roundcall.entries.operations.listing import find_current_entry
 from roundcall.entries.operations.updates import publish_entry_updates
 from roundcall.events.locking import lock_event
-from roundcall.events.models import Event, EventVisibility
-from roundcall.events.permissions import EventAccess, get_event_access
+from roundcall.events.models import Event
+from roundcall.events.permissions import EventAccess, get_request_access
 
 
 @open_transaction()
 def apply_to_event(event_id: UUID, user_id: UUID, application: dict[str, Any]) -> Entry:
     """Create the user's entry. A repeated application returns the open entry unchanged."""
-    event = db.session.get_one(Event, event_id)
     # Hashing is slow, so it must not run under the lock.
-    if (
-        event.visibility == EventVisibility.INVITE
-        and get_event_access(event_id, user_id) < EventAccess.VIEWER
-    ):
-        verify_event_password(event, application.get("password"))
+    if get_request_access(event_id) == EventAccess.PREVIEW:
+        verify_event_password(db.session.get_one(Event, event_id), application.get("password"))
 
     event = lock_event(event_id)
     if entry := find_current_entry(event_id, user_id):
@@ -36,11 +31,7 @@ def apply_to_event(event_id: UUID, user_id: UUID, application: dict[str, Any]) -
             "organizer_decision_required", f"Only an organizer can reopen a {entry.status} entry."
         )
     require_open_applications(event)
-    # The share lock makes a concurrent account deletion finish first, or wait for this entry.
-    user = db.session.get_one(User, user_id, with_for_update={"read": True})
-    if user.is_deleted:
-        raise UnauthorizedError("The account has been deleted.")
-    require_eligibility(event, user)
+    user = lock_eligible_user(event, user_id)
 
     entry = Entry(event_id=event_id, user_id=user_id, user=user, status=EntryStatus.PENDING)
     db.session.add(entry)

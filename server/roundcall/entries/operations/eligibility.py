@@ -1,21 +1,27 @@
 """Whether a user may apply: the password, the entry conditions and the block lists."""
 
+from uuid import UUID
+
 from sqlalchemy import bindparam, exists, select
 from werkzeug.security import check_password_hash
 
 from roundcall.accounts.models import User
 from roundcall.core.database import db
-from roundcall.core.errors import FieldError, ForbiddenError, InvalidInputError
+from roundcall.core.errors import FieldError, ForbiddenError, InvalidInputError, UnauthorizedError
 from roundcall.core.text import normalize_search_text
 from roundcall.entries.models import Block
 from roundcall.events.models import Event, EventOrganizer
 
-BLOCK_QUERY = select(
-    exists().where(
-        Block.blocked_user_id == bindparam("user_id"),
-        Block.organizer_id == EventOrganizer.user_id,
-        EventOrganizer.event_id == bindparam("event_id"),
-    )
+IS_BLOCKED = exists().where(
+    Block.blocked_user_id == User.id,
+    Block.organizer_id == EventOrganizer.user_id,
+    EventOrganizer.event_id == bindparam("event_id"),
+)
+# The share lock makes a concurrent account deletion finish first, or wait for the new entry.
+APPLICANT_QUERY = (
+    select(User, IS_BLOCKED)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(read=True, of=User)
 )
 
 
@@ -65,11 +71,6 @@ def evaluate_conditions(event: Event, user: User) -> dict[str, bool | None]:
     return results
 
 
-def is_user_blocked(event: Event, user: User) -> bool:
-    parameters = {"event_id": event.id, "user_id": user.id}
-    return db.session.execute(BLOCK_QUERY, parameters).scalar_one()
-
-
 def create_missing_values_error(event: Event, condition_names: list[str]) -> InvalidInputError:
     """Include the choices, because the preview of an invite-only event has no conditions."""
     parameters: dict[str, dict[str, object]] = {
@@ -86,12 +87,17 @@ def create_missing_values_error(event: Event, condition_names: list[str]) -> Inv
     )
 
 
-def require_eligibility(event: Event, user: User) -> None:
+def lock_eligible_user(event: Event, user_id: UUID) -> User:
     """A block and an unmet condition give the same response, so that a block stays secret."""
+    parameters = {"event_id": event.id, "user_id": user_id}
+    user, is_blocked = db.session.execute(APPLICANT_QUERY, parameters).one()
+    if user.is_deleted:
+        raise UnauthorizedError("The account has been deleted.")
     results = evaluate_conditions(event, user)
     is_condition_unmet = False in results.values()
     missing_names = [name for name, result in results.items() if result is None]
     if missing_names and not is_condition_unmet:
         raise create_missing_values_error(event, missing_names)
-    if is_condition_unmet or is_user_blocked(event, user):
+    if is_condition_unmet or is_blocked:
         raise ForbiddenError("not_eligible", "The user is not eligible for this event.")
+    return user

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from roundcall.core.database import db
+from roundcall.core.database import cast_to_text, db
 from roundcall.core.realtime import publish_message
 from roundcall.entries.models import OPEN_ENTRY_STATUSES, Entry, EntryStatus
 from roundcall.entries.schemas import EntryCountersSchema, EntrySummarySchema
-from roundcall.events.models import Event
+from roundcall.events.models import Event, EventOrganizer
 from roundcall.notifications.models import NotificationKind
 from roundcall.notifications.operations.creation import create_notifications
 
@@ -22,6 +22,12 @@ COUNTERS_QUERY = select(
     *(func.count().filter(Entry.status == status).label(status) for status in OPEN_ENTRY_STATUSES),
     func.count(Entry.checked_in_at).label("checked_in"),
 ).where(Entry.event_id == bindparam("event_id"))
+ORGANIZER_IDS = select(cast_to_text(EventOrganizer.user_id)).where(
+    EventOrganizer.event_id == bindparam("event_id")
+)
+COUNTERS_AND_ORGANIZERS_QUERY = COUNTERS_QUERY.add_columns(
+    func.array(ORGANIZER_IDS.scalar_subquery()).label("organizer_ids")
+)
 
 entry_schema = EntrySummarySchema()
 counters_schema = EntryCountersSchema()
@@ -37,7 +43,8 @@ def publish_entry_updates(event: Event, entries: Sequence[Entry]) -> None:
     if not entries:
         return
     db.session.flush()
-    organizer_rooms = {f"user:{user_id}" for user_id in event.organizer_ids}
+    row = db.session.execute(COUNTERS_AND_ORGANIZERS_QUERY, {"event_id": event.id}).one()
+    organizer_rooms = {f"user:{user_id}" for user_id in row.organizer_ids}
     observer_rooms = organizer_rooms if len(entries) <= MAX_ORGANIZER_MESSAGE_COUNT else set()
     for entry in dict.fromkeys(entries):
         rooms = observer_rooms | {f"user:{entry.user_id}"} if entry.user_id else observer_rooms
@@ -46,7 +53,7 @@ def publish_entry_updates(event: Event, entries: Sequence[Entry]) -> None:
     publish_message(
         [f"event:{event.id}", *organizer_rooms],
         "counters:updated",
-        counters_schema.dump(get_entry_counters(event.id)),
+        counters_schema.dump({"event_id": event.id, **row._mapping}),
     )
 
 
