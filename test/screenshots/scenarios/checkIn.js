@@ -39,8 +39,12 @@ defineScenarios('checkIn', {
       startAt: factories.addHoursToNow(0.9),
     });
     await factories.addApprovedEntry(users.mika, onlineEvent, users.renji);
+    const laterEvent = await factories.createEvent(users.mika, {
+      startAt: factories.addHoursToNow(48),
+    });
+    const laterEntry = await factories.addApprovedEntry(users.mika, laterEvent, users.ada);
     const stress = await loadStressData(factories);
-    return { users, onlineEvent, stress, ...(await createBusyEvent(factories, users)) };
+    return { users, onlineEvent, laterEntry, stress, ...(await createBusyEvent(factories, users)) };
   },
   scenarios: [
     {
@@ -71,6 +75,13 @@ defineScenarios('checkIn', {
     createScannerScenario('scanner-success', { prepare: scanValue(resetTicket) }),
     createScannerScenario('scanner-repeat', {
       prepare: scanValue((data) => data.entries[1].checkInToken),
+    }),
+    createScannerScenario('scanner-other-event', {
+      prepare: scanValue((data) => data.laterEntry.checkInToken),
+    }),
+    createScannerScenario('scanner-too-early', {
+      path: (data) => `/e/${data.laterEntry.eventId}/check-in`,
+      prepare: scanValue((data) => data.laterEntry.checkInToken),
     }),
     createScannerScenario('scanner-unknown', { prepare: scanValue(() => 'https://example.com') }),
     createScannerScenario('scanner-failed', {

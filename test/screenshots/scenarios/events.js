@@ -96,6 +96,7 @@ async function seedEvents(factories) {
     organizer,
     visitor,
     player: players[0],
+    coOrganizer: players[1],
     event,
     fullEvent,
     inviteOnlyEvent,
@@ -224,6 +225,10 @@ defineScenarios('events', {
       'organizers-remove',
       pressButtons(['events.organizers.remove', { name: 'Ada' }]),
     ),
+    {
+      ...createOrganizersScenario('organizers-leave', pressButtons('events.organizers.leave')),
+      user: (data) => data.coOrganizer,
+    },
     { ...createSearchScenario('search'), states: ALL_STATES },
     createSearchScenario(
       'search-filters',

@@ -1,5 +1,5 @@
 import { getMatchPrecondition } from '../../../src/features/scoring/results';
-import { goOffline, goOnline } from '../../e2e/support';
+import { goOffline, goOnline, restartApp } from '../../e2e/support';
 import { addCoOrganizer } from '../../e2e/support/scoring';
 import { defineScenarios, fillField, pressButtons, runSteps } from '../support';
 import { enterScores } from '../support/enterScores';
@@ -55,7 +55,20 @@ async function seedTournaments(factories) {
   await factories.saveScore(organizer, disputed.matches[1], 2, 0);
   await startMatch(disputed.matches[2], '4');
 
+  const allLive = await createKnockout('Lunch Break Cup');
+  for (const [index, match] of allLive.matches.entries()) {
+    await startMatch(match, String(index + 1));
+  }
+
+  const disqualified = await createKnockout('No-Show Open');
+  await organizer.api.patch(
+    `/events/${disqualified.id}/competitors/${disqualified.matches[0].sideB}`,
+    { status: 'disqualified' },
+  );
+
   return {
+    allLive,
+    disqualified,
     organizer,
     player,
     opponent,
@@ -104,6 +117,25 @@ const createFailingScore = runSteps(failScoreWrites, saveFirstMatch(2, 1), ({ pa
     .waitFor(),
 );
 
+/** Leaves a score in the queue, and opens the screen at `path`. */
+const openWithQueuedScore = (path) =>
+  runSteps(failScoreWrites, saveFirstMatch(2, 1), waitUntilSheetCloses, ({ page }) =>
+    restartApp(page, path),
+  );
+
+/** The semi-final depends on the first match, whose score keeps failing. */
+const createHeldScore = runSteps(
+  createFailingScore,
+  ...[/^Tomo/, /^Night Owls/].map((name) =>
+    runSteps(
+      pressButtons(name),
+      enterScores(2, 0),
+      pressButtons('common.actions.save'),
+      waitUntilSheetCloses,
+    ),
+  ),
+);
+
 /** Scores a match offline while a co-organizer decides it the other way, then restores the seed. */
 async function createConflict(context) {
   const { page, t, data, factories } = context;
@@ -144,6 +176,7 @@ defineScenarios('scoring', {
     createScenario('matches-finished', 'finished', { state: 'done' }),
     createScenario('matches-unsent', 'current', { prepare: scoreOffline }),
     createScenario('matches-failing', 'current', { prepare: createFailingScore }),
+    createScenario('empty-ready', 'allLive'),
     createScenario('empty-live', 'unplayed', { state: 'live' }),
     createScenario('empty-disputed', 'unplayed', { state: 'disputed' }),
     createScenario('empty-finished', 'unplayed', { state: 'done' }),
@@ -175,6 +208,13 @@ defineScenarios('scoring', {
         pressButtons(['scoring.competitor.disqualified.title', { name: 'Redline' }]),
       ),
     }),
+    createScenario('reinstate', 'disqualified', {
+      state: 'done',
+      prepare: runSteps(
+        openFirstMatchOptions,
+        pressButtons(['scoring.competitor.active.title', { name: 'Redline' }]),
+      ),
+    }),
     createScenario('history', 'finished', {
       state: 'done',
       prepare: runSteps(openFirstMatchOptions, pressButtons('scoring.panels.history')),
@@ -201,6 +241,15 @@ defineScenarios('scoring', {
     }),
     createScenario('unsent-failing', 'current', {
       prepare: runSteps(createFailingScore, pressButtons('scoring.queue.view')),
+    }),
+    createScenario('unsent-held', 'current', {
+      prepare: runSteps(createHeldScore, pressButtons('scoring.queue.view')),
+    }),
+    createScenario('unsent-sign-out', 'current', {
+      prepare: runSteps(openWithQueuedScore('/settings'), pressButtons('settings.signOut.action')),
+    }),
+    createScenario('unsent-delete-account', 'current', {
+      prepare: openWithQueuedScore('/settings/delete-account'),
     }),
     createScenario('unsent-empty', 'current', { path: '/unsent-scores' }),
     createScenario('conflict', 'current', {

@@ -75,11 +75,11 @@ def split_groups(
         group.name = get_group_name(event, group.index)
     db.session.add_all(groups)
     db.session.flush()
-    replace_members(
-        dict(
-            zip([group.id for group in groups], split_into_groups(units, group_count), strict=True)
-        )
-    )
+    group_ids = [group.id for group in groups]
+    db.session.execute(delete(GroupMember).where(GroupMember.group_id.in_(group_ids)))
+    for group_id, members in zip(group_ids, split_into_groups(units, group_count), strict=True):
+        assign_positions(group_id, members)
+    insert_members(units)
 
 
 @open_transaction()
@@ -107,13 +107,16 @@ def move_group_member(
         raise NotFoundError("Group")
 
     recheck_chat_access([moved])
-    moved_ids = [UUID(entry.entry_id) for entry in moved.entries]
-    db.session.execute(delete(GroupMember).where(GroupMember.entry_id.in_(moved_ids)))
     moved.group_id, moved.position = None, 0
+    changed_units = [moved]
     if group_id:
         members = select_group_units(units, group_id)
         members.insert(len(members) if index is None else index, moved)
-        replace_members({group_id: members})
+        changed_units = assign_positions(group_id, members)
+    changed_ids = [UUID(entry.entry_id) for unit in changed_units for entry in unit.entries]
+    db.session.execute(delete(GroupMember).where(GroupMember.entry_id.in_(changed_ids)))
+    if group_id:
+        insert_members(changed_units)
     return describe_groups(event, groups, units)
 
 
@@ -126,17 +129,23 @@ def lock_for_grouping(event_id: UUID) -> Event:
     return event
 
 
-def replace_members(units_by_group: dict[UUID, list[Unit]]) -> None:
-    """Store the groups' members in the given order, and update the units to match."""
-    db.session.execute(delete(GroupMember).where(GroupMember.group_id.in_(units_by_group)))
-    rows = []
-    for group_id, units in units_by_group.items():
-        for position, unit in enumerate(units):
-            unit.group_id, unit.position = str(group_id), position
-            rows += [
-                {"entry_id": entry.entry_id, "group_id": group_id, "position": position}
-                for entry in unit.entries
-            ]
+def assign_positions(group_id: UUID, members: list[Unit]) -> list[Unit]:
+    """Give `members` the group and consecutive positions. Return the units that changed."""
+    group_id_text = str(group_id)
+    changed_units = []
+    for position, unit in enumerate(members):
+        if (unit.group_id, unit.position) != (group_id_text, position):
+            unit.group_id, unit.position = group_id_text, position
+            changed_units.append(unit)
+    return changed_units
+
+
+def insert_members(units: list[Unit]) -> None:
+    rows = [
+        {"entry_id": entry.entry_id, "group_id": unit.group_id, "position": unit.position}
+        for unit in units
+        for entry in unit.entries
+    ]
     insert_rows(GroupMember, rows)
 
 
