@@ -348,6 +348,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_brackets")),
         sa.UniqueConstraint("event_id", "index", name=op.f("uq_brackets_event_id_index")),
+        sa.UniqueConstraint("id", "event_id", name=op.f("uq_brackets_id_event_id")),
     )
     op.create_table(
         "event_organizers",
@@ -678,15 +679,12 @@ def upgrade() -> None:
         sa.Column("can_qualify", sa.Boolean(), server_default=sa.text("true"), nullable=False),
         sa.Column("placing", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
-            ["bracket_id"],
-            ["brackets.id"],
+            ["bracket_id", "event_id"],
+            ["brackets.id", "brackets.event_id"],
             name=op.f("fk_competitors_bracket_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(["entry_id"], ["entries.id"], name=op.f("fk_competitors_entry_id")),
-        sa.ForeignKeyConstraint(
-            ["event_id"], ["events.id"], name=op.f("fk_competitors_event_id"), ondelete="CASCADE"
-        ),
         sa.ForeignKeyConstraint(
             ["team_id"], ["teams.id"], name=op.f("fk_competitors_team_id"), ondelete="SET NULL"
         ),
@@ -820,7 +818,10 @@ def upgrade() -> None:
             "score_a IS NULL OR forfeit_side IS NULL", name=op.f("ck_matches_score_or_forfeit")
         ),
         sa.ForeignKeyConstraint(
-            ["bracket_id"], ["brackets.id"], name=op.f("fk_matches_bracket_id"), ondelete="CASCADE"
+            ["bracket_id", "event_id"],
+            ["brackets.id", "brackets.event_id"],
+            name=op.f("fk_matches_bracket_id"),
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["competitor_a_id"],
@@ -833,9 +834,6 @@ def upgrade() -> None:
             ["competitors.id"],
             name=op.f("fk_matches_competitor_b_id"),
             ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["event_id"], ["events.id"], name=op.f("fk_matches_event_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
         sa.UniqueConstraint("bracket_id", "number", name=op.f("uq_matches_bracket_id_number")),

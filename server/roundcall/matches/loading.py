@@ -14,7 +14,7 @@ from roundcall.formats.types import BYE, Result, Source
 from roundcall.matches.models import Bracket, Competitor, Match
 
 # About 1 kB each.
-MAX_CACHED_MATCH_COUNT = 16_000
+MAX_CACHED_MATCH_COUNT = 8_000
 
 # `convert_row` depends on the order of these columns.
 STRUCTURE_QUERY = (

@@ -6,6 +6,7 @@ from sqlalchemy import (
     BigInteger,
     CheckConstraint,
     ForeignKey,
+    ForeignKeyConstraint,
     Identity,
     Index,
     Text,
@@ -65,7 +66,7 @@ class Bracket(Model):
     """
 
     __tablename__ = "brackets"
-    __table_args__ = (UniqueConstraint("event_id", "index"),)
+    __table_args__ = (UniqueConstraint("event_id", "index"), UniqueConstraint("id", "event_id"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"))
@@ -79,6 +80,13 @@ class Bracket(Model):
     round_count: Mapped[int | None]
     # The organizer's ranking of the competitors in a qualification tie.
     tie_order: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), default=list)
+
+
+def create_bracket_foreign_key() -> ForeignKeyConstraint:
+    """One check for each row proves that its bracket exists and belongs to its event."""
+    return ForeignKeyConstraint(
+        ["bracket_id", "event_id"], ["brackets.id", "brackets.event_id"], ondelete="CASCADE"
+    )
 
 
 class RevisionFloor(Model):
@@ -96,11 +104,12 @@ class Competitor(Model):
     """A player or a team. The API names it by `entry_id`: for a team, its captain's entry."""
 
     __tablename__ = "competitors"
+    __table_args__ = (create_bracket_foreign_key(),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"), index=True)
+    event_id: Mapped[UUID] = mapped_column(index=True)
     # The bracket in which the competitor starts, never the playoff.
-    bracket_id: Mapped[UUID] = mapped_column(ForeignKey(Bracket.id, ondelete="CASCADE"), index=True)
+    bracket_id: Mapped[UUID] = mapped_column(index=True)
     entry_id: Mapped[UUID] = mapped_column(ForeignKey(Entry.id), unique=True)
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey(Team.id, ondelete="SET NULL"))
     seed: Mapped[int]
@@ -129,6 +138,7 @@ class Match(Model):
 
     __tablename__ = "matches"
     __table_args__ = (
+        create_bracket_foreign_key(),
         UniqueConstraint("bracket_id", "number"),
         # Analytics reads only the byes, forfeits and void matches of a completed event.
         Index("ix_matches_unscored", "event_id", postgresql_where=text("score_a IS NULL")),
@@ -140,8 +150,8 @@ class Match(Model):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=text("gen_random_uuid()"))
-    event_id: Mapped[UUID] = mapped_column(ForeignKey(Event.id, ondelete="CASCADE"), index=True)
-    bracket_id: Mapped[UUID] = mapped_column(ForeignKey(Bracket.id, ondelete="CASCADE"))
+    event_id: Mapped[UUID] = mapped_column(index=True)
+    bracket_id: Mapped[UUID]
     number: Mapped[int]
     section: Mapped[Section] = mapped_column(Text)
     round: Mapped[int]

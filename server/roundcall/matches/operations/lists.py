@@ -52,7 +52,7 @@ def list_next_matches(user_id: UUID) -> Payload:
     competitor_ids = db.session.scalars(
         select(Competitor.id)
         .join(CompetitorMember)
-        .join(Event)
+        .join(Event, Event.id == Competitor.event_id)
         .where(
             CompetitorMember.user_id == user_id,
             ~CompetitorMember.has_left,
