@@ -111,6 +111,8 @@ def load_configuration(environment: Mapping[str, str]) -> dict[str, Any]:
             "pool_size": 10,
             "max_overflow": 0,
             "pool_pre_ping": True,
+            # The most recently used connection has the statements prepared and its caches warm.
+            "pool_use_lifo": True,
             # Keeps email addresses and message bodies out of logged exceptions.
             "hide_parameters": True,
             "connect_args": DATABASE_CONNECTION_ARGUMENTS,
